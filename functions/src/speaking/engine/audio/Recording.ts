@@ -1,0 +1,7 @@
+export const SAMPLE_RATE = 16_000;
+
+/** Mono audio at SAMPLE_RATE. */
+export interface Recording {
+  samples: Int16Array;
+  durationSec: number;
+}
