@@ -3,18 +3,17 @@ import { z } from 'zod';
 import { glossaryEntrySchema } from '@/domain/glossary/glossaryEntry';
 import { identifierSchema } from '@/domain/identifier';
 import { levelSchema } from '@/domain/level';
+import { pairedCueSchema } from '@/domain/subtitles/cue';
 
 import { bilingualTextSchema, publishedDocumentSchema } from './publication';
 
 export const MAX_PREVIEW_SEC = 60;
 
-const cueSchema = z.object({ startSec: z.number(), endSec: z.number(), text: z.string() });
-
 /** Everything that the player needs to play one video. */
 export const playbackSchema = z.object({
   videoKey: z.string(),
   durationSec: z.number(),
-  subtitles: z.object({ en: z.array(cueSchema), zh: z.array(cueSchema) }),
+  cues: z.array(pairedCueSchema),
   /** Only the entries that this video's text uses. */
   glossary: z.array(glossaryEntrySchema),
 });
