@@ -1,0 +1,93 @@
+import { z } from 'zod';
+
+import { SECOND_MS } from '@/domain/time/duration';
+import { timestampSchema } from '@/domain/time/timestampFields';
+
+import { answersSchema } from './answer';
+import { examSchema, skillSchema } from './exam';
+import { answerKeySchema } from './paper';
+import { scaleScoreSchema } from './scale';
+
+/** How long after the deadline an answer still counts. firestore.rules uses the same value. */
+export const ANSWER_GRACE_MS = 30 * SECOND_MS;
+
+const sectionScoreSchema = z.object({
+  /** The section's position in the attempt, which a map does not keep. */
+  order: z.number(),
+  skill: skillSchema,
+  correct: z.number(),
+  total: z.number(),
+  points: z.number(),
+  maxPoints: z.number(),
+});
+export type SectionScore = z.infer<typeof sectionScoreSchema>;
+
+/** By item id. Null marks written work that has not been graded. */
+const itemPointsSchema = z.record(z.string(), z.number().nullable());
+export type ItemPoints = z.infer<typeof itemPointsSchema>;
+
+const resultSchema = z.object({
+  points: z.number(),
+  maxPoints: z.number(),
+  scaleScore: scaleScoreSchema.nullable(),
+  itemPoints: itemPointsSchema,
+});
+export type AttemptResult = z.infer<typeof resultSchema>;
+
+export interface AttemptScore {
+  scoreBySection: Record<string, SectionScore>;
+  result: AttemptResult;
+}
+
+/** The part of an attempt that lists show. It holds no paid content, so it may be cached on the device. */
+export const attemptSummarySchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  paperId: z.string(),
+  paperVersion: z.string(),
+  paperTitle: z.string(),
+  exam: examSchema,
+  /** The section that is practised. Null for a mock test. */
+  sectionIndex: z.number().nullable(),
+  sectionName: z.string().nullable(),
+  /** The only keys that the rules accept in `answers` and `flags`. */
+  itemIds: z.array(z.string()),
+  answers: answersSchema,
+  flags: z.array(z.string()),
+  status: z.enum(['in_progress', 'submitted', 'expired']),
+  startedAt: timestampSchema,
+  /** Null for practice, which is untimed. */
+  deadlineAt: timestampSchema.nullable(),
+  submittedAt: timestampSchema.nullable(),
+  /** By section name. Empty while in progress. */
+  scoreBySection: z.record(z.string(), sectionScoreSchema),
+  result: resultSchema.nullable(),
+});
+export type AttemptSummary = z.infer<typeof attemptSummarySchema>;
+
+/** `users/{uid}/testAttempts/{attemptId}`. */
+export const attemptSchema = attemptSummarySchema.extend({
+  /** The keys of this attempt's items. Null while in progress. */
+  answerKey: answerKeySchema.nullable(),
+  /** Answers that reached the server after the grace period, and were not counted. */
+  lateAnswers: answersSchema,
+});
+export type Attempt = z.infer<typeof attemptSchema>;
+
+export function getAttemptsPath(uid: string): string {
+  return `users/${uid}/testAttempts`;
+}
+
+export function isOverdue(attempt: Pick<Attempt, 'status' | 'deadlineAt'>, now: number): boolean {
+  return attempt.status === 'in_progress' && attempt.deadlineAt !== null && now >= attempt.deadlineAt;
+}
+
+export function hasUngradedWriting(result: AttemptResult): boolean {
+  return Object.values(result.itemPoints).includes(null);
+}
+
+export function listSectionScores(attempt: AttemptSummary): (SectionScore & { name: string })[] {
+  return Object.entries(attempt.scoreBySection)
+    .map(([name, score]) => ({ name, ...score }))
+    .sort((first, second) => first.order - second.order);
+}

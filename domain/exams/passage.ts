@@ -1,0 +1,18 @@
+export type PassageSegment = { type: 'text'; text: string } | { type: 'blank'; itemIndex: number };
+
+/** `{{1}}` is the blank of the group's first item, `{{2}}` that of its second, and so on. */
+const BLANK_PATTERN = /\{\{(\d+)\}\}/;
+
+export function parsePassage(passage: string): PassageSegment[] {
+  // With one capture group, `split` returns the captured numbers at the odd indexes.
+  return passage
+    .split(BLANK_PATTERN)
+    .map((part, index): PassageSegment =>
+      index % 2 === 1 ? { type: 'blank', itemIndex: Number(part) - 1 } : { type: 'text', text: part },
+    )
+    .filter((segment) => segment.type === 'blank' || segment.text !== '');
+}
+
+export function getBlankIndexes(passage: string): number[] {
+  return parsePassage(passage).flatMap((segment) => (segment.type === 'blank' ? [segment.itemIndex] : []));
+}

@@ -1,0 +1,26 @@
+import type { ExamContent, ExamGroup, ExamItem, ExamOption, ExamSection } from './paper';
+
+/** An item together with the group and the section that it belongs to. */
+export interface Question {
+  item: ExamItem;
+  group: ExamGroup;
+  section: ExamSection;
+}
+
+/** Lists the questions of one section in paper order, or of all sections if `sectionIndex` is null. */
+export function listQuestions(content: ExamContent, sectionIndex: number | null): Question[] {
+  return content.sections
+    .filter((_section, index) => sectionIndex === null || index === sectionIndex)
+    .flatMap((section) =>
+      section.groups.flatMap((group) => group.items.map((item) => ({ item, group, section }))),
+    );
+}
+
+export function getItemOptions(item: ExamItem, group: ExamGroup): ExamOption[] {
+  return item.options.length > 0 ? item.options : group.optionBank;
+}
+
+export function groupQuestionsBySection(questions: Question[]): [ExamSection, Question[]][] {
+  const sections = [...new Set(questions.map((question) => question.section))];
+  return sections.map((section) => [section, questions.filter((question) => question.section === section)]);
+}
