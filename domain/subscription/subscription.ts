@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { DAY_MS } from '@/domain/time/duration';
 import { timestampSchema } from '@/domain/time/timestampFields';
 
 export const PLANS = ['value', 'smart'] as const;
@@ -17,22 +18,60 @@ export const subscriptionStatusSchema = z.enum([
 export type SubscriptionStatus = z.infer<typeof subscriptionStatusSchema>;
 
 export const TRIAL_DAY_COUNT = 30;
+const GRACE_PERIOD_MS = 3 * DAY_MS;
 export const DAILY_AI_LIMITS: Record<Plan, number> = { value: 20, smart: 100 };
 
-/** `subscriptions/{uid}`. A user who has never subscribed has no document. */
-export const subscriptionSchema = z.object({
-  userId: z.string(),
+/** The whole state of one store subscription at one time. */
+export const subscriptionSnapshotSchema = z.object({
+  /** The store's id of the subscription, prefixed with the store's name. */
+  providerRef: z.string().min(1),
   plan: planSchema,
   status: subscriptionStatusSchema,
+  /** Null unless the current period is a free trial. */
   trialEndsAt: timestampSchema.nullable(),
+  /** The end of the last period that was paid for or free. For `past_due`, when the failed charge was due. */
   periodEndsAt: timestampSchema,
-  accessEndsAt: timestampSchema,
-  providerRef: z.string(),
-  /** When the store event behind this state occurred. */
+  /** When the store reported this state. */
   occurredAt: timestampSchema,
+});
+export type SubscriptionSnapshot = z.infer<typeof subscriptionSnapshotSchema>;
+
+/** `subscriptions/{uid}`. A user who has never subscribed has no document. */
+export const subscriptionSchema = subscriptionSnapshotSchema.extend({
+  userId: z.string(),
+  accessEndsAt: timestampSchema,
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
+export function getSubscriptionPath(uid: string): string {
+  return `subscriptions/${uid}`;
+}
+
+/** Returns when access ends if the store reports nothing further. */
+export function getAccessEndsAt(snapshot: Omit<SubscriptionSnapshot, 'providerRef' | 'plan'>): number {
+  switch (snapshot.status) {
+    case 'trialing':
+    case 'active':
+    case 'canceled':
+      return snapshot.trialEndsAt ?? snapshot.periodEndsAt;
+    case 'past_due':
+      return snapshot.periodEndsAt + GRACE_PERIOD_MS;
+    case 'none':
+    case 'expired':
+      // A refund ends a subscription before its period does.
+      return Math.min(snapshot.periodEndsAt, snapshot.occurredAt);
+  }
+}
+
 export function hasAccess(subscription: Pick<Subscription, 'accessEndsAt'> | null, now: number): boolean {
   return subscription !== null && now < subscription.accessEndsAt;
+}
+
+/** Returns the status to show. It is `expired` once access has ended, even if no event has said so yet. */
+export function getEffectiveStatus(
+  subscription: Pick<Subscription, 'status' | 'accessEndsAt'> | null,
+  now: number,
+): SubscriptionStatus {
+  if (subscription === null) return 'none';
+  return hasAccess(subscription, now) ? subscription.status : 'expired';
 }

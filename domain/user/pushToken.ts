@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+import { timestampSchema } from '@/domain/time/timestampFields';
+
+/** `users/{uid}/pushTokens/{deviceId}`: an APNs token on iOS, an FCM token on Android. */
+export const pushTokenSchema = z.object({
+  token: z.string(),
+  platform: z.enum(['ios', 'android']),
+  updatedAt: timestampSchema,
+});
+export type PushToken = z.infer<typeof pushTokenSchema>;
+export type PushPlatform = PushToken['platform'];

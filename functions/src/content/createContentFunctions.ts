@@ -1,0 +1,5 @@
+import type { FunctionDependencies } from '../core/FunctionDependencies';
+
+export function createContentFunctions(_dependencies: FunctionDependencies) {
+  return {};
+}

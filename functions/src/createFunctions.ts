@@ -1,0 +1,17 @@
+import { createAccountFunctions } from './account/createAccountFunctions';
+import { createContentFunctions } from './content/createContentFunctions';
+import type { FunctionDependencies } from './core/FunctionDependencies';
+import { createExamFunctions } from './exams/createExamFunctions';
+import { createSpeakingFunctions } from './speaking/createSpeakingFunctions';
+import { createWritingFunctions } from './writing/createWritingFunctions';
+
+/** Returns every Cloud Function by its deployed name. */
+export function createFunctions(dependencies: FunctionDependencies) {
+  return {
+    ...createAccountFunctions(dependencies),
+    ...createContentFunctions(dependencies),
+    ...createExamFunctions(dependencies),
+    ...createSpeakingFunctions(dependencies),
+    ...createWritingFunctions(dependencies),
+  };
+}

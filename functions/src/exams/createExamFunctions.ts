@@ -1,0 +1,5 @@
+import type { FunctionDependencies } from '../core/FunctionDependencies';
+
+export function createExamFunctions(_dependencies: FunctionDependencies) {
+  return {};
+}

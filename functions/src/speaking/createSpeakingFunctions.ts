@@ -1,0 +1,5 @@
+import type { FunctionDependencies } from '../core/FunctionDependencies';
+
+export function createSpeakingFunctions(_dependencies: FunctionDependencies) {
+  return {};
+}

@@ -1,0 +1,28 @@
+import type { Store } from '@/domain/subscription/submitPurchaseCallable';
+import type { SubscriptionSnapshot } from '@/domain/subscription/subscription';
+
+export interface VerifiedPurchase {
+  snapshot: SubscriptionSnapshot;
+  /** The token that the app handed to the store at checkout. Null for a purchase made outside the app. */
+  accountToken: string | null;
+  /** The `providerRef` of the subscription that this one replaced in a plan change, if any. */
+  replacedProviderRef: string | null;
+}
+
+export interface StoreNotification {
+  body: unknown;
+  authorizationHeader: string | undefined;
+}
+
+/**
+ * Establishes what a store says of a subscription. Both methods reject with `purchaseRefused` if their
+ * input is not authentic, and with `storeUnavailable` if the store cannot be asked.
+ */
+export interface PurchaseVerifier {
+  /** Verifies a receipt that the app sent. */
+  verifyReceipt(token: string): Promise<VerifiedPurchase>;
+  /** Verifies a request to the store's webhook. Returns null if it concerns no subscription. */
+  verifyNotification(notification: StoreNotification): Promise<VerifiedPurchase | null>;
+}
+
+export type PurchaseVerifiers = Record<Store, PurchaseVerifier>;
