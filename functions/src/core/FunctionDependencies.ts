@@ -14,6 +14,8 @@ export interface FunctionDependencies {
   purchaseVerifiers: PurchaseVerifiers;
   pushSenders: PushSenders;
   loadSpeechEngine: () => Promise<SpeechEngine>;
+  /** The absolute path of functions/models. */
+  modelDirectory: string;
   /** Returns the current time in epoch milliseconds. */
   getNow: () => number;
 }
