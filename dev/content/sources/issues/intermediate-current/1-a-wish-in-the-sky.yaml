@@ -28,11 +28,11 @@ script: |
   # night | One more wish | red-paper-lantern full-moon evergreen-tree
   Their own wish is simple: to protect both the tradition and the mountains. | 他們自己的願望很簡單：同時守護傳統與山林。
 words:
-  - lantern | n. | 燈籠；天燈 | red-paper-lantern
-  - signal | n. | 信號 | vertical-traffic-light
-  - flame | n. | 火焰 | fire
-  - wildlife | n. | 野生動物 | deer
-  - reward | n. | 獎勵 | coin
+  - lantern | noun | 燈籠；天燈 | red-paper-lantern
+  - signal | noun | 信號 | vertical-traffic-light
+  - flame | noun | 火焰 | fire
+  - wildlife | noun | 野生動物 | deer
+  - reward | noun | 獎勵 | coin
 explanations:
   - vocab | release | 釋放；施放 | release 是「放手讓它離開」，放天燈、野放動物都能用。用在電影或歌曲時，則是「發行」。 | They released the bird in the forest. | 他們在森林裡把那隻鳥放走了。
   - phrase | end up | 最後落得；結果 | 表示事先沒料到的結果。後面接地點或 V-ing，不接 to V。 | We missed the bus and ended up walking home. | 我們錯過公車，最後只好走路回家。

@@ -28,11 +28,11 @@ script: |
   That night, we stayed up late and recorded all her recipes in a notebook. | 那天晚上我們守歲，把她所有的食譜都記在筆記本裡。
   One day, we will pass them down to our own children. | 有一天，我們會把它們傳給自己的孩子。
 words:
-  - relative | n. | 親戚 | people-hugging
-  - wealth | n. | 財富 | money-bag
-  - frozen | adj. | 冷凍的 | ice
-  - recipe | n. | 食譜 | notebook
-  - disappointed | adj. | 失望的 | disappointed-face
+  - relative | noun | 親戚 | people-hugging
+  - wealth | noun | 財富 | money-bag
+  - frozen | adjective | 冷凍的 | ice
+  - recipe | noun | 食譜 | notebook
+  - disappointed | adjective | 失望的 | disappointed-face
 explanations:
   - vocab | gather | 聚集 | 人聚在一起時不需要受詞；加上受詞則是「收集」，如 gather information。名詞 gathering 是「聚會」。 | Our friends gather here every Friday. | 我們的朋友每週五都聚在這裡。
   - phrase | stand for | 象徵；代表 | 和 represent 意思相近，也可以用來問縮寫代表哪些字。 | The color red stands for good luck. | 紅色象徵好運。

@@ -28,11 +28,11 @@ script: |
   For Taiwanese people who live abroad, though, it is more than a popular drink. | 不過，對住在國外的台灣人來說，它不只是一種熱門飲料。
   When they feel homesick, one sip can take them straight back home. | 想家的時候，喝上一口就能立刻把他們帶回家鄉。
 words:
-  - invent | v. | 發明 | light-bulb
-  - ingredient | n. | 材料；食材 | salt
-  - overseas | adv. | 在海外 | airplane
-  - flavor | n. | 口味 | mango
-  - homesick | adj. | 想家的 | house-with-garden
+  - invent | verb | 發明 | light-bulb
+  - ingredient | noun | 材料；食材 | salt
+  - overseas | adverb | 在海外 | airplane
+  - flavor | noun | 口味 | mango
+  - homesick | adjective | 想家的 | house-with-garden
 explanations:
   - vocab | chewy | 有嚼勁的；Q 彈的 | 動詞 chew（咀嚼）加上 -y 變成形容詞。想跟外國朋友解釋台灣人說的「QQ 的」，用這個字最貼切。 | This bread is soft and chewy. | 這個麵包又軟又有嚼勁。
   - phrase | catch on | 流行起來 | 主詞是產品、想法或風潮，後面不接受詞。過去式是 caught on。 | The new game caught on with students. | 這款新遊戲在學生之間流行起來。

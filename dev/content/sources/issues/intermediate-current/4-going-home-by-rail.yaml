@@ -26,11 +26,11 @@ script: |
   # talk | I'm already here! | old-man-light automobile
   He replies that he has already been waiting at the station for an hour. | 他回覆說，他已經在車站等了一個小時。
 words:
-  - journey | n. | 旅程 | world-map
-  - passenger | n. | 乘客 | seat
-  - platform | n. | 月台 | station
-  - scenery | n. | 風景 | national-park
-  - reserve | v. | 預訂 | ticket
+  - journey | noun | 旅程 | world-map
+  - passenger | noun | 乘客 | seat
+  - platform | noun | 月台 | station
+  - scenery | noun | 風景 | national-park
+  - reserve | verb | 預訂 | ticket
 explanations:
   - vocab | commute | 通勤 | 指固定往返住家與公司或學校。也能當名詞，a long commute 是「很長的通勤路程」；通勤族是 commuter。 | She commutes to work by train. | 她搭火車通勤上班。
   - phrase | sell out | 賣光 | 主詞是票或商品。要說「已經賣完了」這個狀態，用 be sold out。 | The tickets sold out in ten minutes. | 票在十分鐘內就賣光了。

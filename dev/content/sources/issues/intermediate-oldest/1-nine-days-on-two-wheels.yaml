@@ -27,14 +27,14 @@ script: |
   # focus | What I remember most | red-heart banana sparkles
   I had expected to remember the views, but I remember the kindness of strangers most. | 我原以為會記得風景，但最難忘的卻是陌生人的善意。
 words:
-  - challenge | n. | 挑戰 | trophy
-  - muscle | n. | 肌肉 | flexed-biceps-light
-  - steep | adj. | 陡峭的 | mountain
-  - destination | n. | 目的地 | round-pushpin
-  - graduate | v. | 畢業 | graduation-cap
-  - helmet | n. | 安全帽 | rescue-workers-helmet
-  - encourage | v. | 鼓勵 | clapping-hands-light
-  - tunnel | n. | 隧道 | metro
+  - challenge | noun | 挑戰 | trophy
+  - muscle | noun | 肌肉 | flexed-biceps-light
+  - steep | adjective | 陡峭的 | mountain
+  - destination | noun | 目的地 | round-pushpin
+  - graduate | verb | 畢業 | graduation-cap
+  - helmet | noun | 安全帽 | rescue-workers-helmet
+  - encourage | verb | 鼓勵 | clapping-hands-light
+  - tunnel | noun | 隧道 | metro
 explanations:
   - vocab | exhausted | 筋疲力盡的 | 比 tired 更強烈。人覺得累用 exhausted，事情令人累用 exhausting。 | I was exhausted after the game. | 比賽後我累壞了。
   - phrase | set off | 出發 | 常用於較長的旅程。from 接起點，for 接目的地；set 的三態同形。 | We set off for the beach at six. | 我們六點出發去海邊。

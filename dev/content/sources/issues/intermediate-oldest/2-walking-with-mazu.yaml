@@ -25,14 +25,14 @@ script: |
   By the last day, almost everyone has sore feet and new friends. | 到了最後一天，幾乎每個人都雙腳痠痛，也都交到了新朋友。
   Many say that the walk has strengthened their faith in other people, too. | 許多人說，這段路也加深了他們對人的信心。
 words:
-  - pray | v. | 祈禱；祈求 | folded-hands-light
-  - generous | adj. | 慷慨的 | wrapped-gift
-  - dawn | n. | 黎明 | sunrise
-  - curious | adj. | 好奇的 | face-with-monocle
-  - century | n. | 世紀；一百年 | hourglass-done
-  - statue | n. | 雕像；神像 | moai
-  - promise | n. | 承諾 | handshake
-  - location | n. | 位置 | round-pushpin
+  - pray | verb | 祈禱；祈求 | folded-hands-light
+  - generous | adjective | 慷慨的 | wrapped-gift
+  - dawn | noun | 黎明 | sunrise
+  - curious | adjective | 好奇的 | face-with-monocle
+  - century | noun | 世紀；一百年 | hourglass-done
+  - statue | noun | 雕像；神像 | moai
+  - promise | noun | 承諾 | handshake
+  - location | noun | 位置 | round-pushpin
 explanations:
   - vocab | last | 持續；最後的 | 課文裡 last 出現兩次：lasts nine days 是動詞「持續」，the last day 是形容詞「最後的」。看位置就能分辨。 | The meeting lasted two hours. | 會議持續了兩個小時。
   - phrase | take part in | 參加 | 指實際投入活動或比賽。加入社團、成為會員則用 join。 | Fifty students took part in the race. | 五十名學生參加了賽跑。

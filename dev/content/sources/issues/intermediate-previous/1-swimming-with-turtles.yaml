@@ -25,14 +25,14 @@ script: |
   If you are lucky enough to meet a turtle, stay calm and let it pass. | 如果你有幸遇見海龜，請保持冷靜，讓牠游過去。
   After all, the ocean is its home, and you are only a guest. | 畢竟海洋是牠的家，你只是客人。
 words:
-  - coral | n. | 珊瑚 | coral
-  - ferry | n. | 渡輪 | ferry
-  - breathe | v. | 呼吸 | lungs
-  - attract | v. | 吸引 | magnet
-  - shallow | adj. | 淺的 | beach-with-umbrella
-  - surface | n. | 表面；水面 | water-wave
-  - illegal | adj. | 違法的 | prohibited
-  - volunteer | n. | 志工 | person-raising-hand-light
+  - coral | noun | 珊瑚 | coral
+  - ferry | noun | 渡輪 | ferry
+  - breathe | verb | 呼吸 | lungs
+  - attract | verb | 吸引 | magnet
+  - shallow | adjective | 淺的 | beach-with-umbrella
+  - surface | noun | 表面；水面 | water-wave
+  - illegal | adjective | 違法的 | prohibited
+  - volunteer | noun | 志工 | person-raising-hand-light
 explanations:
   - vocab | ban | 禁止 | 指用法令或規定正式禁止，常用被動 be banned。過去式要重複字尾 n。 | Smoking is banned in the station. | 車站內禁止吸菸。
   - phrase | feed on | 以……為食 | 用來說動物的主食，過去式是 fed on。說人吃什麼，用 eat 就好。 | These birds feed on small fish. | 這些鳥以小魚為食。

@@ -26,14 +26,14 @@ script: |
   Drivers may lose a few minutes, but most of them don't seem to mind. | 駕駛也許會多花幾分鐘，但多數人似乎並不介意。
   They understand that they are not the only ones on a long trip. | 他們明白，正在長途旅行的不只是自己。
 words:
-  - valley | n. | 山谷 | national-park
-  - insect | n. | 昆蟲 | lady-beetle
-  - route | n. | 路線 | world-map
-  - solution | n. | 解決辦法 | light-bulb
-  - escape | v. | 躲避；逃離 | person-running-light
-  - highway | n. | 高速公路；公路 | motorway
-  - researcher | n. | 研究人員 | scientist-light
-  - effort | n. | 努力 | flexed-biceps-light
+  - valley | noun | 山谷 | national-park
+  - insect | noun | 昆蟲 | lady-beetle
+  - route | noun | 路線 | world-map
+  - solution | noun | 解決辦法 | light-bulb
+  - escape | verb | 躲避；逃離 | person-running-light
+  - highway | noun | 高速公路；公路 | motorway
+  - researcher | noun | 研究人員 | scientist-light
+  - effort | noun | 努力 | flexed-biceps-light
 explanations:
   - vocab | migrate | 遷徙 | 指動物隨季節移動，名詞是 migration。人移民到另一個國家，則用 immigrate（移入）或 emigrate（移出）。 | Many birds migrate south in winter. | 許多鳥類冬天會往南遷徙。
   - phrase | come up with | 想出 | 後面接點子、計畫或答案。三個字要連在一起，不能拆開。 | She came up with a great idea. | 她想出了一個很棒的點子。
