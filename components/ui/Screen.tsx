@@ -1,0 +1,94 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { type ColumnWidth, spacing } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+
+import { ScreenBackground } from './ScreenBackground';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useScreenLayout } from './useScreenLayout';
+
+interface ScreenProps extends Pick<ScreenHeaderProps, 'title' | 'subtitle' | 'onBack'> {
+  header?: ScreenHeaderProps['variant'] | 'none';
+  headerTrailing?: ReactNode;
+  /** Stays under the header while the content scrolls. */
+  toolbar?: ReactNode;
+  /** The main action. It stays above the safe area and the keyboard. */
+  footer?: ReactNode;
+  width?: ColumnWidth;
+  /** `scroll` scrolls the column, `fixed` fills it, and `list` leaves the body to a ScreenList. */
+  body?: 'scroll' | 'fixed' | 'list';
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen({
+  header = 'back',
+  headerTrailing,
+  toolbar,
+  footer,
+  width,
+  body = 'scroll',
+  contentStyle,
+  scrollRef,
+  onRefresh,
+  isRefreshing = false,
+  children,
+  ...headerProps
+}: ScreenProps) {
+  const { colors } = useTheme();
+  const { columnStyle, safeAreaStyle, bottomInset } = useScreenLayout(width);
+  const paddingBottom = footer ? spacing.md : spacing.lg + bottomInset;
+  const bodyStyle = [columnStyle, styles.content, { paddingBottom }, contentStyle];
+  const refreshControl = onRefresh && (
+    <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} tintColor={colors.mutedText} />
+  );
+
+  return (
+    <ScreenBackground>
+      {/* Android is edge to edge, so its window does not resize for the keyboard either. */}
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, safeAreaStyle]}>
+        <View style={columnStyle}>
+          {header !== 'none' && <ScreenHeader variant={header} trailing={headerTrailing} {...headerProps} />}
+          {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        </View>
+        {body === 'scroll' && (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[styles.grow, bodyStyle]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {body === 'fixed' && <View style={[styles.fill, bodyStyle]}>{children}</View>}
+        {body === 'list' && <View style={styles.fill}>{children}</View>}
+        {footer ? (
+          <View style={[columnStyle, styles.footer, { paddingBottom: Math.max(bottomInset, spacing.lg) }]}>
+            {footer}
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </ScreenBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { gap: spacing.md, paddingTop: spacing.xs },
+  toolbar: { gap: spacing.sm, paddingBottom: spacing.sm },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+});

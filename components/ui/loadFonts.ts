@@ -1,0 +1,3 @@
+export function loadFonts(): void {
+  // Phones have nothing to load: the expo-font config plugin embeds assets/fonts in the binary.
+}

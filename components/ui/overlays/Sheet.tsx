@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { commonDictionary } from '@/constants/i18n/common';
+import { radii, spacing } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useDictionary } from '@/hooks/useDictionary';
+import { useLayout } from '@/hooks/useLayout';
+
+import { FadeIn } from '../FadeIn';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { OverlayOutlet } from './OverlayOutlet';
+
+interface SheetProps {
+  isVisible: boolean;
+  /** Called by the close button, the backdrop, Android's back button and Escape. */
+  onClose: () => void;
+  title: string;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet on phones and a centered panel on larger screens. Its content scrolls. */
+export function Sheet({ isVisible, onClose, title, footer, children }: SheetProps) {
+  const styles = useStyles();
+  const strings = useDictionary(commonDictionary);
+  const insets = useSafeAreaInsets();
+  const { isMedium } = useLayout();
+  if (!isVisible) return null;
+
+  const paddingBottom = isMedium ? spacing.lg : Math.max(insets.bottom, spacing.lg);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, isMedium && styles.centered]}>
+        <FadeIn offset={spacing.xxl} style={[styles.sheet, isMedium && styles.panel, { paddingBottom }]}>
+          <View style={styles.header}>
+            <Text role="heading" variant="subheading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton variant="plain" icon="close" label={strings.close} onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.content}>{footer}</View> : null}
+        </FadeIn>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+      </KeyboardAvoidingView>
+      <OverlayOutlet isInSheet />
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centered: { justifyContent: 'center' },
+  backdrop: { backgroundColor: colors.backdrop },
+  sheet: {
+    zIndex: 1,
+    width: '100%',
+    maxHeight: '88%',
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  panel: { maxWidth: 520, borderRadius: radii.sheet },
+  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+}));

@@ -1,0 +1,7 @@
+import { useContext } from 'react';
+
+import { AppearanceContext } from './AppearanceContext';
+
+export function useReducedMotion(): boolean {
+  return useContext(AppearanceContext).isMotionReduced;
+}
