@@ -38,3 +38,8 @@ export class AppError extends Error {
 export function getErrorCode(error: unknown): AppErrorCode {
   return error instanceof AppError ? error.code : 'unknown';
 }
+
+/** Returns true if the request did not reach the server, so that the same request may succeed later. */
+export function isConnectionError(error: unknown): boolean {
+  return getErrorCode(error) === 'offline' || getErrorCode(error) === 'timeout';
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { timeRangeSchema } from '@/domain/subtitles/cue';
 import { timestampSchema } from '@/domain/time/timestampFields';
 
 /**
@@ -17,7 +18,9 @@ export const watchProgressSchema = z.object({
   thumbnailKey: z.string(),
   durationSec: z.number().int(),
   positionSec: z.number().int(),
+  /** The total length of `playedRanges`. */
   playedSec: z.number().int(),
+  playedRanges: z.array(timeRangeSchema).max(100),
   completed: z.boolean().default(false),
   completedAt: timestampSchema.nullable().default(null),
   updatedAt: timestampSchema,

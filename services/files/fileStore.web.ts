@@ -1,0 +1,65 @@
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+
+import { AppError } from '@/domain/AppError';
+
+import type { FileDownload, FileStore } from './FileStore.types';
+
+const files = createStore('moonread-files', 'files');
+
+async function fetchBlob({ url, signal, onProgress }: FileDownload): Promise<Blob> {
+  const response = await fetch(url, { signal });
+  if (!response.ok || !response.body) throw new Error(`The server answered with status ${response.status}.`);
+  const totalByteCount = Number(response.headers.get('Content-Length'));
+  let receivedByteCount = 0;
+  const progressStream = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, controller) {
+      receivedByteCount += chunk.length;
+      onProgress(totalByteCount > 0 ? receivedByteCount / totalByteCount : 0);
+      controller.enqueue(chunk);
+    },
+  });
+  return new Response(response.body.pipeThrough(progressStream), { headers: response.headers }).blob();
+}
+
+async function createObjectUrl(localPath: string): Promise<string | null> {
+  const blob = await get<Blob>(localPath, files);
+  return blob ? URL.createObjectURL(blob) : null;
+}
+
+export const fileStore: FileStore = {
+  async getFreeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+
+  async downloadFile(download) {
+    const { localPath, signal } = download;
+    const blob = await fetchBlob(download).catch((error) => {
+      throw new AppError(signal.aborted ? 'canceled' : 'offline', `Downloading ${localPath} failed.`, {
+        cause: error,
+      });
+    });
+    await set(localPath, blob, files).catch((error) => {
+      throw new AppError('notEnoughStorage', `Storing ${localPath} failed.`, { cause: error });
+    });
+  },
+
+  getFileUri: createObjectUrl,
+
+  /** A browser shares a file by saving it, which works on every desktop and phone. */
+  async shareFile(localPath, fileName) {
+    const objectUrl = await createObjectUrl(localPath);
+    if (!objectUrl) throw new AppError('notFound', `No file at ${localPath}.`);
+    Object.assign(document.createElement('a'), { href: objectUrl, download: fileName }).click();
+  },
+
+  deleteFile: (localPath) => del(localPath, files),
+
+  async deleteDirectory(localPath) {
+    const storedPaths = await keys<string>(files);
+    await delMany(
+      storedPaths.filter((storedPath) => storedPath.startsWith(`${localPath}/`)),
+      files,
+    );
+  },
+};

@@ -1,0 +1,158 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { getErrorCode, type AppErrorCode } from '@/domain/AppError';
+import { clampWriteTime, type QueuedWrite } from '@/domain/sync/queuedWrite';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/duration';
+import type { ServerClock } from '@/services/clock/loadServerClock';
+import type { Connectivity } from '@/services/connectivity/Connectivity';
+import type { Database } from '@/services/database/Database';
+import { logError } from '@/services/logError';
+
+import type { PendingWrites } from './PendingWrites';
+
+const BATCH_SIZE = 20;
+const FIRST_RETRY_DELAY_MS = SECOND_MS;
+const MAX_RETRY_DELAY_MS = MINUTE_MS;
+
+/** The server's final answers. Sending the same write again would get the same one. */
+const REJECTION_CODES: AppErrorCode[] = ['accessDenied', 'invalidInput'];
+
+export interface WriteQueueState {
+  writes: QueuedWrite[];
+  /** True when the last write could not be stored, so that it would be lost if the app were killed. */
+  hasStorageFailed: boolean;
+}
+
+interface WriteQueueOptions {
+  pendingWrites: PendingWrites;
+  database: Pick<Database, 'sendWrite'>;
+  connectivity: Connectivity;
+  clock: ServerClock;
+  onAccepted(writes: QueuedWrite[]): void;
+  onRejected(write: QueuedWrite): void;
+}
+
+/** Returns the next writes to send together: at most one per document, so that its writes keep their order. */
+function selectBatch(writes: QueuedWrite[], skippedPaths: ReadonlySet<string>): QueuedWrite[] {
+  const batch = new Map<string, QueuedWrite>();
+  for (const write of writes) {
+    if (!skippedPaths.has(write.path) && !batch.has(write.path)) batch.set(write.path, write);
+    if (batch.size === BATCH_SIZE) break;
+  }
+  return [...batch.values()];
+}
+
+/** Sends one user's writes to the server, and keeps each on the device until the server has answered. */
+export class WriteQueue {
+  readonly store: StoreApi<WriteQueueState>;
+  private readonly unsubscribeConnectivity: () => void;
+  private activeFlush: Promise<void> | null = null;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private isStopped = false;
+
+  constructor(private readonly options: WriteQueueOptions) {
+    this.store = createStore<WriteQueueState>(() => ({
+      writes: options.pendingWrites.list(),
+      hasStorageFailed: false,
+    }));
+    this.unsubscribeConnectivity = options.connectivity.subscribe(() => void this.flush());
+  }
+
+  enqueue(write: QueuedWrite): void {
+    if (this.isStopped) return;
+    this.options.pendingWrites.add(write).then(
+      () => this.setStorageFailed(false),
+      (error) => {
+        logError(`Storing the write to ${write.path}`, error);
+        this.setStorageFailed(true);
+      },
+    );
+    this.publishWrites();
+    if (this.retryTimer === undefined) void this.flush();
+  }
+
+  /** Tries to send every pending write now. Never rejects: what could not be sent stays in `store`. */
+  async flush(): Promise<void> {
+    this.activeFlush ??= this.sendPendingWrites().finally(() => {
+      this.activeFlush = null;
+      this.scheduleRetry();
+    });
+    await this.activeFlush;
+  }
+
+  /** Stops sending. Pending writes stay on the device for the user's next sign-in. */
+  stop(): void {
+    this.isStopped = true;
+    this.unsubscribeConnectivity();
+    clearTimeout(this.retryTimer);
+  }
+
+  private canSend(): boolean {
+    return (
+      !this.isStopped &&
+      this.options.connectivity.getState().isOnline &&
+      this.store.getState().writes.length > 0
+    );
+  }
+
+  private async sendPendingWrites(): Promise<void> {
+    const failedPaths = new Set<string>();
+    try {
+      while (this.canSend()) {
+        await this.options.clock.synchronize();
+        const batch = selectBatch(this.options.pendingWrites.list(), failedPaths);
+        if (batch.length === 0 || this.isStopped) return;
+        const failedWrites = await this.sendBatch(batch);
+        failedWrites.forEach(({ path }) => failedPaths.add(path));
+      }
+    } catch (error) {
+      logError('Flushing the write queue', error);
+    }
+  }
+
+  /** Sends `batch` and returns the writes that got no final answer. */
+  private async sendBatch(batch: QueuedWrite[]): Promise<QueuedWrite[]> {
+    const { database, clock, pendingWrites, onAccepted, onRejected } = this.options;
+    const sentWrites = batch.map((write) => clampWriteTime(write, clock.getTime()));
+    const results = await Promise.allSettled(sentWrites.map((write) => database.sendWrite(write)));
+    // After sign-out a refusal only means that the request carried no token.
+    if (this.isStopped) return batch;
+
+    const errorCodes = results.map((result) =>
+      result.status === 'rejected' ? getErrorCode(result.reason) : null,
+    );
+    const rejectedWrites = batch.filter((_, index) =>
+      REJECTION_CODES.some((code) => code === errorCodes[index]),
+    );
+    const acceptedWrites = batch.filter((_, index) => errorCodes[index] === null);
+    const answeredWrites = [...acceptedWrites, ...rejectedWrites];
+
+    onAccepted(sentWrites.filter((_, index) => errorCodes[index] === null));
+    rejectedWrites.forEach((write) => onRejected(write));
+    const removals = answeredWrites.map((write) => pendingWrites.remove(write));
+    this.publishWrites();
+    await Promise.all(removals);
+    return batch.filter((write) => !answeredWrites.includes(write));
+  }
+
+  private scheduleRetry(): void {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
+    if (!this.canSend()) {
+      this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+      return;
+    }
+    this.retryTimer = setTimeout(() => void this.flush(), this.retryDelayMs);
+    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  private publishWrites(): void {
+    this.store.setState({ writes: this.options.pendingWrites.list() });
+  }
+
+  private setStorageFailed(hasStorageFailed: boolean): void {
+    if (hasStorageFailed !== this.store.getState().hasStorageFailed)
+      this.store.setState({ hasStorageFailed });
+  }
+}
