@@ -4,7 +4,7 @@ declare module '*.webp' {
   export default assetId;
 }
 
-declare module '*.woff2' {
+declare module '*.ttf' {
   const assetId: number;
   export default assetId;
 }

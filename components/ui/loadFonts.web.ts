@@ -1,9 +1,9 @@
 import { FontDisplay, loadAsync } from 'expo-font';
 
-import displayFont from '@/assets/fonts/Fraunces-Bold.woff2';
-import phoneticFont from '@/assets/fonts/NotoSans-Regular.woff2';
-import boldFont from '@/assets/fonts/NotoSansTC-Bold.woff2';
-import regularFont from '@/assets/fonts/NotoSansTC-Regular.woff2';
+import displayFont from '@/assets/fonts/Fraunces-Bold.ttf';
+import phoneticFont from '@/assets/fonts/NotoSans-Regular.ttf';
+import boldFont from '@/assets/fonts/NotoSansTC-Bold.ttf';
+import regularFont from '@/assets/fonts/NotoSansTC-Regular.ttf';
 import { fontNames } from '@/constants/typography';
 
 /** Registers the fonts without waiting for them: text shows in a fallback font until each arrives. */

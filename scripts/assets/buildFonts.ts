@@ -38,12 +38,7 @@ const LICENSE_NAME_IDS = [13, 14];
 export async function buildFonts(): Promise<void> {
   for (const { name, source, text } of fonts) {
     const font = await readFile(require.resolve(`@expo-google-fonts/${source}`));
-    for (const [extension, targetFormat] of [
-      ['ttf', 'truetype'],
-      ['woff2', 'woff2'],
-    ] as const) {
-      const subset = await subsetFont(font, text, { targetFormat, preserveNameIds: LICENSE_NAME_IDS });
-      await writeFile(`${OUTPUT_DIRECTORY}/${name}.${extension}`, subset);
-    }
+    const subset = await subsetFont(font, text, { preserveNameIds: LICENSE_NAME_IDS });
+    await writeFile(`${OUTPUT_DIRECTORY}/${name}.ttf`, subset);
   }
 }
