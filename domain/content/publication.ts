@@ -12,3 +12,6 @@ export const publishedDocumentSchema = z.object({
 
 export const bilingualTextSchema = z.object({ en: z.string(), zh: z.string() });
 export type BilingualText = z.infer<typeof bilingualTextSchema>;
+
+/** The fields of `Document` that a content kind builds. Publication adds the rest. */
+export type DocumentFields<Document> = Omit<Document, keyof z.infer<typeof publishedDocumentSchema>>;

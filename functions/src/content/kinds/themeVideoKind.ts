@@ -1,0 +1,43 @@
+import { createSearchTokens } from '@/domain/content/searchTokens';
+import type { ThemeVideo, ThemeVideoContent } from '@/domain/content/themeVideo';
+import type { DocumentFields } from '@/domain/content/publication';
+import { findMissingWords } from '@/domain/glossary/findMissingWords';
+import { createGlossaryIndex } from '@/domain/glossary/glossaryIndex';
+import { themeVideoSourceSchema } from '@/domain/publishing/themeVideoSource';
+
+import { defineContentKind } from '../ContentKind';
+import { buildExplanations } from './buildExplanations';
+import { buildGlossaryEntry, selectUsedEntries } from './buildGlossary';
+import { readCues } from './readCues';
+
+export const themeVideoKind = defineContentKind({
+  name: 'themeVideos',
+  ownerCollection: 'themeVideos',
+  sourceSchema: themeVideoSourceSchema,
+  getTitle: ({ title, titleZh }) => `${title}｜${titleZh}`,
+
+  async build(source, context) {
+    const { category, year, level, title, titleZh, durationSec, thumbnailKey, videoKey } = source;
+    const header = { category, year, level, title, titleZh, durationSec, thumbnailKey };
+    const cues = await readCues(source, [], context);
+    const texts = cues.map((cue) => cue.en);
+    const glossary = source.glossary.map((entry) => buildGlossaryEntry(entry, null));
+    context.reportMissingWords(findMissingWords(texts, createGlossaryIndex(glossary)));
+
+    const video: DocumentFields<ThemeVideo> = {
+      ...header,
+      searchTokens: createSearchTokens([title, titleZh]),
+    };
+    const content: DocumentFields<ThemeVideoContent> = {
+      ...header,
+      videoKey,
+      cues,
+      glossary: selectUsedEntries(glossary, texts),
+      explanations: buildExplanations(source, cues),
+    };
+    return [
+      { path: `themeVideos/${context.contentId}`, data: video },
+      { path: `themeVideoContents/${context.contentId}`, data: content },
+    ];
+  },
+});

@@ -1,0 +1,3 @@
+import type { ContentKind } from '../ContentKind';
+
+export const writingKinds: ContentKind[] = [];
