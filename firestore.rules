@@ -2,6 +2,179 @@ rules_version = '2';
 
 service cloud.firestore {
   match /databases/{database}/documents {
+    // Whatever no rule allows is denied. The functions use the Admin SDK, which bypasses these rules.
 
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function isOwner(uid) {
+      return isSignedIn() && request.auth.uid == uid;
+    }
+
+    // The role is a custom claim, which only the server can set.
+    function isEditor() {
+      return isSignedIn() && request.auth.token.get('editor', false) == true;
+    }
+
+    function hasAccess() {
+      return isSignedIn()
+        && exists(/databases/$(database)/documents/subscriptions/$(request.auth.uid))
+        && get(/databases/$(database)/documents/subscriptions/$(request.auth.uid)).data.accessEndsAt > request.time;
+    }
+
+    // The profile must exist, so that a deleted account's other devices cannot recreate its records.
+    function canOwnerWrite(uid) {
+      return isOwner(uid) && exists(/databases/$(database)/documents/users/$(uid));
+    }
+
+    function hasOnlyFields(fieldNames) {
+      return request.resource.data.keys().hasOnly(fieldNames);
+    }
+
+    // On a create, every field counts as changed.
+    function changesOnlyFields(fieldNames) {
+      return request.resource.data.diff(resource == null ? {} : resource.data).affectedKeys().hasOnly(fieldNames);
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    function isIntegerBetween(value, minimum, maximum) {
+      return value is int && value >= minimum && value <= maximum;
+    }
+
+    // The margin allows for error in a device's estimate of the server's clock.
+    function isEventTime(value) {
+      return value is timestamp && value <= request.time + duration.value(5, 'm');
+    }
+
+    // The latest updatedAt wins. An equal one is accepted, so that a write can be retried.
+    function isLatestWrite() {
+      return isEventTime(request.resource.data.updatedAt)
+        && (resource == null || request.resource.data.updatedAt >= resource.data.updatedAt);
+    }
+
+    function getMarkerPath(uid, markerId) {
+      return /databases/$(database)/documents/users/$(uid)/deletions/$(markerId);
+    }
+
+    function isAfterMarker(markerPath, eventTime) {
+      return !exists(markerPath) || eventTime > get(markerPath).data.deletedAt;
+    }
+
+    // Whether eventTime is later than the deletion of this record and of its whole collection.
+    function isAfterDeletion(uid, collection, recordId, eventTime) {
+      return isAfterMarker(getMarkerPath(uid, collection + '_' + recordId), eventTime)
+        && isAfterMarker(getMarkerPath(uid, collection), eventTime);
+    }
+
+    // A create or update from a device's write queue.
+    function canSyncRecord(uid, collection, recordId) {
+      return canOwnerWrite(uid)
+        && isLatestWrite()
+        && isAfterDeletion(uid, collection, recordId, request.resource.data.updatedAt);
+    }
+
+    // A record with updatedAt is deleted in one batch with its marker, and outlives an older deletion.
+    function canDeleteRecord(uid, collection, recordId) {
+      return canOwnerWrite(uid)
+        && (resource == null
+          || !('updatedAt' in resource.data)
+          || getAfter(getMarkerPath(uid, collection + '_' + recordId)).data.deletedAt >= resource.data.updatedAt);
+    }
+
+    match /users/{uid} {
+      function isValidPreferences(profile) {
+        return profile.level in [null, 'beginner', 'intermediate', 'upper']
+          && profile.goal in [null, 'general', 'exam', 'work']
+          && profile.language in ['zh-TW', 'en']
+          && profile.notifyNewIssue is bool
+          && profile.notifyReminder is bool
+          && profile.reminderTime.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+      }
+
+      allow get: if isOwner(uid);
+      allow update: if isOwner(uid)
+        && changesOnlyFields(['level', 'goal', 'language', 'notifyNewIssue', 'notifyReminder', 'reminderTime', 'updatedAt'])
+        && isValidPreferences(request.resource.data)
+        && isLatestWrite();
+    }
+
+    match /subscriptions/{uid} {
+      allow get: if isOwner(uid);
+    }
+
+    match /users/{uid}/aiUsage/{taipeiDate} {
+      allow read: if isOwner(uid);
+    }
+
+    match /users/{uid}/deletions/{markerId} {
+      allow read: if isOwner(uid);
+      allow create, update: if canOwnerWrite(uid)
+        && isText(markerId, 256)
+        && hasOnlyFields(['deletedAt'])
+        && isEventTime(request.resource.data.deletedAt)
+        && (resource == null || request.resource.data.deletedAt >= resource.data.deletedAt);
+    }
+
+    match /users/{uid}/watchProgress/{mediaId} {
+      function isValidPosition(progress) {
+        return changesOnlyFields(['mediaId', 'kind', 'issueId', 'title', 'thumbnailKey', 'durationSec', 'positionSec', 'playedSec', 'playedRanges', 'updatedAt'])
+          && progress.mediaId == mediaId
+          && progress.kind in ['lesson', 'theme']
+          && (progress.issueId == null || isText(progress.issueId, 128))
+          && isText(progress.title, 300)
+          && isText(progress.thumbnailKey, 512)
+          && isIntegerBetween(progress.durationSec, 0, 86400)
+          && isIntegerBetween(progress.positionSec, 0, 86400)
+          && isIntegerBetween(progress.playedSec, 0, 31536000)
+          && progress.get('playedRanges', []) is list
+          && progress.get('playedRanges', []).size() <= 100;
+      }
+
+      // Completion carries no updatedAt, so a newer position from another device does not refuse it.
+      function isValidCompletion(progress) {
+        return changesOnlyFields(['completed', 'completedAt'])
+          && progress.completed == true
+          && isEventTime(progress.completedAt)
+          && isAfterDeletion(uid, 'watchProgress', mediaId, progress.completedAt);
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canSyncRecord(uid, 'watchProgress', mediaId) && isValidPosition(request.resource.data);
+      allow update: if canOwnerWrite(uid) && isValidCompletion(request.resource.data);
+      allow delete: if canDeleteRecord(uid, 'watchProgress', mediaId);
+    }
+
+    match /users/{uid}/studyDays/{studyDayId} {
+      function isValidStudyDay(studyDay) {
+        return hasOnlyFields(['date', 'deviceId', 'studySec', 'streakDayCount', 'updatedAt'])
+          && studyDay.date.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+          && isText(studyDay.deviceId, 128)
+          && studyDayId == studyDay.date + '_' + studyDay.deviceId
+          && isIntegerBetween(studyDay.studySec, 0, 86400)
+          && isIntegerBetween(studyDay.streakDayCount, 0, 36500);
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canSyncRecord(uid, 'studyDays', studyDayId) && isValidStudyDay(request.resource.data);
+      allow delete: if canDeleteRecord(uid, 'studyDays', studyDayId);
+    }
+
+    match /users/{uid}/pushTokens/{deviceId} {
+      function isValidPushToken(pushToken) {
+        return hasOnlyFields(['token', 'platform', 'updatedAt'])
+          && isText(pushToken.token, 1024)
+          && pushToken.token.matches('[A-Za-z0-9_:.-]+')
+          && pushToken.platform in ['ios', 'android'];
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canSyncRecord(uid, 'pushTokens', deviceId) && isValidPushToken(request.resource.data);
+      // Sign-out must be able to remove a token, whatever its updatedAt.
+      allow delete: if isOwner(uid);
+    }
   }
 }
