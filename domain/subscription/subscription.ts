@@ -75,3 +75,7 @@ export function getEffectiveStatus(
   if (subscription === null) return 'none';
   return hasAccess(subscription, now) ? subscription.status : 'expired';
 }
+
+export function buildSubscription(userId: string, snapshot: SubscriptionSnapshot): Subscription {
+  return subscriptionSchema.parse({ ...snapshot, userId, accessEndsAt: getAccessEndsAt(snapshot) });
+}

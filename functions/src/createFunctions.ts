@@ -2,7 +2,9 @@ import { createAccountFunctions } from './account/createAccountFunctions';
 import { createContentFunctions } from './content/createContentFunctions';
 import type { FunctionDependencies } from './core/FunctionDependencies';
 import { createExamFunctions } from './exams/createExamFunctions';
+import { createMediaFunctions } from './media/createMediaFunctions';
 import { createSpeakingFunctions } from './speaking/createSpeakingFunctions';
+import { createSubscriptionFunctions } from './subscription/createSubscriptionFunctions';
 import { createWritingFunctions } from './writing/createWritingFunctions';
 
 /** Returns every Cloud Function by its deployed name. */
@@ -11,7 +13,9 @@ export function createFunctions(dependencies: FunctionDependencies) {
     ...createAccountFunctions(dependencies),
     ...createContentFunctions(dependencies),
     ...createExamFunctions(dependencies),
+    ...createMediaFunctions(dependencies),
     ...createSpeakingFunctions(dependencies),
+    ...createSubscriptionFunctions(dependencies),
     ...createWritingFunctions(dependencies),
   };
 }

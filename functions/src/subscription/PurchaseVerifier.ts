@@ -1,12 +1,10 @@
+import type { Purchase } from '@/domain/subscription/purchases';
 import type { Store } from '@/domain/subscription/submitPurchaseCallable';
-import type { SubscriptionSnapshot } from '@/domain/subscription/subscription';
 
 export interface VerifiedPurchase {
-  snapshot: SubscriptionSnapshot;
+  purchase: Purchase;
   /** The token that the app handed to the store at checkout. Null for a purchase made outside the app. */
   accountToken: string | null;
-  /** The `providerRef` of the subscription that this one replaced in a plan change, if any. */
-  replacedProviderRef: string | null;
 }
 
 export interface StoreNotification {

@@ -1,0 +1,3 @@
+export default async function stopTestEmulators(): Promise<void> {
+  await globalThis.testEmulators?.stop();
+}
