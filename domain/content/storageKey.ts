@@ -5,7 +5,7 @@ export const STORAGE_AREAS = ['covers', 'previews', 'content'] as const;
 export type StorageArea = (typeof STORAGE_AREAS)[number];
 
 /** The collections whose documents own media files. */
-const OWNER_COLLECTIONS = ['issues', 'themeVideos', 'examPapers', 'tutorPrompts'] as const;
+export const OWNER_COLLECTIONS = ['issues', 'themeVideos', 'examPapers', 'tutorPrompts'] as const;
 export type OwnerCollection = (typeof OWNER_COLLECTIONS)[number];
 
 /** The parts of the key `{area}/{collection}/{documentId}/{fileName}`. */

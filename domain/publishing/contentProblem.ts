@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { localizedTextSchema, type LocalizedText } from '@/domain/language';
 
-const fieldPathSchema = z.array(z.union([z.string(), z.number()]));
+export const fieldPathSchema = z.array(z.union([z.string(), z.number()]));
 export type FieldPath = z.infer<typeof fieldPathSchema>;
 
 /** A reason to refuse a content item, at the source field that causes it. */
