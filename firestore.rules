@@ -176,5 +176,55 @@ service cloud.firestore {
       // Sign-out must be able to remove a token, whatever its updatedAt.
       allow delete: if isOwner(uid);
     }
+
+    // The catalog shows titles, covers and previews. A document that is scheduled or withdrawn is hidden.
+    function isCatalogReadable() {
+      return isSignedIn() && resource.data.isPublished == true;
+    }
+
+    function isPaidContentReadable() {
+      return isCatalogReadable() && hasAccess();
+    }
+
+    match /issues/{issueId} {
+      allow read: if isCatalogReadable();
+    }
+
+    match /lessons/{lessonId} {
+      allow read: if isCatalogReadable();
+    }
+
+    match /themeVideos/{videoId} {
+      allow read: if isCatalogReadable();
+    }
+
+    match /lessonContents/{lessonId} {
+      allow read: if isPaidContentReadable();
+    }
+
+    match /themeVideoContents/{videoId} {
+      allow read: if isPaidContentReadable();
+    }
+
+    match /ebookIssues/{issueId} {
+      allow read: if isPaidContentReadable();
+    }
+
+    match /tutorPrompts/{promptId} {
+      allow read: if isPaidContentReadable();
+    }
+
+    // Editors read these in the back office, and change them only through functions.
+    match /contentItems/{itemId} {
+      allow read: if isEditor();
+    }
+
+    match /contentSources/{itemId} {
+      allow read: if isEditor();
+    }
+
+    match /mistakeReports/{reportId} {
+      allow read: if isEditor();
+    }
   }
 }
