@@ -26,21 +26,19 @@ export type SectionScore = z.infer<typeof sectionScoreSchema>;
 const itemPointsSchema = z.record(z.string(), z.number().nullable());
 export type ItemPoints = z.infer<typeof itemPointsSchema>;
 
-const resultSchema = z.object({
+/** Empty and zero while the attempt is in progress. */
+const attemptScoreSchema = z.object({
+  /** By section name. */
+  scoreBySection: z.record(z.string(), sectionScoreSchema),
   points: z.number(),
   maxPoints: z.number(),
   scaleScore: scaleScoreSchema.nullable(),
   itemPoints: itemPointsSchema,
 });
-export type AttemptResult = z.infer<typeof resultSchema>;
-
-export interface AttemptScore {
-  scoreBySection: Record<string, SectionScore>;
-  result: AttemptResult;
-}
+export type AttemptScore = z.infer<typeof attemptScoreSchema>;
 
 /** The part of an attempt that lists show. It holds no paid content, so it may be cached on the device. */
-export const attemptSummarySchema = z.object({
+export const attemptSummarySchema = attemptScoreSchema.extend({
   id: z.string(),
   userId: z.string(),
   paperId: z.string(),
@@ -59,9 +57,6 @@ export const attemptSummarySchema = z.object({
   /** Null for practice, which is untimed. */
   deadlineAt: timestampSchema.nullable(),
   submittedAt: timestampSchema.nullable(),
-  /** By section name. Empty while in progress. */
-  scoreBySection: z.record(z.string(), sectionScoreSchema),
-  result: resultSchema.nullable(),
 });
 export type AttemptSummary = z.infer<typeof attemptSummarySchema>;
 
@@ -78,15 +73,19 @@ export function getAttemptsPath(uid: string): string {
   return `users/${uid}/testAttempts`;
 }
 
+export function getAttemptPath(uid: string, attemptId: string): string {
+  return `${getAttemptsPath(uid)}/${attemptId}`;
+}
+
 export function isOverdue(attempt: Pick<Attempt, 'status' | 'deadlineAt'>, now: number): boolean {
   return attempt.status === 'in_progress' && attempt.deadlineAt !== null && now >= attempt.deadlineAt;
 }
 
-export function hasUngradedWriting(result: AttemptResult): boolean {
-  return Object.values(result.itemPoints).includes(null);
+export function hasUngradedWriting(score: AttemptScore): boolean {
+  return Object.values(score.itemPoints).includes(null);
 }
 
-export function listSectionScores(attempt: AttemptSummary): (SectionScore & { name: string })[] {
+export function listSectionScores(attempt: AttemptScore): (SectionScore & { name: string })[] {
   return Object.entries(attempt.scoreBySection)
     .map(([name, score]) => ({ name, ...score }))
     .sort((first, second) => first.order - second.order);

@@ -38,7 +38,10 @@ export function createAttempt({ id, userId, paper, content, sectionIndex, now }:
     deadlineAt: section === null ? now + paper.timeLimitMin * MINUTE_MS : null,
     submittedAt: null,
     scoreBySection: {},
-    result: null,
+    points: 0,
+    maxPoints: 0,
+    scaleScore: null,
+    itemPoints: {},
     answerKey: null,
     lateAnswers: {},
   };
@@ -86,4 +89,11 @@ export function finishAttempt(attempt: Attempt, submission: Submission): Attempt
       transcripts: pickEntries(answerKey.transcripts, groupIds),
     },
   };
+}
+
+/** Keeps answers that arrive after scoring, such as from a second device, for the review to show. */
+export function recordLateAnswers(attempt: Attempt, unsentAnswers: Answers): Attempt {
+  const changedAnswers = getChangedAnswers(attempt, unsentAnswers);
+  if (Object.keys(changedAnswers).length === 0) return attempt;
+  return { ...attempt, lateAnswers: { ...attempt.lateAnswers, ...changedAnswers } };
 }

@@ -16,6 +16,7 @@ export const startAttemptCallable = defineCallable({
   }),
   responseSchema: attemptSchema,
 });
+export type StartAttemptRequest = z.infer<typeof startAttemptCallable.requestSchema>;
 
 /** Scores the attempt once. Later calls return the stored result. */
 export const submitAttemptCallable = defineCallable({
@@ -28,3 +29,4 @@ export const submitAttemptCallable = defineCallable({
   }),
   responseSchema: attemptSchema,
 });
+export type SubmitAttemptRequest = z.infer<typeof submitAttemptCallable.requestSchema>;

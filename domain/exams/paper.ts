@@ -56,7 +56,7 @@ const sectionSchema = z.object({
 });
 export type ExamSection = z.infer<typeof sectionSchema>;
 
-/** `examContents/{getVersionId(...)}`: the questions of one version, without their answers. */
+/** The questions of one version, without their answers. */
 export const examContentSchema = z.object({
   paperId: z.string(),
   scale: scaleSchema,
@@ -73,7 +73,7 @@ const itemKeySchema = z.object({
 });
 export type ItemKey = z.infer<typeof itemKeySchema>;
 
-/** `answerKeys/{getAnswerKeyId(...)}`, which no client can read. */
+/** The answers of one version, which no client can read. */
 export const answerKeySchema = z.object({
   /** By item id. */
   items: z.record(z.string(), itemKeySchema),
@@ -82,13 +82,17 @@ export const answerKeySchema = z.object({
 });
 export type AnswerKey = z.infer<typeof answerKeySchema>;
 
-/** Each version of a paper has documents of its own, so an edit never reaches an existing attempt. */
-export function getVersionId(paperId: string, version: string): string {
-  return `${paperId}_${version}`;
+export function getPaperPath(paperId: string): string {
+  return `examPapers/${paperId}`;
 }
 
-export function getAnswerKeyId(paperId: string, version: string): string {
-  return `exam_${getVersionId(paperId, version)}`;
+/** Each version of a paper has documents of its own, so an edit never reaches an existing attempt. */
+export function getContentPath(paperId: string, version: string): string {
+  return `examContents/${paperId}_${version}`;
+}
+
+export function getAnswerKeyPath(paperId: string, version: string): string {
+  return `answerKeys/exam_${paperId}_${version}`;
 }
 
 export function countPaperItems(paper: ExamPaper): number {

@@ -53,12 +53,10 @@ export function totalScore(questions: Question[], itemPoints: ItemPoints, scale:
 
   return {
     scoreBySection: Object.fromEntries(sectionScores.map(({ name, ...score }) => [name, score])),
-    result: {
-      points: sumPoints(sectionScores.map((score) => score.points)),
-      maxPoints: sumPoints(sectionScores.map((score) => score.maxPoints)),
-      scaleScore: scale === null ? null : estimateScaleScore(scale, sectionScores),
-      itemPoints,
-    },
+    points: sumPoints(sectionScores.map((score) => score.points)),
+    maxPoints: sumPoints(sectionScores.map((score) => score.maxPoints)),
+    scaleScore: scale === null ? null : estimateScaleScore(scale, sectionScores),
+    itemPoints,
   };
 }
 

@@ -4,8 +4,19 @@ import type { Picture, SampleGroup, SampleItem } from './SamplePaper';
 
 type Options = (string | Picture)[];
 
-export function createChoice(stem: string, options: Options, answerLetters: string, explanation: string): SampleItem {
-  return { type: answerLetters.length > 1 ? 'multiple' : 'single', stem, options, answerLetters, explanation };
+export function createChoice(
+  stem: string,
+  options: Options,
+  answerLetters: string,
+  explanation: string,
+): SampleItem {
+  return {
+    type: answerLetters.length > 1 ? 'multiple' : 'single',
+    stem,
+    options,
+    answerLetters,
+    explanation,
+  };
 }
 
 /** A numbered blank of the group's passage. */
@@ -36,7 +47,13 @@ interface SpokenChoice {
 }
 
 /** An item whose options are read aloud by the second speaker and not printed. */
-export function createSpokenGroup({ picture, prompt, options, answerLetters, explanation }: SpokenChoice): SampleGroup {
+export function createSpokenGroup({
+  picture,
+  prompt,
+  options,
+  answerLetters,
+  explanation,
+}: SpokenChoice): SampleGroup {
   const speaker = prompt.startsWith('W: ') ? 'M' : 'W';
   const unprintedOptions = options.map(() => '');
   return {

@@ -1,5 +1,17 @@
-import type { FunctionDependencies } from '../core/FunctionDependencies';
+import { startAttemptCallable, submitAttemptCallable } from '@/domain/exams/examCallables';
 
-export function createExamFunctions(_dependencies: FunctionDependencies) {
-  return {};
+import { createCallable } from '../core/createCallable';
+import type { FunctionDependencies } from '../core/FunctionDependencies';
+import { startAttempt } from './startAttempt';
+import { submitAttempt } from './submitAttempt';
+
+export function createExamFunctions(dependencies: FunctionDependencies) {
+  return {
+    startAttempt: createCallable(startAttemptCallable, (request, { uid }) =>
+      startAttempt(dependencies, uid, request),
+    ),
+    submitAttempt: createCallable(submitAttemptCallable, (request, { uid }) =>
+      submitAttempt(dependencies, uid, request),
+    ),
+  };
 }

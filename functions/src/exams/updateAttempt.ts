@@ -1,0 +1,23 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { AppError } from '@/domain/AppError';
+import { type Attempt, attemptSchema, getAttemptPath } from '@/domain/exams/attempt';
+
+import { parseDocument, serializeDocument } from '../core/documents';
+
+/** Replaces the attempt with the result of `update` in a transaction. Returning the argument writes nothing. */
+export function updateAttempt(
+  firestore: Firestore,
+  uid: string,
+  attemptId: string,
+  update: (attempt: Attempt) => Promise<Attempt>,
+): Promise<Attempt> {
+  const reference = firestore.doc(getAttemptPath(uid, attemptId));
+  return firestore.runTransaction(async (transaction) => {
+    const attempt = parseDocument(await transaction.get(reference), attemptSchema);
+    if (attempt === null) throw new AppError('notFound', `Attempt "${attemptId}" does not exist.`);
+    const updatedAttempt = await update(attempt);
+    if (updatedAttempt !== attempt) transaction.set(reference, serializeDocument(updatedAttempt));
+    return updatedAttempt;
+  });
+}
