@@ -223,7 +223,7 @@ service cloud.firestore {
       allow read: if isEditor();
     }
 
-    match /mistakeReports/{reportId} {
+    match /errorReports/{reportId} {
       allow read: if isEditor();
     }
   }
