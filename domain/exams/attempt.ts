@@ -69,14 +69,6 @@ export const attemptSchema = attemptSummarySchema.extend({
 });
 export type Attempt = z.infer<typeof attemptSchema>;
 
-export function getAttemptsPath(uid: string): string {
-  return `users/${uid}/testAttempts`;
-}
-
-export function getAttemptPath(uid: string, attemptId: string): string {
-  return `${getAttemptsPath(uid)}/${attemptId}`;
-}
-
 export function isOverdue(attempt: Pick<Attempt, 'status' | 'deadlineAt'>, now: number): boolean {
   return attempt.status === 'in_progress' && attempt.deadlineAt !== null && now >= attempt.deadlineAt;
 }

@@ -24,6 +24,10 @@ export const ITEM_TYPES = ['single', 'multiple', 'fillIn', 'translation', 'essay
 export const itemTypeSchema = z.enum(ITEM_TYPES);
 export type ItemType = z.infer<typeof itemTypeSchema>;
 
+export function isChoiceType(itemType: ItemType): boolean {
+  return itemType === 'single' || itemType === 'multiple';
+}
+
 /** Writing items are graded by the tutor's engines, and all others against the answer key. */
 export function isWritingType(itemType: ItemType): boolean {
   return itemType === 'translation' || itemType === 'essay';

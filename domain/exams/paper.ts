@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
-import { timestampSchema } from '@/domain/time/timestampFields';
+import { publishedDocumentSchema } from '@/domain/content/publication';
 
 import { examSchema, itemTypeSchema, scaleSchema, skillSchema } from './exam';
 
 /** `examPapers/{paperId}`: what any signed-in user may see of a paper. */
-export const examPaperSchema = z.object({
-  id: z.string(),
+export const examPaperSchema = publishedDocumentSchema.extend({
   exam: examSchema,
   title: z.string(),
   isShort: z.boolean(),
@@ -16,7 +15,6 @@ export const examPaperSchema = z.object({
   sections: z.array(
     z.object({ name: z.string(), skill: skillSchema, itemCount: z.number(), points: z.number() }),
   ),
-  publishAt: timestampSchema,
 });
 export type ExamPaper = z.infer<typeof examPaperSchema>;
 

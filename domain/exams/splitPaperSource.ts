@@ -1,15 +1,17 @@
+import type { DocumentFields } from '@/domain/content/publication';
+
 import type { AnswerKey, ExamContent, ExamPaper } from './paper';
 import type { PaperSource } from './paperSource';
 import { sumPoints } from './points';
 
 interface PaperDocuments {
-  paper: ExamPaper;
+  paper: DocumentFields<ExamPaper>;
   content: ExamContent;
   answerKey: AnswerKey;
 }
 
 /** Numbers the items, and separates the catalog entry, the questions and the answers. */
-export function splitPaperSource(source: PaperSource, version: string): PaperDocuments {
+export function splitPaperSource(source: PaperSource, paperId: string, version: string): PaperDocuments {
   const answerKey: AnswerKey = { items: {}, transcripts: {} };
   let itemCount = 0;
 
@@ -31,14 +33,14 @@ export function splitPaperSource(source: PaperSource, version: string): PaperDoc
     }),
   }));
 
-  const { id, exam, title, isShort, timeLimitMin, publishAt, scale } = source;
+  const { exam, title, isShort, timeLimitMin, scale } = source;
   const sectionSummaries = sections.map(({ name, skill, groups }) => {
     const items = groups.flatMap((group) => group.items);
     return { name, skill, itemCount: items.length, points: sumPoints(items.map((item) => item.points)) };
   });
   return {
-    paper: { id, exam, title, isShort, timeLimitMin, publishAt, version, sections: sectionSummaries },
-    content: { paperId: id, scale, sections },
+    paper: { exam, title, isShort, timeLimitMin, version, sections: sectionSummaries },
+    content: { paperId, scale, sections },
     answerKey,
   };
 }

@@ -47,13 +47,11 @@ export const writingSection: SectionInput = {
 
 /** Seven objective items worth 12 points: q1 single, q2–q3 bank, q4 multiple, q5 fill-in, q6–q7 listening. */
 export const paperSourceInput: PaperSourceInput = {
-  id: 'paper-1',
   exam: 'gsat',
   title: 'Mock Paper 1',
   isShort: true,
   timeLimitMin: 10,
   scale: 'gsat',
-  publishAt: 0,
   sections: [
     {
       name: 'Vocabulary',
@@ -122,7 +120,9 @@ export const paperSourceInput: PaperSourceInput = {
 export const correctAnswers: Answers = { q1: 1, q2: 1, q3: 0, q4: [0, 2], q5: "o'clock", q6: 0, q7: 0 };
 
 export function buildPaper(overrides: Partial<PaperSourceInput> = {}, version = 'v1') {
-  return splitPaperSource(paperSourceSchema.parse({ ...paperSourceInput, ...overrides }), version);
+  const source = paperSourceSchema.parse({ ...paperSourceInput, ...overrides });
+  const { paper, content, answerKey } = splitPaperSource(source, 'paper-1', version);
+  return { paper: { ...paper, id: 'paper-1', publishAt: 0, isPublished: true }, content, answerKey };
 }
 
 type PaperDocuments = ReturnType<typeof buildPaper>;

@@ -1,5 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { AppError } from '@/domain/AppError';
 import {
@@ -21,11 +21,7 @@ async function readRequiredDocument<Value>(firestore: Firestore, path: string, s
 
 export async function readPublishedPaper(firestore: Firestore, paperId: string) {
   const path = getPaperPath(paperId);
-  const paper = await readRequiredDocument(
-    firestore,
-    path,
-    examPaperSchema.extend({ isPublished: z.boolean() }),
-  );
+  const paper = await readRequiredDocument(firestore, path, examPaperSchema);
   if (!paper.isPublished) throw new AppError('notFound', `Document "${path}" does not exist.`);
   return paper;
 }

@@ -1,6 +1,7 @@
-import { type Attempt, attemptSchema, getAttemptsPath } from '@/domain/exams/attempt';
+import { type Attempt, attemptSchema } from '@/domain/exams/attempt';
 import { createAttempt } from '@/domain/exams/attemptLifecycle';
 import type { StartAttemptRequest } from '@/domain/exams/examCallables';
+import { getRecordCollectionPath } from '@/domain/sync/recordPaths';
 
 import { parseDocument, serializeDocument } from '../core/documents';
 import type { FunctionDependencies } from '../core/FunctionDependencies';
@@ -20,7 +21,7 @@ export async function startAttempt(
   await requireAccess(dependencies, uid);
   const paper = await readPublishedPaper(firestore, paperId);
   const content = await readContent(firestore, paperId, paper.version);
-  const attempts = firestore.collection(getAttemptsPath(uid));
+  const attempts = firestore.collection(getRecordCollectionPath(uid, 'testAttempts'));
   const openAttemptQuery = attempts
     .where('paperId', '==', paperId)
     .where('status', '==', 'in_progress')

@@ -1,7 +1,8 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { AppError } from '@/domain/AppError';
-import { type Attempt, attemptSchema, getAttemptPath } from '@/domain/exams/attempt';
+import { type Attempt, attemptSchema } from '@/domain/exams/attempt';
+import { getRecordPath } from '@/domain/sync/recordPaths';
 
 import { parseDocument, serializeDocument } from '../core/documents';
 
@@ -12,7 +13,7 @@ export function updateAttempt(
   attemptId: string,
   update: (attempt: Attempt) => Promise<Attempt>,
 ): Promise<Attempt> {
-  const reference = firestore.doc(getAttemptPath(uid, attemptId));
+  const reference = firestore.doc(getRecordPath(uid, 'testAttempts', attemptId));
   return firestore.runTransaction(async (transaction) => {
     const attempt = parseDocument(await transaction.get(reference), attemptSchema);
     if (attempt === null) throw new AppError('notFound', `Attempt "${attemptId}" does not exist.`);
