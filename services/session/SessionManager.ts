@@ -14,6 +14,7 @@ const LAST_USER_KEY = 'lastUser';
 export class SessionManager {
   readonly store = createStore<{ session: UserSession | null }>(() => ({ session: null }));
   private readonly deviceStorage: ScopedStorage;
+  private stopWatchingUser: (() => void) | undefined;
   private lastTransition: Promise<void> = Promise.resolve();
 
   constructor(
@@ -29,9 +30,15 @@ export class SessionManager {
    */
   async start(): Promise<void> {
     await this.switchUser(await this.deviceStorage.read(LAST_USER_KEY, authUserSchema));
-    this.services.auth.watchUser((user) => {
+    this.stopWatchingUser = this.services.auth.watchUser((user) => {
       this.switchUser(user).catch((error) => logError('Switching the user session', error));
     });
+  }
+
+  /** Releases the listeners and timers, and leaves the user signed in. */
+  stop(): void {
+    this.stopWatchingUser?.();
+    this.store.getState().session?.close();
   }
 
   /** Signs out and deletes the user's data from the device. Unsent writes stay, unless the account is gone. */

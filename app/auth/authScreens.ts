@@ -1,0 +1,2 @@
+export const authScreens = {};
+export const onboardingScreens = {};

@@ -1,0 +1,2 @@
+export const examTabs = {};
+export const examScreens = {};

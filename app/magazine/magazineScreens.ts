@@ -1,0 +1,2 @@
+export const magazineTabs = {};
+export const magazineScreens = {};

@@ -1,0 +1,31 @@
+import { createStaticNavigation, DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import { useMemo } from 'react';
+
+import { navigationDictionary } from '@/constants/i18n/navigation';
+import { useDictionary } from '@/hooks/useDictionary';
+import { useTheme } from '@/hooks/useTheme';
+
+import { linking } from './linking';
+import { RootStack } from './RootStack';
+
+const StaticNavigation = createStaticNavigation(RootStack);
+
+export function Navigation() {
+  const { colors, scheme } = useTheme();
+  const { appName } = useDictionary(navigationDictionary);
+  const theme = useMemo<Theme>(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    const { accent: primary, background, card, text, border } = colors;
+    return { ...baseTheme, colors: { ...baseTheme.colors, primary, background, card, text, border } };
+  }, [colors, scheme]);
+
+  return (
+    <StaticNavigation
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => appName }}
+      onReady={SplashScreen.hide}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export const themeTabs = {};
+export const themeScreens = {};
