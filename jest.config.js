@@ -54,6 +54,10 @@ module.exports = {
     createNodeProject('unit', ['<rootDir>/{admin,dev,domain,functions/src,scripts}/**/*.test.ts']),
     createNativeProject('ios'),
     createNativeProject('android'),
-    createNodeProject('emulator', ['<rootDir>/tests/{functions,rules}/**/*.test.ts']),
+    {
+      ...createNodeProject('emulator', ['<rootDir>/tests/{functions,rules}/**/*.test.ts']),
+      globalSetup: '<rootDir>/tests/support/startTestEmulators.ts',
+      globalTeardown: '<rootDir>/tests/support/stopTestEmulators.ts',
+    },
   ],
 };

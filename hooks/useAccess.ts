@@ -2,8 +2,11 @@ import { useEffect, useReducer } from 'react';
 import { useStore } from 'zustand';
 
 import { getAccessState, type AccessState } from '@/domain/subscription/getAccessState';
-import { subscriptionSchema, type Subscription } from '@/domain/subscription/subscription';
-import { getSubscriptionPath } from '@/domain/sync/recordPaths';
+import {
+  getSubscriptionPath,
+  subscriptionSchema,
+  type Subscription,
+} from '@/domain/subscription/subscription';
 import { DAY_MS } from '@/domain/time/duration';
 
 import { useDocument } from './data/useDocument';

@@ -1,1 +1,3 @@
-export const homeTabs = {};
+import { HomeScreen } from './HomeScreen';
+
+export const homeTabs = { Home: { screen: HomeScreen, linking: '' } };

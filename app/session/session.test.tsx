@@ -15,3 +15,9 @@ test('a failed profile creation offers Retry', async () => {
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
+
+test('a returning user starts on Home', async () => {
+  await renderApp('/');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
-import { getSubscriptionPath } from '@/domain/sync/recordPaths';
+import { getSubscriptionPath } from '@/domain/subscription/subscription';
 import { useAccess } from '@/hooks/useAccess';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useRuntime';

@@ -28,7 +28,3 @@ export function getDeletionMarkerPath(recordPath: string): string {
   const [, uid, collection, recordId] = recordPath.split('/');
   return `users/${uid}/deletions/${collection}_${recordId}`;
 }
-
-export function getSubscriptionPath(uid: string): string {
-  return `subscriptions/${uid}`;
-}

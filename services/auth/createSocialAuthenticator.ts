@@ -7,7 +7,7 @@ import { AppError } from '@/domain/AppError';
 
 import { createTokenAuthenticator, type SocialAuthenticator, type SocialToken } from './SocialAuthenticator';
 
-export interface GoogleClientIds {
+interface GoogleClientIds {
   webClientId: string;
   iosClientId: string;
 }

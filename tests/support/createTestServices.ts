@@ -4,8 +4,12 @@ import { createStore } from 'zustand';
 import { AppError } from '@/domain/AppError';
 import type { Callable } from '@/domain/Callable';
 import { getMediaUrlCallable } from '@/domain/media/getMediaUrlCallable';
-import type { Subscription, SubscriptionStatus } from '@/domain/subscription/subscription';
-import { getProfilePath, getSubscriptionPath } from '@/domain/sync/recordPaths';
+import {
+  getSubscriptionPath,
+  type Subscription,
+  type SubscriptionStatus,
+} from '@/domain/subscription/subscription';
+import { getProfilePath } from '@/domain/sync/recordPaths';
 import { HOUR_MS } from '@/domain/time/duration';
 import { getServerTimeCallable } from '@/domain/time/getServerTimeCallable';
 import { createUserProfileCallable, type UserProfile } from '@/domain/user/userProfile';
