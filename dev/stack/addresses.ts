@@ -1,13 +1,16 @@
-/** The project and ports of the local stack. firebase.dev.json names the same emulator ports. */
+import firebaseConfig from '../../firebase.dev.json';
+
 export const DEV_PROJECT_ID = 'demo-moonread';
+/** The Auth emulator accepts any key. */
+export const DEV_API_KEY = 'demo-api-key';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
 export const DEV_PORTS = {
-  auth: 9099,
-  firestore: 8080,
-  functions: 5001,
+  auth: firebaseConfig.emulators.auth.port,
+  firestore: firebaseConfig.emulators.firestore.port,
+  functions: firebaseConfig.emulators.functions.port,
   media: 9400,
   app: 8081,
   backOffice: 8082,
-} as const;
+};

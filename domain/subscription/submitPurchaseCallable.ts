@@ -7,12 +7,16 @@ import { subscriptionSchema } from './subscription';
 const storeSchema = z.enum(['appStore', 'googlePlay']);
 export type Store = z.infer<typeof storeSchema>;
 
+/** Returns the store that bills the subscription with `providerRef`. */
+export function findStore(providerRef: string): Store | undefined {
+  return storeSchema.options.find((store) => providerRef.startsWith(`${store}:`));
+}
+
 const purchaseReceiptSchema = z.object({
   store: storeSchema,
   /** The App Store's signed transaction, or Google Play's purchase token. */
   token: z.string().min(1).max(32_768),
 });
-export type PurchaseReceipt = z.infer<typeof purchaseReceiptSchema>;
 
 /**
  * Verifies a receipt with its store and records the subscription for the caller. Rejects with

@@ -1,3 +1,4 @@
+import type { Store } from '@/domain/subscription/submitPurchaseCallable';
 import type { Plan, SubscriptionStatus } from '@/domain/subscription/subscription';
 
 export type SubscriptionEventType =
@@ -33,8 +34,11 @@ export interface SubscriptionService {
   purchase(plan: Plan): Promise<void>;
   /** Returns whether the store account holds a subscription that grants access. */
   restore(): Promise<boolean>;
-  /** Opens the store's subscription page, where the user cancels, resumes or fixes the payment method. */
-  manage(): Promise<void>;
+  /**
+   * Opens the subscription page of `store`, by default the device's, where the user cancels, resumes or
+   * fixes the payment method.
+   */
+  manage(store?: Store): Promise<void>;
   /** An event proves nothing: it only tells the app to refresh. Returns a function that unsubscribes. */
   onEvent(listener: (event: SubscriptionEvent) => void): () => void;
 }

@@ -1,0 +1,48 @@
+import { once } from 'node:events';
+import { parseArgs } from 'node:util';
+
+import waitOn from 'wait-on';
+
+import { TEST_LOGINS, TEST_PASSWORD } from '../accounts/testLogins';
+import { DEV_PORTS } from './addresses';
+import { checkCommands, checkPortsAreFree } from './checkPrerequisites';
+import { spawnExpo, stopChild } from './childProcess';
+import { LOOPBACK_ACCESS, prepareLanAccess } from './networkAccess';
+import { runStack } from './runStack';
+import { startBackend } from './startBackend';
+
+function printSummary(host: string): void {
+  const logins = TEST_LOGINS.map(({ email, description }) => `  ${email.padEnd(24)}${description}`);
+  console.log(`
+Moonread is running. Ctrl-C stops it.
+
+  App                     http://${host}:${DEV_PORTS.app}
+  Developer panel         F2 in the browser, or the developer menu on a phone
+
+Test logins, all with the password ${TEST_PASSWORD}:
+
+${logins.join('\n')}
+`);
+}
+
+runStack(async (stack) => {
+  const { lan: isLanEnabled } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
+  const network = isLanEnabled ? prepareLanAccess() : LOOPBACK_ACCESS;
+  checkCommands();
+  await checkPortsAreFree(DEV_PORTS, network.bindHost);
+
+  await startBackend(stack, {
+    network,
+    mediaDirectory: 'dev/.data/media',
+    emulatorDataDirectory: 'dev/.data/emulators',
+  });
+
+  const hostOption = isLanEnabled ? '--lan' : '--localhost';
+  const appServer = spawnExpo(['start', 'dev', hostOption, '--port', String(DEV_PORTS.app)]);
+  stack.addStop(() => stopChild(appServer));
+  stack.stopAfter(once(appServer, 'exit'));
+
+  const host = isLanEnabled ? network.publicHost : 'localhost';
+  await waitOn({ resources: [`tcp:${host}:${DEV_PORTS.app}`] });
+  printSummary(host);
+});

@@ -1,0 +1,4 @@
+import { DEV_PORTS, LOOPBACK_HOST } from '@/dev/stack/addresses';
+
+export const APP_URL = `http://${LOOPBACK_HOST}:${DEV_PORTS.app}`;
+export const TEST_MEDIA_DIRECTORY = '.cache/test-stack/media';
