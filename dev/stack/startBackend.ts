@@ -80,7 +80,7 @@ export async function startBackend(stack: Stack, options: BackendOptions): Promi
   console.log('Publishing the sample content…');
   const { auth, firestore } = connectToEmulators(DEV_PROJECT_ID, DEV_PORTS);
   await Promise.all([
-    seedContent({ firestore, storage: createFakeObjectStorage(media), now: Date.now() }),
+    seedContent({ firestore, objectStorage: createFakeObjectStorage(media), now: Date.now() }),
     seedTestLogins({ auth, firestore, getNow: Date.now }),
     ...STARTUP_FUNCTION_NAMES.map(warmUpFunction),
   ]);
