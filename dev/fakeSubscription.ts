@@ -19,12 +19,11 @@ import type {
 
 import { resetSubscriptionCallable } from './functions/devCallables';
 import { openPanel } from './panel/panelStore';
-import { getServiceBehavior } from './panel/serviceBehaviors';
+import { getServiceBehavior, waitIfSlow } from './panel/serviceBehaviors';
 import { applyStoreEvent, type StoreEventType } from './subscription/applyStoreEvent';
 import { createPresetSnapshot, type SubscriptionPreset } from './subscription/subscriptionPresets';
 
 const PRICES: PlanPrices = { value: 'NT$199', smart: 'NT$349' };
-const SLOW_RESPONSE_MS = 5000;
 
 const EVENT_TYPE_BY_PRESET: Record<SubscriptionPreset, SubscriptionEventType> = {
   trial: 'trial_started',
@@ -43,9 +42,10 @@ export interface FakeSubscription extends SubscriptionService {
 }
 
 async function simulateConnection(): Promise<void> {
-  const behavior = getServiceBehavior('store');
-  if (behavior === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
-  if (behavior === 'unreachable') throw new AppError('storeUnavailable', 'The fake store is unreachable.');
+  await waitIfSlow('store');
+  if (getServiceBehavior('store') === 'unreachable') {
+    throw new AppError('storeUnavailable', 'The fake store is unreachable.');
+  }
 }
 
 async function simulateCheckout(): Promise<void> {

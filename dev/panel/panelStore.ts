@@ -3,12 +3,12 @@ import { create } from 'zustand';
 /** `store` stands in for the app store's subscription page. `developer` has every control. */
 type PanelPage = 'store' | 'developer';
 
-export const usePanelStore = create<{ openPage: PanelPage | null }>(() => ({ openPage: null }));
+export const usePanelStore = create(() => ({ isOpen: false, page: 'developer' as PanelPage }));
 
 export function openPanel(page: PanelPage): void {
-  usePanelStore.setState({ openPage: page });
+  usePanelStore.setState({ isOpen: true, page });
 }
 
 export function closePanel(): void {
-  usePanelStore.setState({ openPage: null });
+  usePanelStore.setState({ isOpen: false });
 }

@@ -15,3 +15,10 @@ export function getServiceBehavior(service: keyof ServiceBehaviors): ServiceBeha
 export function setServiceBehavior(service: keyof ServiceBehaviors, behavior: ServiceBehavior): void {
   globalThis.serviceBehaviors = { ...globalThis.serviceBehaviors, [service]: behavior };
 }
+
+const SLOW_RESPONSE_MS = 5000;
+
+export async function waitIfSlow(service: keyof ServiceBehaviors): Promise<void> {
+  if (getServiceBehavior(service) !== 'slow') return;
+  await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
+}

@@ -4,6 +4,8 @@ import path from 'node:path';
 import { context } from 'esbuild';
 
 import { FUNCTIONS_REGION } from '@/domain/Callable';
+import { SECOND_MS } from '@/domain/time/duration';
+import { publishDueContent } from '@/functions/src/content/publishDueContent';
 import { getBundleOptions } from '@/scripts/functions/bundleOptions';
 
 import { seedTestLogins } from '../accounts/createAccount';
@@ -11,7 +13,7 @@ import { seedContent } from '../content/seedContent';
 import { createFakeObjectStorage } from '../storage/fakeObjectStorage';
 import { startMediaServer } from '../storage/startMediaServer';
 import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST } from './addresses';
-import { connectToEmulators } from './connectToEmulators';
+import { connectAdminSdk } from './connectAdminSdk';
 import type { NetworkAccess } from './networkAccess';
 import type { Stack } from './runStack';
 import { startEmulators } from './startEmulators';
@@ -20,6 +22,7 @@ import { startEmulators } from './startEmulators';
 const MAX_CONCURRENT_CALLS = 6;
 /** The app calls these as it starts, so their processes are started ahead of it. */
 const STARTUP_FUNCTION_NAMES = ['createUserProfile', 'getServerTime', 'getMediaUrl'];
+const PUBLICATION_INTERVAL_MS = 30 * SECOND_MS;
 
 interface BackendOptions {
   network: NetworkAccess;
@@ -78,10 +81,17 @@ export async function startBackend(stack: Stack, options: BackendOptions): Promi
   stack.stopAfter(emulators.exited);
 
   console.log('Publishing the sample content…');
-  const { auth, firestore } = connectToEmulators(DEV_PROJECT_ID, DEV_PORTS);
+  const { auth, firestore } = connectAdminSdk(DEV_PROJECT_ID, DEV_PORTS);
   await Promise.all([
     seedContent({ firestore, objectStorage: createFakeObjectStorage(media), now: Date.now() }),
     seedTestLogins({ auth, firestore, getNow: Date.now }),
     ...STARTUP_FUNCTION_NAMES.map(warmUpFunction),
   ]);
+
+  // The emulator runs no schedules.
+  const timer = setInterval(
+    () => publishDueContent(firestore, Date.now()).catch(console.error),
+    PUBLICATION_INTERVAL_MS,
+  );
+  stack.addStop(async () => clearInterval(timer));
 }

@@ -3,6 +3,7 @@ import { createContentFunctions } from './content/createContentFunctions';
 import type { FunctionDependencies } from './core/FunctionDependencies';
 import { createExamFunctions } from './exams/createExamFunctions';
 import { createMediaFunctions } from './media/createMediaFunctions';
+import { createReportFunctions } from './reports/createReportFunctions';
 import { createSpeakingFunctions } from './speaking/createSpeakingFunctions';
 import { createSubscriptionFunctions } from './subscription/createSubscriptionFunctions';
 import { createWritingFunctions } from './writing/createWritingFunctions';
@@ -14,6 +15,7 @@ export function createFunctions(dependencies: FunctionDependencies) {
     ...createContentFunctions(dependencies),
     ...createExamFunctions(dependencies),
     ...createMediaFunctions(dependencies),
+    ...createReportFunctions(dependencies),
     ...createSpeakingFunctions(dependencies),
     ...createSubscriptionFunctions(dependencies),
     ...createWritingFunctions(dependencies),

@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { createAccount, writeSubscription, type Account } from '@/dev/accounts/createAccount';
 import type { AccountOptions } from '@/dev/accounts/testLogins';
 import { createDevDependencies } from '@/dev/functions/createDevDependencies';
-import { connectToEmulators } from '@/dev/stack/connectToEmulators';
+import { connectAdminSdk } from '@/dev/stack/connectAdminSdk';
 import type { SubscriptionPreset } from '@/dev/subscription/subscriptionPresets';
 import { AppError, appErrorCodeSchema } from '@/domain/AppError';
 import type { Callable } from '@/domain/Callable';
@@ -37,7 +37,7 @@ function copyAsJson(value: unknown): unknown {
  * each test creates its own users. The clock is frozen at the start of each test.
  */
 export function setUpBackend(overrides: Partial<FunctionDependencies> = {}) {
-  const { app, auth, firestore } = connectToEmulators(createProjectId(), TEST_PORTS);
+  const { app, auth, firestore } = connectAdminSdk(createProjectId(), TEST_PORTS);
   const mediaDirectory = mkdtempSync(path.join(tmpdir(), 'moonread-media-'));
   const sentPushes: PushMessage[] = [];
   let now = Date.now();

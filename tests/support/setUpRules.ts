@@ -21,7 +21,7 @@ import {
 } from 'firebase/firestore';
 
 import { LOOPBACK_HOST } from '@/dev/stack/addresses';
-import { connectToEmulators } from '@/dev/stack/connectToEmulators';
+import { connectAdminSdk } from '@/dev/stack/connectAdminSdk';
 import { createPresetSnapshot, type SubscriptionPreset } from '@/dev/subscription/subscriptionPresets';
 import { buildSubscription } from '@/domain/subscription/subscription';
 import { getDeletionMarkerPath } from '@/domain/sync/recordPaths';
@@ -83,7 +83,7 @@ function buildRoleDocuments(now: number): Record<string, DocumentData> {
  */
 export function setUpRules() {
   const projectId = createProjectId();
-  const { app, firestore } = connectToEmulators(projectId, TEST_PORTS);
+  const { app, firestore } = connectAdminSdk(projectId, TEST_PORTS);
   const documents = createDocumentAccess(firestore);
   const clients = new Map<Role, ReturnType<typeof createClient>>();
   let environment: RulesTestEnvironment;

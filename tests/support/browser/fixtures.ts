@@ -4,7 +4,7 @@ import { deleteApp } from 'firebase-admin/app';
 import { createAccount, writeSubscription, type Account } from '@/dev/accounts/createAccount';
 import type { AccountOptions } from '@/dev/accounts/testLogins';
 import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST } from '@/dev/stack/addresses';
-import { connectToEmulators } from '@/dev/stack/connectToEmulators';
+import { connectAdminSdk } from '@/dev/stack/connectAdminSdk';
 import { createFakeObjectStorage } from '@/dev/storage/fakeObjectStorage';
 import type { SubscriptionPreset } from '@/dev/subscription/subscriptionPresets';
 import type { Language } from '@/domain/language';
@@ -17,7 +17,7 @@ import { TEST_MEDIA_DIRECTORY } from './testStack';
 export { expect } from '@playwright/test';
 
 function connectToBackend() {
-  const { app, auth, firestore } = connectToEmulators(DEV_PROJECT_ID, DEV_PORTS);
+  const { app, auth, firestore } = connectAdminSdk(DEV_PROJECT_ID, DEV_PORTS);
   const dependencies = { auth, firestore, getNow: Date.now };
   return {
     ...createDocumentAccess(firestore),

@@ -5,7 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { LOOPBACK_HOST } from './addresses';
 
 /** Returns Admin SDK clients for the emulators on `ports`. The SDK reads their addresses from the environment. */
-export function connectToEmulators(projectId: string, ports: { auth: number; firestore: number }) {
+export function connectAdminSdk(projectId: string, ports: { auth: number; firestore: number }) {
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
   process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
   process.env.METADATA_SERVER_DETECTION = 'none';
