@@ -69,7 +69,11 @@ export const examResultsDictionary = defineDictionary({
     formatSectionPoints: (points, maxPoints) => `${points}/${maxPoints} pts`,
     reviewTitle: 'Review',
     filters: { all: 'All', wrong: 'Wrong', flagged: 'Flagged' },
-    emptyFilters: { all: 'No questions', wrong: 'No mistakes. Well done!', flagged: 'You flagged no questions' },
+    emptyFilters: {
+      all: 'No questions',
+      wrong: 'No mistakes. Well done!',
+      flagged: 'You flagged no questions',
+    },
     outcomes: { correct: 'Correct', partial: 'Partly correct', wrong: 'Wrong', ungraded: 'Not graded yet' },
     practiseMistakes: 'Practise my mistakes',
     reviewAll: 'Read the explanations',
@@ -86,13 +90,19 @@ export const examResultsDictionary = defineDictionary({
     formatLateAnswer: (answer) => `Your answer “${answer}” arrived too late and was not counted.`,
     backToResults: 'Back to results',
     grading: 'The AI tutor is grading your writing…',
-    ungradedNotice: 'Your writing is not graded yet, so the score leaves it out. Grading uses one of today’s AI requests.',
+    ungradedNotice:
+      'Your writing is not graded yet, so the score leaves it out. Grading uses one of today’s AI requests.',
     grade: 'Grade now',
     corrected: 'Corrected',
     formatBand: (band, maxBand) => `Band ${band} of ${maxBand}`,
     feedbackTitle: 'Feedback from the AI tutor',
     notEnglish: 'This answer has no English to grade.',
-    formatShortEssay: (minimum) => `The essay is under ${minimum} words, so its points were reduced in proportion.`,
-    verdicts: { correct: 'Correct', almost: 'The right meaning, with some errors', incorrect: 'The meaning differs' },
+    formatShortEssay: (minimum) =>
+      `The essay is under ${minimum} words, so its points were reduced in proportion.`,
+    verdicts: {
+      correct: 'Correct',
+      almost: 'The right meaning, with some errors',
+      incorrect: 'The meaning differs',
+    },
   },
 });

@@ -89,7 +89,8 @@ export const examsDictionary = defineDictionary({
     },
     practiceTitle: 'Practise a section (untimed)',
     practice: 'Practise',
-    formatSectionSize: (itemCount, points) => `${formatCount(itemCount, 'question')} · ${formatCount(points, 'point')}`,
+    formatSectionSize: (itemCount, points) =>
+      `${formatCount(itemCount, 'question')} · ${formatCount(points, 'point')}`,
     historyTitle: 'Your attempts',
     start: 'Start test',
     offlineNotice: "You're offline. Reconnect to start a test.",

@@ -7,6 +7,7 @@ import { answersSchema } from './answer';
 import { examSchema, skillSchema } from './exam';
 import { answerKeySchema } from './paper';
 import { scaleScoreSchema } from './scale';
+import { writingGradeSchema } from './writingGrade';
 
 /** How long after the deadline an answer still counts. firestore.rules uses the same value. */
 export const ANSWER_GRACE_MS = 30 * SECOND_MS;
@@ -37,8 +38,8 @@ const attemptScoreSchema = z.object({
 });
 export type AttemptScore = z.infer<typeof attemptScoreSchema>;
 
-/** The part of an attempt that lists show. It holds no paid content, so it may be cached on the device. */
-export const attemptSummarySchema = attemptScoreSchema.extend({
+/** `users/{uid}/testAttempts/{attemptId}`. */
+export const attemptSchema = attemptScoreSchema.extend({
   id: z.string(),
   userId: z.string(),
   paperId: z.string(),
@@ -57,15 +58,12 @@ export const attemptSummarySchema = attemptScoreSchema.extend({
   /** Null for practice, which is untimed. */
   deadlineAt: timestampSchema.nullable(),
   submittedAt: timestampSchema.nullable(),
-});
-export type AttemptSummary = z.infer<typeof attemptSummarySchema>;
-
-/** `users/{uid}/testAttempts/{attemptId}`. */
-export const attemptSchema = attemptSummarySchema.extend({
   /** The keys of this attempt's items. Null while in progress. */
   answerKey: answerKeySchema.nullable(),
   /** Answers that reached the server after the grace period, and were not counted. */
   lateAnswers: answersSchema,
+  /** By item id. */
+  writingGrades: z.record(z.string(), writingGradeSchema),
 });
 export type Attempt = z.infer<typeof attemptSchema>;
 

@@ -44,6 +44,7 @@ export function createAttempt({ id, userId, paper, content, sectionIndex, now }:
     itemPoints: {},
     answerKey: null,
     lateAnswers: {},
+    writingGrades: {},
   };
 }
 

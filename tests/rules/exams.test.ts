@@ -23,7 +23,10 @@ function writePaper(isPublished = true) {
 }
 
 function writeAttempt(overrides: Partial<Attempt> = {}) {
-  return rules.writeDocument(ATTEMPT_PATH, buildAttempt({ userId: 'owner', startedAt: Date.now(), ...overrides }));
+  return rules.writeDocument(
+    ATTEMPT_PATH,
+    buildAttempt({ userId: 'owner', startedAt: Date.now(), ...overrides }),
+  );
 }
 
 function mergeAsOwner(data: Record<string, unknown>) {
@@ -33,7 +36,9 @@ function mergeAsOwner(data: Record<string, unknown>) {
 describe('papers', () => {
   test('a non-subscriber can list published papers', async () => {
     await writePaper();
-    await assertSucceeds(rules.getClient('nonSubscriber').list('examPapers', where('isPublished', '==', true)));
+    await assertSucceeds(
+      rules.getClient('nonSubscriber').list('examPapers', where('isPublished', '==', true)),
+    );
   });
 
   test('a signed-out client cannot read a paper', async () => {
@@ -46,10 +51,13 @@ describe('papers', () => {
     await assertSucceeds(rules.getClient('owner').get(CONTENT_PATH));
   });
 
-  test.each(['nonSubscriber', 'expiredUser', 'signedOut'] as const)('%s cannot read the questions', async (role) => {
-    await writePaper();
-    await assertFails(rules.getClient(role).get(CONTENT_PATH));
-  });
+  test.each(['nonSubscriber', 'expiredUser', 'signedOut'] as const)(
+    '%s cannot read the questions',
+    async (role) => {
+      await writePaper();
+      await assertFails(rules.getClient(role).get(CONTENT_PATH));
+    },
+  );
 
   test.each([PAPER_PATH, CONTENT_PATH])('%s is hidden while the paper is unpublished', async (path) => {
     await writePaper(false);
@@ -127,11 +135,14 @@ describe('attempts', () => {
     await assertSucceeds(rules.getClient('owner').deleteWithMarker(ATTEMPT_PATH));
   });
 
-  test.each(['otherUser', 'editor', 'signedOut'] as const)('%s has no access to the attempt', async (role) => {
-    await writeAttempt();
-    const client = rules.getClient(role);
-    await assertFails(client.get(ATTEMPT_PATH));
-    await assertFails(client.merge(ATTEMPT_PATH, { answers: { q1: 1 } }));
-    await assertFails(client.delete(ATTEMPT_PATH));
-  });
+  test.each(['otherUser', 'editor', 'signedOut'] as const)(
+    '%s has no access to the attempt',
+    async (role) => {
+      await writeAttempt();
+      const client = rules.getClient(role);
+      await assertFails(client.get(ATTEMPT_PATH));
+      await assertFails(client.merge(ATTEMPT_PATH, { answers: { q1: 1 } }));
+      await assertFails(client.delete(ATTEMPT_PATH));
+    },
+  );
 });
