@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Card, ListRow, Row, SectionHeader, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
+import { homeDictionary } from '@/constants/i18n/home';
+import { radii, spacing } from '@/constants/layout';
+import { watchProgressSchema } from '@/domain/progress/watchProgress';
+import { getRecordCollectionPath } from '@/domain/sync/recordPaths';
+import { useDocumentList } from '@/hooks/data/useDocumentList';
+import { useDictionary } from '@/hooks/useDictionary';
+import { useSession } from '@/hooks/useSession';
+
+import { CONTINUE_TILE_WIDTH, ContinueTile } from './ContinueTile';
+
+/** Each record is one of Home's 15 reads. */
+const RECENT_RECORD_COUNT = 4;
+
+function ContinuePrompt({ isNewUser }: { isNewUser: boolean }) {
+  const strings = useDictionary(homeDictionary);
+  const navigation = useNavigation();
+  return (
+    <Card variant="list">
+      <ListRow
+        illustration={isNewUser ? 'clapper-board' : 'party-popper'}
+        title={isNewUser ? strings.firstLessonTitle : strings.caughtUpTitle}
+        subtitle={isNewUser ? strings.firstLessonMessage : strings.caughtUpMessage}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Magazines' })}
+      />
+    </Card>
+  );
+}
+
+export function ContinueSection() {
+  const strings = useDictionary(homeDictionary);
+  const { user } = useSession();
+  const { data: records, error } = useDocumentList(
+    {
+      collectionPath: getRecordCollectionPath(user.uid, 'watchProgress'),
+      orderBy: ['updatedAt', 'desc'],
+      limit: RECENT_RECORD_COUNT,
+    },
+    watchProgressSchema,
+  );
+  // The issue section above reports a failed load, and this row returns with the connection.
+  if (!records && error) return null;
+  const unfinishedRecords = records?.filter((record) => !record.completed) ?? [];
+
+  return (
+    <Stack>
+      <SectionHeader title={strings.continueWatching} />
+      {!records && (
+        <SkeletonGroup>
+          <Row gap="md">
+            <Skeleton width={CONTINUE_TILE_WIDTH} height={89} radius={radii.option} />
+            <Skeleton height={89} radius={radii.option} style={styles.secondSkeleton} />
+          </Row>
+        </SkeletonGroup>
+      )}
+      {records && unfinishedRecords.length === 0 && <ContinuePrompt isNewUser={records.length === 0} />}
+      {unfinishedRecords.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.row}
+          contentContainerStyle={styles.tiles}
+        >
+          {unfinishedRecords.map((record) => (
+            <ContinueTile key={record.mediaId} progress={record} />
+          ))}
+        </ScrollView>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The row scrolls out to the screen's edges.
+  row: { marginHorizontal: -spacing.lg },
+  tiles: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  secondSkeleton: { flex: 1, maxWidth: CONTINUE_TILE_WIDTH },
+});

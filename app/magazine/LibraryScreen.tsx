@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import { Screen, SegmentedControl } from '@/components/ui';
+import { commonDictionary } from '@/constants/i18n/common';
+import { magazineDictionary } from '@/constants/i18n/magazine';
+import { type Level, LEVELS } from '@/domain/level';
+import { useDictionary } from '@/hooks/useDictionary';
+import { useProfile } from '@/hooks/useProfile';
+
+import { IssueGrid } from './IssueGrid';
+
+export function LibraryScreen() {
+  const strings = useDictionary(magazineDictionary);
+  const { tabs } = useDictionary(commonDictionary);
+  const profile = useProfile();
+  const [selectedLevel, setSelectedLevel] = useState<Level | null>(null);
+  const level = selectedLevel ?? profile.level ?? 'beginner';
+
+  return (
+    <Screen
+      header="large"
+      title={tabs.Magazines}
+      body="list"
+      toolbar={
+        <SegmentedControl
+          label={strings.levelTabsLabel}
+          options={LEVELS.map((value) => ({ value, label: strings.levelTabs[value] }))}
+          value={level}
+          onChange={setSelectedLevel}
+        />
+      }
+    >
+      <IssueGrid key={level} level={level} />
+    </Screen>
+  );
+}
