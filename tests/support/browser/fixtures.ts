@@ -11,7 +11,8 @@ import type { Language } from '@/domain/language';
 import type { DevicePreferences } from '@/services/preferences/devicePreferences';
 
 import { createDocumentAccess } from '../createDocumentAccess';
-import { storeDevicePreferences, storeSession } from './storedState';
+import { reportOnline } from './network';
+import { storeDeviceValue, storeSession } from './storedState';
 import { TEST_MEDIA_DIRECTORY } from './testStack';
 
 export { expect } from '@playwright/test';
@@ -62,7 +63,8 @@ export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
   ],
   devicePreferences: [{}, { option: true }],
   context: async ({ context, devicePreferences }, provide) => {
-    await storeDevicePreferences(context, devicePreferences);
+    await reportOnline(context);
+    await storeDeviceValue(context, 'preferences', devicePreferences);
     await provide(context);
     await context.unrouteAll({ behavior: 'ignoreErrors' });
   },
@@ -78,6 +80,7 @@ export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
     await provide(async (account) => {
       const context = await browser.newContext();
       contexts.push(context);
+      await reportOnline(context);
       await storeSession(context, account);
       return context.newPage();
     });

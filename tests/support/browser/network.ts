@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { BrowserContext, Page, Route } from '@playwright/test';
 
 import type { ServiceBehaviors } from '@/dev/panel/serviceBehaviors';
 import { DEV_PORTS } from '@/dev/stack/addresses';
@@ -12,12 +12,24 @@ async function serveFromNode(route: Route): Promise<void> {
   await route.fulfill({ response: await route.fetch() });
 }
 
+function overrideOnlineState(isOnline: boolean): void {
+  Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
+}
+
+/** Chromium reports itself offline on a machine with no network, although it reaches the loopback stack. */
+export async function reportOnline(context: BrowserContext): Promise<void> {
+  await context.addInitScript(overrideOnlineState, true);
+}
+
 /** Airplane mode. The app's own files still load, as they do on a phone, so `page.reload()` is a restart. */
 export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
   const context = page.context();
   if (isOffline) await context.route(`${APP_URL}/**`, serveFromNode);
   else await context.unroute(`${APP_URL}/**`, serveFromNode);
   await context.setOffline(isOffline);
+  await context.addInitScript(overrideOnlineState, !isOffline);
+  await page.evaluate(overrideOnlineState, !isOffline);
+  await page.evaluate((type) => window.dispatchEvent(new Event(type)), isOffline ? 'offline' : 'online');
 }
 
 /**

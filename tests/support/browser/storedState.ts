@@ -3,7 +3,6 @@ import type { BrowserContext } from '@playwright/test';
 import type { Account } from '@/dev/accounts/createAccount';
 import { DEV_API_KEY, DEV_PORTS, LOOPBACK_HOST } from '@/dev/stack/addresses';
 import { HOUR_MS } from '@/domain/time/duration';
-import type { DevicePreferences } from '@/services/preferences/devicePreferences';
 
 /** Sets a localStorage item before the next page load. Later loads see what the app has made of it. */
 async function storeItemOnce(context: BrowserContext, key: string, value: unknown): Promise<void> {
@@ -18,11 +17,12 @@ async function storeItemOnce(context: BrowserContext, key: string, value: unknow
   );
 }
 
-export function storeDevicePreferences(context: BrowserContext, preferences: Partial<DevicePreferences>) {
-  return storeItemOnce(context, 'moonread/device/preferences', { version: 1, value: preferences });
+/** Stores a value as the app's device storage does. */
+export function storeDeviceValue(context: BrowserContext, key: string, value: unknown): Promise<void> {
+  return storeItemOnce(context, `moonread/device/${key}`, { version: 1, value });
 }
 
-/** Stores the session that Firebase Auth keeps after a sign-in, so that a test can skip the Welcome screen. */
+/** Stores what the app and Firebase Auth keep after a sign-in, so that a test can skip the Welcome screen. */
 export async function storeSession(
   context: BrowserContext,
   { uid, email, password }: Account,
@@ -36,6 +36,7 @@ export async function storeSession(
   if (!response.ok) throw new Error(`Signing in as ${email} failed: ${await response.text()}`);
   const { idToken, refreshToken } = await response.json();
 
+  await storeDeviceValue(context, 'lastUser', { uid, email, signInMethod: 'password' });
   await storeItemOnce(context, `firebase:authUser:${DEV_API_KEY}:[DEFAULT]`, {
     uid,
     email,
