@@ -1,5 +1,5 @@
 title: The Reunion Dinner | 圍爐夜
-color: amber
+color: purple
 pictures: dumpling red-envelope
 script: |
   # room | Lunar New Year's Eve | old-woman-light pot-of-food girl-light

@@ -1,0 +1,6 @@
+import path from 'node:path';
+
+export const SOURCE_DIRECTORY = path.resolve(__dirname, '../sources');
+export const OUTPUT_DIRECTORY = path.resolve(__dirname, '../samples');
+export const STYLE_DIRECTORY = path.resolve(__dirname, 'styles');
+export const FINGERPRINT_PATH = path.resolve(__dirname, 'fingerprints.json');

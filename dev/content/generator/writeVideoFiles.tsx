@@ -1,0 +1,44 @@
+import path from 'node:path';
+
+import type { Level } from '@/domain/level';
+
+import type { Renderer } from './createRenderer';
+import type { Shot } from './createStoryboard';
+import { measureDurationSec } from './encodeVideo';
+import type { VideoSource } from './sourceSchemas';
+import { Thumbnail } from './templates/Thumbnail';
+import { writeImage } from './writeRenderedFile';
+import { VIDEO_FILE_NAMES, writeVideo } from './writeVideo';
+
+export const THUMBNAIL_FILE_NAME = 'thumbnail.webp';
+
+interface VideoFileOptions {
+  source: VideoSource;
+  shots: Shot[];
+  level: Level;
+  /** The directory of content.json. */
+  itemDirectory: string;
+  subdirectory: string;
+}
+
+/** Writes a video's media and returns the content.json fields that lessons and theme videos share. */
+export async function writeVideoFiles(options: VideoFileOptions, renderer: Renderer) {
+  const { source, shots, level, itemDirectory, subdirectory } = options;
+  const directory = path.join(itemDirectory, subdirectory);
+  await writeVideo(shots, level, directory, renderer);
+  await writeImage(<Thumbnail artwork={source} />, path.join(directory, THUMBNAIL_FILE_NAME), renderer);
+
+  return {
+    title: source.title.en,
+    titleZh: source.title.zh,
+    durationSec: Math.ceil(await measureDurationSec(path.join(directory, VIDEO_FILE_NAMES.video))),
+    videoFile: path.posix.join(subdirectory, VIDEO_FILE_NAMES.video),
+    thumbnailFile: path.posix.join(subdirectory, THUMBNAIL_FILE_NAME),
+    englishSubtitleFile: path.posix.join(subdirectory, VIDEO_FILE_NAMES.en),
+    chineseSubtitleFile: path.posix.join(subdirectory, VIDEO_FILE_NAMES.zh),
+    explanations: source.explanations.map(({ zh, note, ...explanation }) => ({
+      ...explanation,
+      note: `「${zh}」。${note}`,
+    })),
+  };
+}
