@@ -24,6 +24,8 @@ export async function reportOnline(context: BrowserContext): Promise<void> {
 /** Airplane mode. The app's own files still load, as they do on a phone, so `page.reload()` is a restart. */
 export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
   const context = page.context();
+  // Chromium takes a page that Playwright served for a public one, and would block its loopback requests.
+  await context.grantPermissions(['local-network-access']);
   if (isOffline) await context.route(`${APP_URL}/**`, serveFromNode);
   else await context.unroute(`${APP_URL}/**`, serveFromNode);
   await context.setOffline(isOffline);
