@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { SECOND_MS } from '@/domain/time/duration';
 import { timestampSchema } from '@/domain/time/timestampFields';
 
-import { answersSchema } from './answer';
+import { answersSchema, isAnswered } from './answer';
 import { examSchema, skillSchema } from './exam';
 import { answerKeySchema } from './paper';
 import { scaleScoreSchema } from './scale';
@@ -79,4 +79,8 @@ export function listSectionScores(attempt: AttemptScore): (SectionScore & { name
   return Object.entries(attempt.scoreBySection)
     .map(([name, score]) => ({ name, ...score }))
     .sort((first, second) => first.order - second.order);
+}
+
+export function countAnsweredItems({ itemIds, answers }: Attempt): number {
+  return itemIds.filter((itemId) => isAnswered(answers[itemId])).length;
 }

@@ -16,3 +16,9 @@ export function parsePassage(passage: string): PassageSegment[] {
 export function getBlankIndexes(passage: string): number[] {
   return parsePassage(passage).flatMap((segment) => (segment.type === 'blank' ? [segment.itemIndex] : []));
 }
+
+/** Returns how far into `passage` the item's blank is, from 0 to 1, or null if the item has no blank. */
+export function getBlankPosition(passage: string, itemIndex: number): number | null {
+  const offset = passage.indexOf(`{{${itemIndex + 1}}}`);
+  return offset === -1 ? null : offset / passage.length;
+}

@@ -1,3 +1,5 @@
+import { type Answer, getSelectedIndexes, getTypedText } from './answer';
+import { getOptionLetter } from './exam';
 import type { ExamContent, ExamGroup, ExamItem, ExamOption, ExamSection } from './paper';
 
 /** An item together with the group and the section that it belongs to. */
@@ -23,4 +25,11 @@ export function getItemOptions(item: ExamItem, group: ExamGroup): ExamOption[] {
 export function groupQuestionsBySection(questions: Question[]): [ExamSection, Question[]][] {
   const sections = [...new Set(questions.map((question) => question.section))];
   return sections.map((section) => [section, questions.filter((question) => question.section === section)]);
+}
+
+/** Returns the typed text, or the selected options by their text. An option without text shows its letter. */
+export function formatAnswer(item: ExamItem, group: ExamGroup, answer: Answer | undefined): string {
+  const options = getItemOptions(item, group);
+  const optionTexts = getSelectedIndexes(answer).map((index) => options[index]?.text || getOptionLetter(index));
+  return optionTexts.join(', ') || getTypedText(answer).trim();
 }
