@@ -21,6 +21,12 @@ const lightPalette = {
   success: '#1B6B45',
   error: '#A83232',
   goldText: '#7D5A14',
+  // A tint of the dark text color itself would take that text below 4.5:1, so these use brighter hues.
+  accentTint: '#2B42781F',
+  successTint: '#3FBF7F29',
+  errorTint: '#FF6B6B24',
+  goldTint: '#E9B9493D',
+  neutralTint: '#5C5A551A',
 };
 type Palette = typeof lightPalette;
 
@@ -37,18 +43,16 @@ const darkPalette: Palette = {
   success: '#5FD39A',
   error: '#FF8A8A',
   goldText: '#E9B949',
+  accentTint: '#6EA8FF1C',
+  successTint: '#5FD39A1F',
+  errorTint: '#FF8A8A1F',
+  goldTint: '#E9B9491F',
+  neutralTint: '#B0B4BC1F',
 };
-
-const TINT_OPACITY = 0.12;
 
 function createColors(palette: Palette) {
   return {
     ...palette,
-    accentTint: applyOpacity(palette.accent, TINT_OPACITY),
-    successTint: applyOpacity(palette.success, TINT_OPACITY),
-    errorTint: applyOpacity(palette.error, TINT_OPACITY),
-    goldTint: applyOpacity(palette.goldText, TINT_OPACITY),
-    neutralTint: applyOpacity(palette.mutedText, TINT_OPACITY),
     goldFill: '#E9B949',
     backdrop: '#0000008C',
     // Video and cover art look the same in both schemes, and so does what is drawn over them.

@@ -13,7 +13,7 @@ import { useSession } from '@/hooks/useSession';
 import { CONTINUE_TILE_WIDTH, ContinueTile } from './ContinueTile';
 
 /** Each record is one of Home's 15 reads. */
-const RECENT_RECORD_COUNT = 4;
+const RECENT_RECORD_COUNT = 3;
 
 function ContinuePrompt({ isNewUser }: { isNewUser: boolean }) {
   const strings = useDictionary(homeDictionary);

@@ -4,9 +4,10 @@ import { useOpenIssue } from '@/app/magazine/useOpenIssue';
 import { Button } from '@/components/ui';
 import { magazineDictionary } from '@/constants/i18n/magazine';
 import type { Issue } from '@/domain/content/issue';
-import type { LessonProgress } from '@/domain/progress/issueProgress';
+import { getSuggestedLesson, type LessonProgress } from '@/domain/progress/issueProgress';
 import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useLessonPrefetch } from '@/hooks/useLessonPrefetch';
 
 /** Plays the next lesson, or the preview for a user without access. With neither, it opens the issue. */
 export function CurrentIssueAction({
@@ -20,7 +21,8 @@ export function CurrentIssueAction({
   const navigation = useNavigation();
   const openIssue = useOpenIssue();
   const isLocked = useAccess().state === 'denied';
-  const lesson = isLocked ? issue.lessons.find(({ hasPreview }) => hasPreview) : nextLesson?.lesson;
+  const lesson = getSuggestedLesson(issue, nextLesson, isLocked);
+  useLessonPrefetch(lesson?.id ?? null);
 
   if (!lesson) {
     const label = isLocked ? strings.openIssue : strings.reviewIssue;

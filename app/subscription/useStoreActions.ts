@@ -2,7 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useToast } from '@/components/ui';
 import { subscriptionDictionary } from '@/constants/i18n/subscription';
+import { findStore } from '@/domain/subscription/submitPurchaseCallable';
 import type { Plan } from '@/domain/subscription/subscription';
+import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useSubscriptionService } from '@/hooks/useSubscriptionService';
@@ -21,6 +23,7 @@ export interface StoreActions {
 export function useStoreActions(): StoreActions {
   const strings = useDictionary(subscriptionDictionary);
   const subscriptionService = useSubscriptionService();
+  const { subscription } = useAccess();
   const { showToast } = useToast();
   const { playSuccess } = useHaptics();
 
@@ -38,7 +41,7 @@ export function useStoreActions(): StoreActions {
           ? showToast(strings.restored, { tone: 'success' })
           : showToast(strings.nothingToRestore);
       case 'manage':
-        return subscriptionService.manage();
+        return subscriptionService.manage(subscription ? findStore(subscription.providerRef) : undefined);
     }
   }
 

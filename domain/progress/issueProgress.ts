@@ -1,3 +1,4 @@
+import type { Issue } from '@/domain/content/issue';
 import type { LessonSummary } from '@/domain/content/lesson';
 
 import type { WatchProgress } from './watchProgress';
@@ -46,4 +47,13 @@ export function getIssueProgress(summaries: LessonSummary[], records: ProgressRe
     completedCount: lessons.length - unfinishedLessons.length,
     nextLesson: unfinishedLessons[0] ?? null,
   };
+}
+
+/** Returns the lesson to play next: without access, the one that has the preview. */
+export function getSuggestedLesson(
+  issue: Issue,
+  nextLesson: LessonProgress | null,
+  isLocked: boolean,
+): LessonSummary | undefined {
+  return isLocked ? issue.lessons.find(({ hasPreview }) => hasPreview) : nextLesson?.lesson;
 }
