@@ -1,1 +1,3 @@
-export const progressScreens = {};
+import { ProgressScreen } from './ProgressScreen';
+
+export const progressScreens = { Progress: { screen: ProgressScreen, linking: 'progress' } };

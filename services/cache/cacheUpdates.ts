@@ -70,3 +70,8 @@ export function cacheDocument(queryClient: QueryClient, path: string, data: Reco
 export function invalidateCollection(queryClient: QueryClient, collectionPath: string): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: getCollectionKey(collectionPath) });
 }
+
+/** Forgets everything cached from a collection, on the device too, and refetches its mounted queries. */
+export function resetCollection(queryClient: QueryClient, collectionPath: string): Promise<void> {
+  return queryClient.resetQueries({ queryKey: getCollectionKey(collectionPath) });
+}

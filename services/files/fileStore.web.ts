@@ -3,6 +3,7 @@ import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 import { AppError } from '@/domain/AppError';
 
 import type { FileDownload, FileStore } from './FileStore.types';
+import { loadPdfLibrary } from './loadPdfLibrary.web';
 
 const files = createStore('moonread-files', 'files');
 
@@ -39,6 +40,8 @@ export const fileStore: FileStore = {
         cause: error,
       });
     });
+    // The viewer's code has to be in the browser too, or the file could not be opened offline.
+    await loadPdfLibrary();
     await set(localPath, blob, files).catch((error) => {
       throw new AppError('notEnoughStorage', `Storing ${localPath} failed.`, { cause: error });
     });

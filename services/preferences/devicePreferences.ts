@@ -11,6 +11,7 @@ const devicePreferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   textSize: z.enum(['small', 'medium', 'large']).default('medium'),
   isHapticsEnabled: z.boolean().default(true),
+  isNotificationInvitationAnswered: z.boolean().default(false),
   subtitleMode: z.enum(['zh', 'en', 'both', 'off']).default('both'),
   playbackRate: z.literal([0.5, 0.75, 1, 1.25, 1.5]).default(1),
 });

@@ -26,4 +26,5 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 beforeEach(() => {
   AppState.currentState = 'active';
   require('./fakeFileSystem').fakeFileSystem.reset();
+  require('expo-notifications').notificationCenter.reset();
 });

@@ -1,0 +1,57 @@
+import { StyleSheet } from 'react-native';
+
+import { Card, Row, Text } from '@/components/ui';
+import { progressDictionary } from '@/constants/i18n/progress';
+import { spacing } from '@/constants/layout';
+import type { DocumentFilter } from '@/domain/database/documentQuery';
+import { getRecordCollectionPath, type RecordCollection } from '@/domain/sync/recordPaths';
+import { useDocumentCount } from '@/hooks/data/useDocumentCount';
+import { useDictionary } from '@/hooks/useDictionary';
+import { useSession } from '@/hooks/useSession';
+
+/** Firestore bills one read per 1,000 counted documents, so a count stops there and always costs one. */
+const COUNT_LIMIT = 1000;
+
+function useRecordCount(collection: RecordCollection, filters: DocumentFilter[] = []): number {
+  const collectionPath = getRecordCollectionPath(useSession().user.uid, collection);
+  return useDocumentCount({ collectionPath, filters, limit: COUNT_LIMIT }).data ?? NaN;
+}
+
+function formatTotal(count: number): string {
+  if (Number.isNaN(count)) return '–';
+  return count >= COUNT_LIMIT ? `${COUNT_LIMIT - 1}+` : String(count);
+}
+
+function TotalCard({ count, label }: { count: number; label: string }) {
+  return (
+    <Card accessible role="summary" aria-label={`${label}: ${formatTotal(count)}`} style={styles.card}>
+      <Text variant="title" font="display">
+        {formatTotal(count)}
+      </Text>
+      <Text variant="caption" color="mutedText" align="center">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+export function TotalsRow() {
+  const { totals } = useDictionary(progressDictionary);
+  const lessonCount = useRecordCount('watchProgress', [['completed', '==', true]]);
+  const testCount = useRecordCount('testAttempts', [['status', 'in', ['submitted', 'expired']]]);
+  const translationCount = useRecordCount('translationAttempts');
+  const essayCount = useRecordCount('essays', [['status', '==', 'graded']]);
+  const speakingCount = useRecordCount('speakingSessions');
+
+  return (
+    <Row gap="md" align="stretch">
+      <TotalCard count={lessonCount} label={totals.lessons} />
+      <TotalCard count={testCount} label={totals.tests} />
+      <TotalCard count={translationCount + essayCount + speakingCount} label={totals.tutor} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, alignItems: 'center', paddingVertical: spacing.md, paddingHorizontal: spacing.xs },
+});
