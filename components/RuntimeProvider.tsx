@@ -1,5 +1,4 @@
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
-import { useLocales } from 'expo-localization';
 import { useEffect, useState, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -9,6 +8,7 @@ import { useIsForeground } from '@/hooks/useIsForeground';
 import { usePreference } from '@/hooks/usePreference';
 import { RuntimeContext, useRuntime } from '@/hooks/useRuntime';
 import { SessionContext } from '@/hooks/useSession';
+import { useSystemLanguage } from '@/hooks/useSystemLanguage';
 import type { CoreServices } from '@/services/Services';
 import { startRuntime, type Runtime } from '@/services/startRuntime';
 
@@ -17,7 +17,7 @@ function PreferenceProvider({ children }: { children: ReactNode }) {
   const [language] = usePreference('language');
   const [textSize] = usePreference('textSize');
   const [isHapticsEnabled] = usePreference('isHapticsEnabled');
-  const systemLanguage = useLocales()[0].languageCode === 'zh' ? 'zh-TW' : 'en';
+  const systemLanguage = useSystemLanguage();
   return (
     <DesignSystemProvider
       themePreference={theme}

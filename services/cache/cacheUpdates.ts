@@ -1,4 +1,4 @@
-import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryState } from '@tanstack/react-query';
 
 import { splitDocumentPath, type StoredDocument } from '@/domain/database/documentQuery';
 import { applyWrite, applyWritesToList, type QueuedWrite } from '@/domain/sync/queuedWrite';
@@ -32,30 +32,30 @@ function applyWritesToData(
 }
 
 /** Returns true if applying `writes` on the device cannot tell what the server would now return. */
-function isRefetchNeeded(query: Query, [, , kind, target]: DatabaseQueryKey, writes: QueuedWrite[]): boolean {
-  if (kind === 'document')
-    return query.state.fetchStatus === 'fetching' && writes.some(({ path }) => path === target);
+function isRefetchNeeded([, , kind, target]: DatabaseQueryKey, state: QueryState, writes: QueuedWrite[]): boolean {
   // A response that is on its way may have been read before the writes.
-  if (query.state.fetchStatus === 'fetching' || kind === 'count') return true;
-  // A full list that lost a document has room for one that was never loaded.
-  return (
-    kind === 'list' && (query.state.data as StoredDocument[] | undefined)?.length === (target.limit ?? 0) - 1
-  );
+  const isFetching = state.fetchStatus === 'fetching';
+  if (kind === 'document') return isFetching && writes.some(({ path }) => path === target);
+  if (isFetching || kind === 'count') return true;
+  if (kind === 'pages' || state.data === undefined) return false;
+
+  // A full list that loses a document has room for one that was never loaded.
+  const storedDocuments = state.data as StoredDocument[];
+  const isFull = storedDocuments.length === target.limit;
+  return isFull && applyWritesToList(storedDocuments, target, writes).length < storedDocuments.length;
 }
 
 /** Updates every cached query with writes that the server has accepted, at no cost in reads where possible. */
 export function applyWritesToCache(queryClient: QueryClient, writes: QueuedWrite[]): void {
   const collectionPaths = new Set(writes.map(({ path }) => splitDocumentPath(path).collectionPath));
-  for (const query of queryClient.getQueryCache().getAll()) {
-    const { queryKey, state } = query;
+  for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
     if (!isDatabaseQueryKey(queryKey) || !collectionPaths.has(queryKey[1])) continue;
 
     const data = state.data === undefined ? undefined : applyWritesToData(queryKey, state.data, writes);
     if (data !== state.data) queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
-    if (isRefetchNeeded(query, queryKey, writes)) {
+    if (isRefetchNeeded(queryKey, state, writes)) {
       const filters = { queryKey, exact: true };
-      void queryClient.cancelQueries(filters, { revert: false, silent: true });
-      void queryClient.invalidateQueries(filters);
+      void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
     }
   }
 }

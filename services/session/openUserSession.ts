@@ -10,6 +10,7 @@ import { applyWritesToCache, invalidateCollection } from '@/services/cache/cache
 import { persistQueryCache } from '@/services/cache/persistQueryCache';
 import { loadServerClock, type ServerClock } from '@/services/clock/loadServerClock';
 import { DownloadManager } from '@/services/downloads/DownloadManager';
+import { loadAttemptStore, type AttemptStore } from '@/services/exams/loadAttemptStore';
 import type { CoreServices } from '@/services/Services';
 import { loadPersistedStore } from '@/services/storage/loadPersistedStore';
 import { createUserStorage, type ScopedStorage } from '@/services/storage/ScopedStorage';
@@ -30,6 +31,7 @@ export interface UserSession {
   records: RecordWriter;
   downloads: DownloadManager;
   studyLog: StudyLog;
+  attemptStore: AttemptStore;
   accessVerification: StoreApi<AccessVerification>;
   /** Whether the cached subscription is known to be current, because its listener is connected. */
   subscriptionListener: StoreApi<{ isConnected: boolean }>;
@@ -58,11 +60,12 @@ export async function openUserSession(
   const queueStorage = userStorage.createScope('queue');
   const storage = userStorage.createScope('data');
 
-  const [deviceId, clock, pendingWrites, downloads, accessVerification, stopPersistence] = await Promise.all([
+  const [deviceId, clock, pendingWrites, downloads, attemptStore, accessVerification, stopPersistence] = await Promise.all([
     loadDeviceId(storage),
     loadServerClock(functions, storage),
     PendingWrites.load(queueStorage),
     DownloadManager.load(user.uid, storage, mediaStore),
+    loadAttemptStore(storage),
     loadPersistedStore(storage, 'accessVerification', accessVerificationSchema),
     persistQueryCache(queryClient, storage.createScope('cache')),
   ]);
@@ -72,7 +75,10 @@ export async function openUserSession(
     connectivity,
     clock,
     onAccepted: (writes) => applyWritesToCache(queryClient, writes),
-    onRejected: ({ path }) => void invalidateCollection(queryClient, splitDocumentPath(path).collectionPath),
+    onRejected(write) {
+ attemptStore.keepRefusedAnswers(write);
+ void invalidateCollection(queryClient, splitDocumentPath(write.path).collectionPath);
+},
   });
   const records = createRecordWriter(user.uid, writeQueue, clock);
 
@@ -85,6 +91,7 @@ export async function openUserSession(
     records,
     downloads,
     studyLog: await loadStudyLog({ storage, deviceId, clock, records }),
+    attemptStore,
     accessVerification,
     subscriptionListener: createStore<{ isConnected: boolean }>(() => ({ isConnected: false })),
     close() {

@@ -1,0 +1,30 @@
+import { ListRow } from '@/components/ui';
+import { radii, spacing } from '@/constants/layout';
+import { fontFamilies } from '@/constants/typography';
+import { useTheme } from '@/hooks/useTheme';
+
+import type { ReminderTimeRowProps } from './ReminderTimeRow.types';
+
+export function ReminderTimeRow({ title, value, onChange }: ReminderTimeRowProps) {
+  const { colors, scheme } = useTheme();
+  const input = (
+    <input
+      type="time"
+      aria-label={title}
+      value={value}
+      // The value is empty while a part of the time is cleared.
+      onChange={({ target }) => target.value && onChange(target.value)}
+      style={{
+        padding: spacing.sm,
+        border: 'none',
+        borderRadius: radii.small,
+        background: colors.surface,
+        color: colors.text,
+        colorScheme: scheme,
+        fontFamily: fontFamilies.regular,
+        fontSize: 16,
+      }}
+    />
+  );
+  return <ListRow icon="time-outline" title={title} trailing={input} />;
+}

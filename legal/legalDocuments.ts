@@ -1,0 +1,6 @@
+import { credits } from './credits';
+import { privacy } from './privacy';
+import { terms } from './terms';
+
+export const LEGAL_DOCUMENTS = { terms, privacy, credits };
+export type LegalDocumentName = keyof typeof LEGAL_DOCUMENTS;
