@@ -28,7 +28,8 @@ function createResponse(data: object) {
 export const notificationCenter = {
   ...createInitialState(),
   reset: (): void => void Object.assign(notificationCenter, createInitialState()),
-  launchFromNotification: (data: object): void => void (notificationCenter.launchResponse = createResponse(data)),
+  launchFromNotification: (data: object): void =>
+    void (notificationCenter.launchResponse = createResponse(data)),
   tapNotification: (data: object) => responseListeners.forEach((listener) => listener(createResponse(data))),
 };
 
@@ -38,15 +39,18 @@ export const setNotificationHandler = () => undefined;
 export const setNotificationChannelAsync = async () => null;
 export const dismissAllNotificationsAsync = async () => undefined;
 export const getPermissionsAsync = async () => notificationCenter.permission;
-export const requestPermissionsAsync = async () => (notificationCenter.permission = notificationCenter.promptAnswer);
+export const requestPermissionsAsync = async () =>
+  (notificationCenter.permission = notificationCenter.promptAnswer);
 export const addPushTokenListener = (listener: Listener) => addListener(tokenListeners, listener);
-export const addNotificationResponseReceivedListener = (listener: Listener) => addListener(responseListeners, listener);
+export const addNotificationResponseReceivedListener = (listener: Listener) =>
+  addListener(responseListeners, listener);
 export const getLastNotificationResponse = () => notificationCenter.launchResponse;
 export const clearLastNotificationResponse = () => (notificationCenter.launchResponse = null);
 export const cancelAllScheduledNotificationsAsync = async () => (notificationCenter.scheduledRequests = []);
 export const unregisterForNotificationsAsync = async () => (notificationCenter.isRegistered = false);
-export const scheduleNotificationAsync = async (request: (typeof notificationCenter.scheduledRequests)[number]) =>
-  notificationCenter.scheduledRequests.push(request);
+export const scheduleNotificationAsync = async (
+  request: (typeof notificationCenter.scheduledRequests)[number],
+) => notificationCenter.scheduledRequests.push(request);
 
 export async function getDevicePushTokenAsync() {
   const token = { data: 'device-token' };

@@ -1,3 +1,6 @@
 import type { Language } from '@/domain/language';
 
-export type LegalDocument = Record<Language, { title: string; sections: { heading: string; paragraphs: string[] }[] }>;
+export type LegalDocument = Record<
+  Language,
+  { title: string; sections: { heading: string; paragraphs: string[] }[] }
+>;

@@ -58,7 +58,13 @@ function DownloadTile({ source }: { source: DownloadSource }) {
   const color = transfer ? 'error' : 'accent';
   return (
     <ActionTile
-      leading={<Icon name={transfer ? 'refresh-circle-outline' : 'arrow-down-circle-outline'} size={36} color={color} />}
+      leading={
+        <Icon
+          name={transfer ? 'refresh-circle-outline' : 'arrow-down-circle-outline'}
+          size={36}
+          color={color}
+        />
+      }
       title={title}
       status={transfer ? strings.failed : strings.download(formatFileSize(source.bytes))}
       statusColor={transfer ? 'error' : 'mutedText'}

@@ -62,7 +62,14 @@ export function DownloadsScreen() {
     <Screen
       title={strings.title}
       subtitle={summary}
-      footer={<Button variant="secondary" icon="trash-outline" label={strings.deleteAll} onPress={deleteAllDownloads} />}
+      footer={
+        <Button
+          variant="secondary"
+          icon="trash-outline"
+          label={strings.deleteAll}
+          onPress={deleteAllDownloads}
+        />
+      }
     >
       <ListCard>
         {downloads.map((download) => (

@@ -36,7 +36,8 @@ export function PdfFile({ download, onShare }: { download: Download; onShare: ()
       </SkeletonGroup>
     );
   }
-  if (uri && !hasRenderingFailed) return <PdfReader download={download} uri={uri} onError={handleRenderingError} />;
+  if (uri && !hasRenderingFailed)
+    return <PdfReader download={download} uri={uri} onError={handleRenderingError} />;
   return (
     <StateView
       illustration="page-facing-up"

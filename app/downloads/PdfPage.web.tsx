@@ -37,5 +37,10 @@ export function PdfPage({ pdf, pageNumber, width, height, onError }: PdfPageProp
     };
   }, [pdf, pageNumber, width]);
 
-  return <canvas ref={canvasRef} style={{ width, height, objectFit: 'contain', background: themes.light.colors.card }} />;
+  return (
+    <canvas
+      ref={canvasRef}
+      style={{ width, height, objectFit: 'contain', background: themes.light.colors.card }}
+    />
+  );
 }

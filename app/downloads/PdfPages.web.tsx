@@ -44,13 +44,24 @@ export function PdfPages({ uri, initialPageNumber, zoom, onPageChange, onError }
       style={{ flex: 1, backgroundColor: colors.surface }}
       onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
     >
-      <div ref={scrollRef} onScroll={handleScroll} tabIndex={0} style={{ position: 'absolute', inset: 0, overflow: 'auto' }}>
+      <div
+        ref={scrollRef}
+        onScroll={handleScroll}
+        tabIndex={0}
+        style={{ position: 'absolute', inset: 0, overflow: 'auto' }}
+      >
         {pdfDocument &&
           width > 0 &&
           Array.from({ length: pageCount }, (_, index) => (
             <div key={index} style={{ width, height, margin: `0 auto ${PAGE_GAP}px` }}>
               {Math.abs(index + 1 - pageNumber) <= RENDERED_PAGE_DISTANCE && (
-                <PdfPage pdf={pdfDocument.pdf} pageNumber={index + 1} width={width} height={height} onError={onError} />
+                <PdfPage
+                  pdf={pdfDocument.pdf}
+                  pageNumber={index + 1}
+                  width={width}
+                  height={height}
+                  onError={onError}
+                />
               )}
             </div>
           ))}

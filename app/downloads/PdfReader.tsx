@@ -31,7 +31,8 @@ export function PdfReader({ download, uri, onError }: PdfReaderProps) {
   }
 
   // The native view lays itself out again at its `page` when its scale changes, so both change together.
-  const changeZoom = (step: number) => setView({ zoom: view.zoom + step, pageNumber: download.lastPageNumber });
+  const changeZoom = (step: number) =>
+    setView({ zoom: view.zoom + step, pageNumber: download.lastPageNumber });
 
   return (
     <>

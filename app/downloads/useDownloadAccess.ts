@@ -11,7 +11,9 @@ export function useDownloadAccess(): DownloadAccess {
   const { accessVerification, subscriptionListener } = useSession();
   const { hasAccess } = useAccess();
   const isConnected = useStore(subscriptionListener, (listener) => listener.isConnected);
-  const isVerified = useStore(accessVerification, (verification) => hasOfflineAccess(verification, Date.now()));
+  const isVerified = useStore(accessVerification, (verification) =>
+    hasOfflineAccess(verification, Date.now()),
+  );
   if (isConnected) return hasAccess ? 'granted' : 'denied';
   return isVerified ? 'granted' : 'unverified';
 }

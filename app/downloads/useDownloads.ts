@@ -17,12 +17,19 @@ export function useDownloads() {
   const { confirm } = useDialog();
   const { showError } = useToast();
   const downloadsById = useStore(manager.records, (state) => state.downloads);
-  const downloads = Object.values(downloadsById).sort((left, right) => right.downloadedAt - left.downloadedAt);
+  const downloads = Object.values(downloadsById).sort(
+    (left, right) => right.downloadedAt - left.downloadedAt,
+  );
   const totalBytes = downloads.reduce((sum, download) => sum + download.bytes, 0);
 
   const { mutate: confirmDeletion } = useMutation({
     async mutationFn({ title, deleteFiles }: { title: string; deleteFiles: () => Promise<void> }) {
-      const options = { title, message: strings.deleteMessage, confirmLabel: common.delete, isDestructive: true };
+      const options = {
+        title,
+        message: strings.deleteMessage,
+        confirmLabel: common.delete,
+        isDestructive: true,
+      };
       if (await confirm(options)) await deleteFiles();
     },
     onError: (error) => showError(error),
@@ -32,7 +39,10 @@ export function useDownloads() {
     downloads,
     summary: strings.summary(downloads.length, formatFileSize(totalBytes)),
     deleteDownload: (downloadId: string) =>
-      confirmDeletion({ title: strings.deleteOneTitle, deleteFiles: () => manager.deleteDownload(downloadId) }),
+      confirmDeletion({
+        title: strings.deleteOneTitle,
+        deleteFiles: () => manager.deleteDownload(downloadId),
+      }),
     deleteAllDownloads: () =>
       confirmDeletion({ title: strings.deleteAllTitle, deleteFiles: () => manager.deleteAllDownloads() }),
   };

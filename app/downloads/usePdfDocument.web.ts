@@ -17,7 +17,10 @@ export function usePdfDocument(uri: string, onError: (error: unknown) => void): 
     let loadingTask: PDFDocumentLoadingTask | undefined;
     let isCanceled = false;
     async function loadDocument() {
-      const [library, data] = await Promise.all([loadPdfLibrary(), fetch(uri).then((file) => file.arrayBuffer())]);
+      const [library, data] = await Promise.all([
+        loadPdfLibrary(),
+        fetch(uri).then((file) => file.arrayBuffer()),
+      ]);
       if (isCanceled) return;
       loadingTask = library.getDocument({ data, isEvalSupported: false });
       const pdf = await loadingTask.promise;

@@ -31,15 +31,16 @@ function useReminderSchedule(isGranted: boolean): void {
 
   useEffect(() => {
     if (!isGranted || subscription === undefined) return;
-    const reminders = planReminders({ notifyReminder, reminderTime }, subscription, clock.getTime()).map((reminder) =>
-      reminder.kind === 'daily'
-        ? { ...reminder, title: strings.dailyTitle, body: strings.dailyBody, path: '/' }
-        : {
-            ...reminder,
-            title: strings.trialTitle,
-            body: strings.trialBody(formatMonthDay(reminder.trialEndsAt)),
-            path: '/subscription',
-          },
+    const reminders = planReminders({ notifyReminder, reminderTime }, subscription, clock.getTime()).map(
+      (reminder) =>
+        reminder.kind === 'daily'
+          ? { ...reminder, title: strings.dailyTitle, body: strings.dailyBody, path: '/' }
+          : {
+              ...reminder,
+              title: strings.trialTitle,
+              body: strings.trialBody(formatMonthDay(reminder.trialEndsAt)),
+              path: '/subscription',
+            },
     );
     notifications
       .replaceReminders(reminders, strings.channelName)

@@ -12,7 +12,10 @@ export function DeleteAllSheet({ isVisible, onClose }: { isVisible: boolean; onC
   const language = useLanguage();
   const { deleteAllRecords, isDeleting } = useRecordDeletion();
   const kinds: { collection: DeletableCollection; name: string }[] = [
-    ...HISTORY_GROUPS.flatMap(({ sources }) => sources).map(({ collection, label }) => ({ collection, name: label[language] })),
+    ...HISTORY_GROUPS.flatMap(({ sources }) => sources).map(({ collection, label }) => ({
+      collection,
+      name: label[language],
+    })),
     { collection: 'studyDays', name: strings.studyTime },
   ];
 

@@ -20,7 +20,9 @@ interface HistoryItemProps<Item> {
 export function HistoryItem<Item>({ source, record, isFirst, isLast, onDelete }: HistoryItemProps<Item>) {
   const styles = useStyles();
   const label = useDictionary(progressDictionary).deleteRecord(source.getTitle(record));
-  const deleteButton = <IconButton icon="trash-outline" variant="plain" color="mutedText" label={label} onPress={onDelete} />;
+  const deleteButton = (
+    <IconButton icon="trash-outline" variant="plain" color="mutedText" label={label} onPress={onDelete} />
+  );
   return (
     <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
       <source.Row record={record} action={deleteButton} />

@@ -21,7 +21,12 @@ export function HistoryPicker({ source, onChange }: HistoryPickerProps) {
 
   return (
     <>
-      <SegmentedControl label={strings.history} options={options} value={group.sources[0].collection} onChange={onChange} />
+      <SegmentedControl
+        label={strings.history}
+        options={options}
+        value={group.sources[0].collection}
+        onChange={onChange}
+      />
       {group.sources.length > 1 && (
         <Row wrap>
           {group.sources.map(({ collection, label }) => (

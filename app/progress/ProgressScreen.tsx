@@ -41,16 +41,26 @@ export function ProgressScreen({ route }: StaticScreenProps<{ collection?: strin
   const { deleteRecord } = useRecordDeletion();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  const source = SOURCES.find(({ collection }) => collection === route.params?.collection) ?? HISTORY_GROUPS[0].sources[0];
+  const source =
+    SOURCES.find(({ collection }) => collection === route.params?.collection) ?? HISTORY_GROUPS[0].sources[0];
   const collectionPath = getRecordCollectionPath(user.uid, source.collection);
-  const history = useDocumentPages({ collectionPath, orderBy: [source.orderField, 'desc'], limit: PAGE_SIZE }, source.schema);
+  const history = useDocumentPages(
+    { collectionPath, orderBy: [source.orderField, 'desc'], limit: PAGE_SIZE },
+    source.schema,
+  );
   const records = history.data ?? [];
 
   return (
     <Screen
       title={strings.title}
       body="list"
-      headerTrailing={<IconButton icon="ellipsis-horizontal" label={strings.manage} onPress={() => setIsSheetVisible(true)} />}
+      headerTrailing={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={strings.manage}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      }
     >
       <ScreenList
         {...usePullToRefresh()}
@@ -63,7 +73,10 @@ export function ProgressScreen({ route }: StaticScreenProps<{ collection?: strin
             <SyncNotice />
             <WeekCard />
             <TotalsRow />
-            <HistoryPicker source={source} onChange={(collection) => navigation.navigate('Progress', { collection })} />
+            <HistoryPicker
+              source={source}
+              onChange={(collection) => navigation.navigate('Progress', { collection })}
+            />
           </Stack>
         }
         renderItem={({ item, index }) => (
@@ -78,7 +91,12 @@ export function ProgressScreen({ route }: StaticScreenProps<{ collection?: strin
         ListEmptyComponent={
           <ResourceView resource={history} skeleton={<RowsSkeleton />} isInline>
             {() => (
-              <EmptyState illustration={source.illustration} title={source.emptyTitle[language]} message={strings.emptyMessage} isInline />
+              <EmptyState
+                illustration={source.illustration}
+                title={source.emptyTitle[language]}
+                message={strings.emptyMessage}
+                isInline
+              />
             )}
           </ResourceView>
         }

@@ -11,5 +11,7 @@ export function SyncNotice() {
   const strings = useDictionary(progressDictionary);
   const isOnline = useIsOnline();
   const writeCount = useStore(useSession().writeQueue.store, ({ writes }) => (isOnline ? 0 : writes.length));
-  return writeCount > 0 ? <Notice tone="neutral" icon="cloud-offline" message={strings.unsynced(writeCount)} /> : null;
+  return writeCount > 0 ? (
+    <Notice tone="neutral" icon="cloud-offline" message={strings.unsynced(writeCount)} />
+  ) : null;
 }

@@ -25,12 +25,25 @@ export function WeekChart({ weekMinutes, todayIndex }: { weekMinutes: number[]; 
         const isToday = dayIndex === todayIndex;
         const height = Math.max(MIN_BAR_HEIGHT, (minutes / scaleMinutes) * MAX_BAR_HEIGHT);
         return (
-          <View key={weekday} accessible role="img" aria-label={strings.dayMinutes(weekday, minutes)} style={styles.day}>
+          <View
+            key={weekday}
+            accessible
+            role="img"
+            aria-label={strings.dayMinutes(weekday, minutes)}
+            style={styles.day}
+          >
             <Text variant="caption" color="mutedText">
               {minutes > 0 ? minutes : ''}
             </Text>
-            <View style={[styles.bar, { height }, minutes > 0 && (isToday ? styles.today : styles.studied)]} />
-            <Text variant="caption" numberOfLines={1} font={isToday ? 'bold' : 'regular'} color={isToday ? 'text' : 'mutedText'}>
+            <View
+              style={[styles.bar, { height }, minutes > 0 && (isToday ? styles.today : styles.studied)]}
+            />
+            <Text
+              variant="caption"
+              numberOfLines={1}
+              font={isToday ? 'bold' : 'regular'}
+              color={isToday ? 'text' : 'mutedText'}
+            >
               {weekday}
             </Text>
           </View>

@@ -11,4 +11,6 @@ export interface HistoryGroup {
 }
 
 /** The segments of the history, in order. */
-export const HISTORY_GROUPS: [HistoryGroup, ...HistoryGroup[]] = [{ name: 'lessons', sources: [lessonHistory] }];
+export const HISTORY_GROUPS: [HistoryGroup, ...HistoryGroup[]] = [
+  { name: 'lessons', sources: [lessonHistory] },
+];

@@ -31,7 +31,12 @@ export function useRecordDeletion() {
   });
 
   async function confirmDeletion(title: string, deleteRecords: () => Promise<void>): Promise<void> {
-    const options = { title, message: strings.deleteMessage, confirmLabel: common.delete, isDestructive: true };
+    const options = {
+      title,
+      message: strings.deleteMessage,
+      confirmLabel: common.delete,
+      isDestructive: true,
+    };
     if (await confirm(options)) deletion.mutate(deleteRecords);
   }
 

@@ -27,11 +27,34 @@ export function AppearanceSection() {
 
   return (
     <SettingsSection title={strings.appearance}>
-      <ChoiceRow icon="language-outline" title={strings.language} labels={strings.languages} value={language} onChange={changeLanguage} />
-      <ChoiceRow icon="moon-outline" title={strings.theme} labels={strings.themes} value={theme} onChange={setTheme} />
-      <ChoiceRow icon="text-outline" title={strings.textSize} labels={strings.textSizes} value={textSize} onChange={setTextSize} />
+      <ChoiceRow
+        icon="language-outline"
+        title={strings.language}
+        labels={strings.languages}
+        value={language}
+        onChange={changeLanguage}
+      />
+      <ChoiceRow
+        icon="moon-outline"
+        title={strings.theme}
+        labels={strings.themes}
+        value={theme}
+        onChange={setTheme}
+      />
+      <ChoiceRow
+        icon="text-outline"
+        title={strings.textSize}
+        labels={strings.textSizes}
+        value={textSize}
+        onChange={setTextSize}
+      />
       {Platform.OS !== 'web' && (
-        <SwitchRow icon="phone-portrait-outline" title={strings.haptics} value={isHapticsEnabled} onValueChange={setIsHapticsEnabled} />
+        <SwitchRow
+          icon="phone-portrait-outline"
+          title={strings.haptics}
+          value={isHapticsEnabled}
+          onValueChange={setIsHapticsEnabled}
+        />
       )}
     </SettingsSection>
   );

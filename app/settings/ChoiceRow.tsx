@@ -11,7 +11,13 @@ interface ChoiceRowProps<Value extends string> {
   onChange(value: Value): void;
 }
 
-export function ChoiceRow<Value extends string>({ icon, title, labels, value, onChange }: ChoiceRowProps<Value>) {
+export function ChoiceRow<Value extends string>({
+  icon,
+  title,
+  labels,
+  value,
+  onChange,
+}: ChoiceRowProps<Value>) {
   return (
     <SheetRow icon={icon} title={title} value={labels[value]}>
       {(closeSheet) => (

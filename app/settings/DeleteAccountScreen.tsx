@@ -1,8 +1,19 @@
 import { useState } from 'react';
 
-import { Button, Card, Illustration, Notice, Screen, Stack, Text, TextField, useToast } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Illustration,
+  Notice,
+  Screen,
+  Stack,
+  Text,
+  TextField,
+  useToast,
+} from '@/components/ui';
 import { settingsDictionary } from '@/constants/i18n/settings';
 import { getErrorCode } from '@/domain/AppError';
+import { findStore } from '@/domain/subscription/submitPurchaseCallable';
 import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -13,16 +24,25 @@ import { useAccountDeletion } from './useAccountDeletion';
 
 const PROVIDER_NAMES = { google: 'Google', apple: 'Apple' };
 
-function BillingCard() {
+function BillingCard({ providerRef }: { providerRef: string | undefined }) {
   const strings = useDictionary(settingsDictionary).deletion;
   const subscriptionService = useSubscriptionService();
   const { showError } = useToast();
-  const openStore = () => void subscriptionService.manage().catch(showError);
+  const openStore = () =>
+    void subscriptionService
+      .manage(providerRef === undefined ? undefined : findStore(providerRef))
+      .catch(showError);
   return (
     <Card tone="gold">
       <Stack>
         <Text variant="secondary">{strings.billing}</Text>
-        <Button variant="tinted" size="small" icon="open-outline" label={strings.manageSubscription} onPress={openStore} />
+        <Button
+          variant="tinted"
+          size="small"
+          icon="open-outline"
+          label={strings.manageSubscription}
+          onPress={openStore}
+        />
       </Stack>
     </Card>
   );
@@ -40,7 +60,9 @@ export function DeleteAccountScreen() {
   const isPasswordWrong = signInMethod === 'password' && errorCode === 'invalidCredentials';
   const footer = (
     <>
-      {errorCode && errorCode !== 'canceled' && !isPasswordWrong && <Notice tone="error" message={getErrorMessage(error)} />}
+      {errorCode && errorCode !== 'canceled' && !isPasswordWrong && (
+        <Notice tone="error" message={getErrorMessage(error)} />
+      )}
       <Button
         variant="destructive"
         label={title}
@@ -62,7 +84,7 @@ export function DeleteAccountScreen() {
           {strings.consequences}
         </Text>
       </Stack>
-      {subscription !== null && <BillingCard />}
+      {subscription !== null && <BillingCard providerRef={subscription?.providerRef} />}
       {signInMethod === 'password' ? (
         <TextField
           label={strings.password}

@@ -17,7 +17,11 @@ export function LearningSection() {
 
   return (
     <SettingsSection title={strings.learning}>
-      <SheetRow icon="stats-chart-outline" title={strings.level} value={profile.level ? levels[profile.level] : ''}>
+      <SheetRow
+        icon="stats-chart-outline"
+        title={strings.level}
+        value={profile.level ? levels[profile.level] : ''}
+      >
         {(closeSheet) => (
           <LevelOptions
             value={profile.level}

@@ -33,8 +33,20 @@ export function NotificationSection() {
   const openSettings = () => void Linking.openSettings().catch(showError);
   const notices = {
     granted: null,
-    undetermined: <Notice message={messages.isOff} action={{ label: messages.allow, onPress: () => void explainAndPrompt() }} />,
-    denied: <Notice tone="gold" icon="notifications-off" message={messages.denied} action={{ label: messages.openSettings, onPress: openSettings }} />,
+    undetermined: (
+      <Notice
+        message={messages.isOff}
+        action={{ label: messages.allow, onPress: () => void explainAndPrompt() }}
+      />
+    ),
+    denied: (
+      <Notice
+        tone="gold"
+        icon="notifications-off"
+        message={messages.denied}
+        action={{ label: messages.openSettings, onPress: openSettings }}
+      />
+    ),
     unsupported: <Notice tone="neutral" message={messages.unsupported} />,
   };
 

@@ -44,17 +44,38 @@ export function ProfileScreen() {
   const downloadsTitle = useDictionary(downloadsDictionary).title;
   const { summary } = useDownloads();
   const { state, subscription } = useAccess();
-  const planName = state === 'denied' ? strings.notSubscribed : subscription ? plans[subscription.plan] : undefined;
+  const planName =
+    state === 'denied' ? strings.notSubscribed : subscription ? plans[subscription.plan] : undefined;
 
   return (
     <Screen title={strings.profile} width="narrow">
       <ProfileSummary />
       <WeekCard />
       <ListCard>
-        <ListRow illustration="bar-chart" title={strings.progress} subtitle={strings.progressSummary} onPress={() => navigation.navigate('Progress')} />
-        <ListRow illustration="gem-stone" title={strings.subscription} subtitle={planName} onPress={() => navigation.navigate('Subscription', {})} />
-        <ListRow illustration="inbox-tray" title={downloadsTitle} subtitle={summary} onPress={() => navigation.navigate('Downloads')} />
-        <ListRow illustration="gear" title={strings.title} subtitle={strings.settingsSummary} onPress={() => navigation.navigate('Settings')} />
+        <ListRow
+          illustration="bar-chart"
+          title={strings.progress}
+          subtitle={strings.progressSummary}
+          onPress={() => navigation.navigate('Progress')}
+        />
+        <ListRow
+          illustration="gem-stone"
+          title={strings.subscription}
+          subtitle={planName}
+          onPress={() => navigation.navigate('Subscription', {})}
+        />
+        <ListRow
+          illustration="inbox-tray"
+          title={downloadsTitle}
+          subtitle={summary}
+          onPress={() => navigation.navigate('Downloads')}
+        />
+        <ListRow
+          illustration="gear"
+          title={strings.title}
+          subtitle={strings.settingsSummary}
+          onPress={() => navigation.navigate('Settings')}
+        />
       </ListCard>
     </Screen>
   );

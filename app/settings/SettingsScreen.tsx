@@ -29,9 +29,20 @@ function StorageSection() {
   const { downloads, summary, deleteAllDownloads } = useDownloads();
   return (
     <SettingsSection title={storage}>
-      <ListRow icon="download-outline" title={strings.title} value={summary} onPress={() => navigation.navigate('Downloads')} />
+      <ListRow
+        icon="download-outline"
+        title={strings.title}
+        value={summary}
+        onPress={() => navigation.navigate('Downloads')}
+      />
       {downloads.length > 0 && (
-        <ListRow icon="trash-outline" title={strings.deleteAll} isDestructive hasChevron={false} onPress={deleteAllDownloads} />
+        <ListRow
+          icon="trash-outline"
+          title={strings.deleteAll}
+          isDestructive
+          hasChevron={false}
+          onPress={deleteAllDownloads}
+        />
       )}
     </SettingsSection>
   );
@@ -68,7 +79,12 @@ export function SettingsScreen() {
           trailing={isSigningOut && <ActivityIndicator aria-hidden />}
           onPress={() => signOut()}
         />
-        <ListRow icon="person-remove-outline" title={strings.deleteAccount} isDestructive onPress={() => navigation.navigate('DeleteAccount')} />
+        <ListRow
+          icon="person-remove-outline"
+          title={strings.deleteAccount}
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </SettingsSection>
       <Text variant="caption" color="mutedText" align="center">
         {strings.version(Constants.expoConfig?.version ?? '')}

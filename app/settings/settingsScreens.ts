@@ -9,4 +9,6 @@ export const settingsScreens = {
   DeleteAccount: { screen: DeleteAccountScreen, linking: 'settings/delete-account' },
 };
 
-export const legalScreens = { Legal: { screen: LegalScreen, linking: 'legal/:document(terms|privacy|credits)' } };
+export const legalScreens = {
+  Legal: { screen: LegalScreen, linking: 'legal/:document(terms|privacy|credits)' },
+};

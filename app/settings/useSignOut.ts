@@ -20,13 +20,19 @@ export function useSignOut() {
   const { showError } = useToast();
 
   async function flushWrites(): Promise<void> {
-    await withTimeout(writeQueue.flush(), FLUSH_TIMEOUT_MS).catch((error) => logError('Syncing before sign-out', error));
+    await withTimeout(writeQueue.flush(), FLUSH_TIMEOUT_MS).catch((error) =>
+      logError('Syncing before sign-out', error),
+    );
   }
 
   function confirmSignOut(): Promise<boolean> {
     const writeCount = writeQueue.store.getState().writes.length;
     if (writeCount === 0) {
-      return confirm({ title: strings.signOutTitle, message: strings.signOutMessage, confirmLabel: strings.signOut });
+      return confirm({
+        title: strings.signOutTitle,
+        message: strings.signOutMessage,
+        confirmLabel: strings.signOut,
+      });
     }
     return confirm({
       title: strings.unsyncedTitle,

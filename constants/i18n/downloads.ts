@@ -10,7 +10,8 @@ export const downloadsDictionary = defineDictionary({
     failed: '下載失敗・重試',
     locked: '訂閱後可下載',
     summary: (fileCount: number, size: string) => `${fileCount} 個檔案・${size}`,
-    offlineRule: (dayCount: number) => `檔案只存在這部裝置。沒有網路時，可在上次連線後的 ${dayCount} 天內開啟。`,
+    offlineRule: (dayCount: number) =>
+      `檔案只存在這部裝置。沒有網路時，可在上次連線後的 ${dayCount} 天內開啟。`,
     emptyTitle: '還沒有下載任何 PDF',
     emptyMessage: '在每一期雜誌下載課本和單字卡，通勤時沒有網路也能讀。',
     browse: '瀏覽雜誌',
@@ -30,7 +31,8 @@ export const downloadsDictionary = defineDictionary({
     downloadAgain: '重新下載',
     expiredMessage: '檔案還在這部裝置上，重新訂閱後就能開啟。',
     verifyTitle: '請連上網路確認訂閱',
-    verifyMessage: (dayCount: number) => `每 ${dayCount} 天需要連線確認一次訂閱。連上網路後，檔案會自動開啟。`,
+    verifyMessage: (dayCount: number) =>
+      `每 ${dayCount} 天需要連線確認一次訂閱。連上網路後，檔案會自動開啟。`,
   },
   en: {
     title: 'Downloads',
@@ -62,6 +64,7 @@ export const downloadsDictionary = defineDictionary({
     downloadAgain: 'Download again',
     expiredMessage: 'The file is still on this device, and opens once you subscribe again.',
     verifyTitle: 'Go online to verify your subscription',
-    verifyMessage: (dayCount) => `We check your subscription every ${dayCount} days. The file opens once you are online.`,
+    verifyMessage: (dayCount) =>
+      `We check your subscription every ${dayCount} days. The file opens once you are online.`,
   },
 });

@@ -19,7 +19,8 @@ export const notificationsDictionary = defineDictionary({
   en: {
     channelName: 'New issues and reminders',
     explanationTitle: 'Never miss a new issue',
-    explanation: 'We only notify you of a new issue, at your study time, and two days before a free trial ends.',
+    explanation:
+      'We only notify you of a new issue, at your study time, and two days before a free trial ends.',
     allow: 'Turn on',
     notNow: 'Not now',
     isOff: 'Notifications are not on for this device yet.',

@@ -95,7 +95,8 @@ export const settingsDictionary = defineDictionary({
       headline: 'Delete your account for good',
       consequences:
         "Your progress, tests, essays, recordings, review cards and this device's downloads are deleted, and can't be restored.",
-      billing: "Deleting your account doesn't stop billing. Cancel your subscription in the App Store or Google Play first.",
+      billing:
+        "Deleting your account doesn't stop billing. Cancel your subscription in the App Store or Google Play first.",
       manageSubscription: 'Cancel in the store',
       password: "Enter your password to confirm it's you",
       wrongPassword: 'The password is incorrect.',

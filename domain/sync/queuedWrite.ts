@@ -19,7 +19,7 @@ function isMap(value: unknown): value is DocumentData {
 }
 
 /** Merges as Firestore's `merge` option does: maps field by field, everything else by replacement. */
-export function mergeData(base: DocumentData, changes: DocumentData): DocumentData {
+function mergeData(base: DocumentData, changes: DocumentData): DocumentData {
   const merged = { ...base };
   for (const [fieldName, value] of Object.entries(changes)) {
     const baseValue = base[fieldName];
@@ -34,13 +34,23 @@ function getWriteTime(write: QueuedWrite): number | null {
   return typeof write.data.updatedAt === 'number' ? write.data.updatedAt : null;
 }
 
+export function isExemptWrite(write: QueuedWrite): boolean {
+  return getWriteTime(write) === null;
+}
+
 /**
  * Returns the key under which writes coalesce. An exempt merge stays apart from a timestamped one,
  * because the server may refuse the second and must still accept the first.
  */
 export function getCoalescingKey(write: QueuedWrite): string {
-  const kind = getWriteTime(write) === null ? 'exempt' : write.operation;
+  const kind = isExemptWrite(write) ? 'exempt' : write.operation;
   return `${write.path}#${kind}`;
+}
+
+/** Returns one write with the effect of two that have the same coalescing key. */
+export function coalesceWrites(earlier: QueuedWrite, later: QueuedWrite): QueuedWrite {
+  const areMerges = earlier.operation === 'merge' && later.operation === 'merge';
+  return areMerges ? { ...later, data: mergeData(earlier.data, later.data) } : later;
 }
 
 /** Limits the write's own time to `now`, because the rules refuse a time from a clock that ran fast. */

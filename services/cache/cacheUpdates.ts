@@ -32,7 +32,11 @@ function applyWritesToData(
 }
 
 /** Returns true if applying `writes` on the device cannot tell what the server would now return. */
-function isRefetchNeeded([, , kind, target]: DatabaseQueryKey, state: QueryState, writes: QueuedWrite[]): boolean {
+function isRefetchNeeded(
+  [, , kind, target]: DatabaseQueryKey,
+  state: QueryState,
+  writes: QueuedWrite[],
+): boolean {
   // A response that is on its way may have been read before the writes.
   const isFetching = state.fetchStatus === 'fetching';
   if (kind === 'document') return isFetching && writes.some(({ path }) => path === target);

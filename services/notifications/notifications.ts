@@ -4,7 +4,11 @@ import { z } from 'zod';
 
 import { logError } from '@/services/logError';
 
-import type { NotificationPermission, NotificationService, ReminderNotification } from './NotificationService';
+import type {
+  NotificationPermission,
+  NotificationService,
+  ReminderNotification,
+} from './NotificationService';
 
 const CHANNEL_ID = 'default';
 const notificationDataSchema = z.object({ path: z.string().startsWith('/') });

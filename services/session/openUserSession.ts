@@ -60,15 +60,16 @@ export async function openUserSession(
   const queueStorage = userStorage.createScope('queue');
   const storage = userStorage.createScope('data');
 
-  const [deviceId, clock, pendingWrites, downloads, attemptStore, accessVerification, stopPersistence] = await Promise.all([
-    loadDeviceId(storage),
-    loadServerClock(functions, storage),
-    PendingWrites.load(queueStorage),
-    DownloadManager.load(user.uid, storage, mediaStore),
-    loadAttemptStore(storage),
-    loadPersistedStore(storage, 'accessVerification', accessVerificationSchema),
-    persistQueryCache(queryClient, storage.createScope('cache')),
-  ]);
+  const [deviceId, clock, pendingWrites, downloads, attemptStore, accessVerification, stopPersistence] =
+    await Promise.all([
+      loadDeviceId(storage),
+      loadServerClock(functions, storage),
+      PendingWrites.load(queueStorage),
+      DownloadManager.load(user.uid, storage, mediaStore),
+      loadAttemptStore(storage),
+      loadPersistedStore(storage, 'accessVerification', accessVerificationSchema),
+      persistQueryCache(queryClient, storage.createScope('cache')),
+    ]);
   const writeQueue = new WriteQueue({
     pendingWrites,
     database,
@@ -76,9 +77,9 @@ export async function openUserSession(
     clock,
     onAccepted: (writes) => applyWritesToCache(queryClient, writes),
     onRejected(write) {
- attemptStore.keepRefusedAnswers(write);
- void invalidateCollection(queryClient, splitDocumentPath(write.path).collectionPath);
-},
+      attemptStore.keepRefusedAnswers(write);
+      void invalidateCollection(queryClient, splitDocumentPath(write.path).collectionPath);
+    },
   });
   const records = createRecordWriter(user.uid, writeQueue, clock);
 

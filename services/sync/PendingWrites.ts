@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { getCoalescingKey, mergeData, queuedWriteSchema, type QueuedWrite } from '@/domain/sync/queuedWrite';
+import {
+  coalesceWrites,
+  getCoalescingKey,
+  isExemptWrite,
+  queuedWriteSchema,
+  type QueuedWrite,
+} from '@/domain/sync/queuedWrite';
 import type { ScopedStorage } from '@/services/storage/ScopedStorage';
 
 const entrySchema = z.object({ sequence: z.number(), write: queuedWriteSchema });
@@ -42,10 +48,12 @@ export class PendingWrites {
 
     const key = getCoalescingKey(write);
     const previous = this.entries.get(key);
-    const entry =
-      previous?.write.operation === 'merge' && write.operation === 'merge'
-        ? { ...previous, write: { ...write, data: mergeData(previous.write.data, write.data) } }
-        : { sequence: this.nextSequence++, write };
+    // An exempt write needs its document to exist, so it always follows the writes that were added before it.
+    if (isExemptWrite(write)) this.entries.delete(key);
+    const entry = {
+      sequence: this.entries.get(key)?.sequence ?? this.nextSequence++,
+      write: previous ? coalesceWrites(previous.write, write) : write,
+    };
     this.entries.set(key, entry);
     await Promise.all([...removals, this.storage.write(key, entry)]);
   }
