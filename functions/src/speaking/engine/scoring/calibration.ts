@@ -1,0 +1,13 @@
+/** The ratings that map to the scores 0 and 100. */
+type RatingRange = readonly [number, number];
+
+/** The experts rarely rate a sentence above 9 of 10, so clear native speech is predicted just under 0.9. */
+export const SENTENCE_RATING_RANGE: RatingRange = [0.08, 0.9];
+export const WORD_RATING_RANGE: RatingRange = [0.15, 1];
+export const PHONE_RATING_RANGE: RatingRange = [0, 1];
+
+/** Maps a rating linearly to an integer score from 0 to 100. */
+export function convertToScore(rating: number, [minRating, maxRating]: RatingRange): number {
+  const fraction = (rating - minRating) / (maxRating - minRating);
+  return Math.round(100 * Math.min(Math.max(fraction, 0), 1));
+}
