@@ -1,0 +1,52 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Card, Notice, Stack, Text } from '@/components/ui';
+import { commonDictionary } from '@/constants/i18n/common';
+import { playerDictionary } from '@/constants/i18n/player';
+import { spacing } from '@/constants/layout';
+import { useDictionary } from '@/hooks/useDictionary';
+
+import { PlaybackControls } from './controls/PlaybackControls';
+import { HAS_KEYBOARD_SHORTCUTS } from './platform/keyboardShortcuts';
+import { usePlayer } from './PlayerContext';
+import { SelectedWordCard } from './study/SelectedWordCard';
+import { useWordLookup } from './study/WordLookup';
+
+/** What stands under the video when the player has two panes. */
+export function VideoDetails() {
+  const strings = useDictionary(playerDictionary);
+  const { levels } = useDictionary(commonDictionary);
+  const { video } = usePlayer();
+  const { selection } = useWordLookup();
+  const insets = useSafeAreaInsets();
+  const placement = video.kind === 'theme' ? video.year : strings.lessonNumber(video.lessonNumber);
+
+  return (
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+      <Card style={styles.controls}>
+        <PlaybackControls />
+      </Card>
+      <SelectedWordCard />
+      <Stack gap="xs">
+        <Text role="heading" variant="title" font="display">
+          {video.title}
+        </Text>
+        <Text variant="secondary" color="mutedText">
+          {[video.titleZh, levels[video.level], placement].join('・')}
+        </Text>
+      </Stack>
+      {!selection && <Notice icon="search" message={strings.wordHint} />}
+      {HAS_KEYBOARD_SHORTCUTS && (
+        <Text variant="caption" color="mutedText">
+          {strings.shortcuts}
+        </Text>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingTop: spacing.lg },
+  controls: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Row, Stack, Text, useAnnouncement } from '@/components/ui';
+import { sizes, spacing } from '@/constants/layout';
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useLayout } from '@/hooks/useLayout';
+
+interface StageMessageProps {
+  overline?: string;
+  title: string;
+  message?: string;
+  /** The buttons. */
+  children: ReactNode;
+}
+
+/** A message that covers the video. It scrolls if large text does not fit. */
+export function StageMessage({ overline, title, message, children }: StageMessageProps) {
+  const styles = useStyles();
+  const { isMedium } = useLayout();
+  useAnnouncement(title);
+  return (
+    <ScrollView style={[StyleSheet.absoluteFill, styles.scrim]} contentContainerStyle={styles.content}>
+      <Stack role="status" gap="none" align="center" style={styles.text}>
+        {overline && (
+          <Text variant="caption" font="bold" color="onMediaSecondary">
+            {overline}
+          </Text>
+        )}
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={isMedium ? 'title' : 'subheading'}
+          font="display"
+          color="onMedia"
+          align="center"
+        >
+          {title}
+        </Text>
+        {message && (
+          <Text variant="secondary" color="onMedia" align="center">
+            {message}
+          </Text>
+        )}
+      </Stack>
+      <Row wrap justify="center">
+        {children}
+      </Row>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: { backgroundColor: colors.mediaScrim },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.sm },
+  // Clear of the buttons in the corners.
+  text: { paddingHorizontal: sizes.touchTarget },
+}));
