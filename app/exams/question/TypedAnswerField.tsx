@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { TextField } from '@/components/ui';
+import { mockTestDictionary } from '@/constants/i18n/mockTest';
+import { MAX_ANSWER_LENGTH } from '@/domain/exams/answer';
+import type { ItemType } from '@/domain/exams/exam';
+import { countWords } from '@/domain/writing/countWords';
+import { MAX_TRANSLATION_LENGTH, MIN_ESSAY_WORD_COUNT } from '@/domain/writing/writingLimits';
+import { useDictionary } from '@/hooks/useDictionary';
+
+interface TypedAnswerFieldProps {
+  itemType: ItemType;
+  initialText: string;
+  onChangeText: (text: string) => void;
+}
+
+/** Spelling is part of the test, so the keyboard offers no corrections. */
+export function TypedAnswerField({ itemType, initialText, onChangeText }: TypedAnswerFieldProps) {
+  const strings = useDictionary(mockTestDictionary);
+  const [text, setText] = useState(initialText);
+  const isEssay = itemType === 'essay';
+  const maxLength = isEssay ? MAX_ANSWER_LENGTH : MAX_TRANSLATION_LENGTH;
+
+  return (
+    <TextField
+      label={strings.yourAnswer}
+      value={text}
+      onChangeText={(newText) => {
+        setText(newText);
+        onChangeText(newText.slice(0, maxLength));
+      }}
+      multiline={itemType !== 'fillIn'}
+      autoCapitalize={itemType === 'fillIn' ? 'none' : 'sentences'}
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      hint={isEssay ? strings.formatWordCount(countWords(text), MIN_ESSAY_WORD_COUNT) : undefined}
+      error={text.length > maxLength ? strings.formatTooLong(maxLength) : undefined}
+      style={isEssay && styles.essay}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // With a fixed height the field scrolls itself, which keeps the caret above the keyboard.
+  essay: { height: 240 },
+});
