@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
 
-import { ErrorState, LockedState, Screen, Skeleton, SkeletonGroup, StateView, type StateViewProps } from '@/components/ui';
+import { ErrorState, LockedState, Screen, Skeleton, SkeletonGroup, StateView } from '@/components/ui';
 import { examResultsDictionary } from '@/constants/i18n/examResults';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
 import { radii, sizes } from '@/constants/layout';
@@ -28,8 +29,18 @@ export function ResourceFallbackScreen({ resource }: { resource: Resource<unknow
 
   function renderState() {
     if (resource.data === null) {
-      const action = { label: strings.backToExams, onPress: () => navigation.navigate('Tabs', { screen: 'Exams' }, { pop: true }) };
-      return <StateView illustration="magnifying-glass-tilted-left" title={strings.missingTitle} message={strings.missingMessage} action={action} />;
+      const action = {
+        label: strings.backToExams,
+        onPress: () => navigation.navigate('Tabs', { screen: 'Exams' }, { pop: true }),
+      };
+      return (
+        <StateView
+          illustration="magnifying-glass-tilted-left"
+          title={strings.missingTitle}
+          message={strings.missingMessage}
+          action={action}
+        />
+      );
     }
     if (resource.data !== undefined || !resource.error) return <QuestionSkeleton />;
     return <ErrorState error={resource.error} onRetry={() => void resource.refetch()} />;
@@ -38,7 +49,10 @@ export function ResourceFallbackScreen({ resource }: { resource: Resource<unknow
   return <Screen width="narrow">{renderState()}</Screen>;
 }
 
-interface QuestionsFallbackProps extends Pick<StateViewProps, 'isInline' | 'secondaryAction'> {
+interface QuestionsFallbackProps extends Pick<
+  ComponentProps<typeof StateView>,
+  'isInline' | 'secondaryAction'
+> {
   resource: QuestionsResource;
 }
 
@@ -50,10 +64,23 @@ export function QuestionsFallback({ resource, isInline, secondaryAction }: Quest
   const stateProps = { isInline, secondaryAction };
 
   if (resource.isLocked) {
-    return <LockedState {...stateProps} message={lockedReview} onSubscribe={() => navigation.navigate('Subscription', { feature: 'exam' })} />;
+    return (
+      <LockedState
+        {...stateProps}
+        message={lockedReview}
+        onSubscribe={() => navigation.navigate('Subscription', { feature: 'exam' })}
+      />
+    );
   }
   if (getErrorCode(resource.error) === 'accessDenied') {
-    return <StateView {...stateProps} illustration="card-index-dividers" title={strings.withdrawnTitle} message={strings.withdrawnMessage} />;
+    return (
+      <StateView
+        {...stateProps}
+        illustration="card-index-dividers"
+        title={strings.withdrawnTitle}
+        message={strings.withdrawnMessage}
+      />
+    );
   }
   if (!resource.error) return <QuestionSkeleton />;
   return <ErrorState isInline={isInline} error={resource.error} onRetry={() => void resource.refetch()} />;

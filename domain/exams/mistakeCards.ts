@@ -46,11 +46,21 @@ export function createMistakeCards(attempt: Attempt, questions: Question[]): Rev
       answerTexts: isChoice ? [] : key.acceptedAnswers,
       explanation: key.explanation,
     };
-    return [{ content, sentence: null, source: { type: 'testAttempt', attemptId: attempt.id }, sourceTitle: attempt.paperTitle }];
+    return [
+      {
+        content,
+        sentence: null,
+        source: { type: 'testAttempt', attemptId: attempt.id },
+        sourceTitle: attempt.paperTitle,
+      },
+    ];
   });
 }
 
 /** Leaves out skipped items, so that an abandoned test does not flood the review queue. */
 export function createAnsweredMistakeCards(attempt: Attempt, questions: Question[]): ReviewCardDraft[] {
-  return createMistakeCards(attempt, questions.filter(({ item }) => isAnswered(attempt.answers[item.id])));
+  return createMistakeCards(
+    attempt,
+    questions.filter(({ item }) => isAnswered(attempt.answers[item.id])),
+  );
 }

@@ -30,6 +30,8 @@ export function groupQuestionsBySection(questions: Question[]): [ExamSection, Qu
 /** Returns the typed text, or the selected options by their text. An option without text shows its letter. */
 export function formatAnswer(item: ExamItem, group: ExamGroup, answer: Answer | undefined): string {
   const options = getItemOptions(item, group);
-  const optionTexts = getSelectedIndexes(answer).map((index) => options[index]?.text || getOptionLetter(index));
+  const optionTexts = getSelectedIndexes(answer).map(
+    (index) => options[index]?.text || getOptionLetter(index),
+  );
   return optionTexts.join(', ') || getTypedText(answer).trim();
 }

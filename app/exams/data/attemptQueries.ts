@@ -25,13 +25,24 @@ export function useAttempt(attemptId: string): DocumentResource<Attempt> {
 
 export function useOpenAttempts() {
   const filters: DocumentFilter[] = [['status', '==', 'in_progress']];
-  return useDocumentList({ collectionPath: useAttemptsPath(), filters, limit: MAX_OPEN_ATTEMPT_COUNT }, attemptSchema);
+  return useDocumentList(
+    { collectionPath: useAttemptsPath(), filters, limit: MAX_OPEN_ATTEMPT_COUNT },
+    attemptSchema,
+  );
 }
 
 export function useFinishedAttempts(paperId: string) {
-  const filters: DocumentFilter[] = [['paperId', '==', paperId], ['submittedAt', '>', 0]];
+  const filters: DocumentFilter[] = [
+    ['paperId', '==', paperId],
+    ['submittedAt', '>', 0],
+  ];
   return useDocumentPages(
-    { collectionPath: useAttemptsPath(), filters, orderBy: ['submittedAt', 'desc'], limit: HISTORY_PAGE_SIZE },
+    {
+      collectionPath: useAttemptsPath(),
+      filters,
+      orderBy: ['submittedAt', 'desc'],
+      limit: HISTORY_PAGE_SIZE,
+    },
     attemptSchema,
   );
 }
@@ -43,7 +54,10 @@ export function useBestAttempt(paperId: string): Attempt | undefined {
     ['sectionIndex', '==', null],
     ['status', 'in', ['submitted', 'expired']],
   ];
-  return useDocumentList({ collectionPath: useAttemptsPath(), filters, orderBy: ['points', 'desc'], limit: 1 }, attemptSchema).data?.[0];
+  return useDocumentList(
+    { collectionPath: useAttemptsPath(), filters, orderBy: ['points', 'desc'], limit: 1 },
+    attemptSchema,
+  ).data?.[0];
 }
 
 /** Returns the last attempt before `attempt` at the same paper or section. */
@@ -53,5 +67,8 @@ export function usePreviousAttempt({ paperId, sectionIndex, submittedAt }: Attem
     ['sectionIndex', '==', sectionIndex],
     ['submittedAt', '<', submittedAt ?? 0],
   ];
-  return useDocumentList({ collectionPath: useAttemptsPath(), filters, orderBy: ['submittedAt', 'desc'], limit: 1 }, attemptSchema).data?.[0];
+  return useDocumentList(
+    { collectionPath: useAttemptsPath(), filters, orderBy: ['submittedAt', 'desc'], limit: 1 },
+    attemptSchema,
+  ).data?.[0];
 }

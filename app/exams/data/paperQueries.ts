@@ -3,7 +3,13 @@ import { useMemo } from 'react';
 import { getErrorCode } from '@/domain/AppError';
 import type { Attempt } from '@/domain/exams/attempt';
 import type { Exam } from '@/domain/exams/exam';
-import { examContentSchema, type ExamPaper, examPaperSchema, getContentPath, getPaperPath } from '@/domain/exams/paper';
+import {
+  examContentSchema,
+  type ExamPaper,
+  examPaperSchema,
+  getContentPath,
+  getPaperPath,
+} from '@/domain/exams/paper';
 import { listQuestions, type Question } from '@/domain/exams/question';
 import { identifierSchema } from '@/domain/identifier';
 import type { Resource } from '@/hooks/data/Resource';
@@ -17,7 +23,10 @@ export function usePapers(exam: Exam) {
   return useDocumentPages(
     {
       collectionPath: 'examPapers',
-      filters: [['isPublished', '==', true], ['exam', '==', exam]],
+      filters: [
+        ['isPublished', '==', true],
+        ['exam', '==', exam],
+      ],
       orderBy: ['publishAt', 'desc'],
       limit: PAPER_PAGE_SIZE,
     },
@@ -29,7 +38,9 @@ export function usePapers(exam: Exam) {
 export function usePaper(paperId: string): Resource<ExamPaper | null> {
   const isValidId = identifierSchema.safeParse(paperId).success;
   const resource = useDocument(isValidId ? getPaperPath(paperId) : null, examPaperSchema);
-  return isValidId && getErrorCode(resource.error) !== 'accessDenied' ? resource : { ...resource, data: null };
+  return isValidId && getErrorCode(resource.error) !== 'accessDenied'
+    ? resource
+    : { ...resource, data: null };
 }
 
 /** Reads one version of a paper's questions, unless the user is known to lack access. */
@@ -45,6 +56,9 @@ export interface QuestionsResource extends Resource<Question[]> {
 /** Returns the attempt's questions, from the version of the paper that it was started on. */
 export function useAttemptQuestions({ paperId, paperVersion, sectionIndex }: Attempt): QuestionsResource {
   const { data: content, error, refetch, isLocked } = useExamContent(paperId, paperVersion);
-  const data = useMemo(() => (content ? listQuestions(content, sectionIndex) : undefined), [content, sectionIndex]);
+  const data = useMemo(
+    () => (content ? listQuestions(content, sectionIndex) : undefined),
+    [content, sectionIndex],
+  );
   return { data, error, refetch, isLocked };
 }

@@ -8,7 +8,10 @@ import type { useSubmitAttempt } from './useSubmitAttempt';
 const RETRY_DELAY_MS = 2 * SECOND_MS;
 
 /** Submits as soon as `isTimeUp`, and again until the server has finished the attempt. */
-export function useDeadlineSubmission(submission: ReturnType<typeof useSubmitAttempt>, isTimeUp: boolean): void {
+export function useDeadlineSubmission(
+  submission: ReturnType<typeof useSubmitAttempt>,
+  isTimeUp: boolean,
+): void {
   const { mutate, isPending, isIdle, submittedAt, data } = submission;
   const isOnline = useIsOnline();
   const isFinished = data !== undefined && data.status !== 'in_progress';

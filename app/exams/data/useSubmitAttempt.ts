@@ -16,7 +16,7 @@ import { getWrittenAnswers } from '@/services/exams/loadAttemptStore';
 import { logError } from '@/services/logError';
 
 /** Submits an attempt with any answers that have not reached it, and queues its mistakes for review. */
-export function useSubmitAttempt(attemptId: string) {
+export function useSubmitAttempt(attemptId: string, onFinished?: () => void) {
   const { functions, database } = useServices();
   const { user, writeQueue, attemptStore, clock } = useSession();
   const { addCards } = useReviewCards();
@@ -25,19 +25,29 @@ export function useSubmitAttempt(attemptId: string) {
 
   function getUnsentAnswers(): Answers {
     const pendingWrites = writeQueue.store.getState().writes.filter((write) => write.path === path);
-    return Object.assign({}, attemptStore.get(attemptId).refusedAnswers, ...pendingWrites.map(getWrittenAnswers));
+    return Object.assign(
+      {},
+      attemptStore.get(attemptId).refusedAnswers,
+      ...pendingWrites.map(getWrittenAnswers),
+    );
   }
 
   async function addMistakeCards(attempt: Attempt): Promise<void> {
     const contentPath = getContentPath(attempt.paperId, attempt.paperVersion);
-    const content = examContentSchema.parse(await queryClient.ensureQueryData(getDocumentOptions(database, contentPath)));
+    const content = examContentSchema.parse(
+      await queryClient.ensureQueryData(getDocumentOptions(database, contentPath)),
+    );
     addCards(createAnsweredMistakeCards(attempt, listQuestions(content, attempt.sectionIndex)));
   }
 
   return useMutation({
     async mutationFn(trigger: SubmitAttemptRequest['trigger']) {
       await writeQueue.flush();
-      const attempt = await functions.call(submitAttemptCallable, { attemptId, trigger, unsentAnswers: getUnsentAnswers() });
+      const attempt = await functions.call(submitAttemptCallable, {
+        attemptId,
+        trigger,
+        unsentAnswers: getUnsentAnswers(),
+      });
       // The server's clock has not reached the deadline, so this device's may have been changed.
       if (attempt.status === 'in_progress') await clock.synchronize();
       return attempt;
@@ -46,6 +56,7 @@ export function useSubmitAttempt(attemptId: string) {
       if (attempt.status === 'in_progress') return;
       attemptStore.remove(attemptId);
       cacheDocument(queryClient, path, attempt);
+      onFinished?.();
       // "Practise my mistakes" adds the cards too, so a failure here loses nothing.
       addMistakeCards(attempt).catch((error) => logError(`Adding the mistakes of ${attemptId}`, error));
     },

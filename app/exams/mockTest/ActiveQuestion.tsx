@@ -28,7 +28,9 @@ export function ActiveQuestion({ attempt, question, progress, onOpenSheet }: Act
   const options = isChoice ? getItemOptions(item, group) : [];
 
   useKeyboardShortcuts({
-    ...Object.fromEntries(options.map((_option, index) => [`Key${getOptionLetter(index)}`, () => toggleOption(index)])),
+    ...Object.fromEntries(
+      options.map((_option, index) => [`Key${getOptionLetter(index)}`, () => toggleOption(index)]),
+    ),
     ArrowLeft: () => progress.goToIndex(progress.questionIndex - 1),
     ArrowRight: () => progress.goToIndex(progress.questionIndex + 1),
     KeyM: () => progress.toggleFlag(item.id),
@@ -46,12 +48,24 @@ export function ActiveQuestion({ attempt, question, progress, onOpenSheet }: Act
         };
 
   return (
-    <QuestionLayout question={question} answers={attempt.answers} onSelectItem={progress.goToItem} playAllowance={playAllowance}>
-      <QuestionStem question={question} badges={attempt.flags.includes(item.id) && <Badge label={strings.flagged} icon="flag" tone="gold" />} />
+    <QuestionLayout
+      question={question}
+      answers={attempt.answers}
+      onSelectItem={progress.goToItem}
+      playAllowance={playAllowance}
+    >
+      <QuestionStem
+        question={question}
+        badges={attempt.flags.includes(item.id) && <Badge label={strings.flagged} icon="flag" tone="gold" />}
+      />
       {isChoice ? (
         <OptionList question={question} answers={attempt.answers} onToggle={toggleOption} />
       ) : (
-        <TypedAnswerField itemType={item.type} initialText={getTypedText(attempt.answers[item.id])} onChangeText={(text) => progress.bufferTyping(item.id, text)} />
+        <TypedAnswerField
+          itemType={item.type}
+          initialText={getTypedText(attempt.answers[item.id])}
+          onChangeText={(text) => progress.bufferTyping(item.id, text)}
+        />
       )}
     </QuestionLayout>
   );

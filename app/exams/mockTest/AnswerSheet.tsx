@@ -20,7 +20,14 @@ interface AnswerSheetProps {
   onClose: () => void;
 }
 
-export function AnswerSheet({ attempt, questions, currentItemId, submission, onSelect, onClose }: AnswerSheetProps) {
+export function AnswerSheet({
+  attempt,
+  questions,
+  currentItemId,
+  submission,
+  onSelect,
+  onClose,
+}: AnswerSheetProps) {
   const strings = useDictionary(mockTestDictionary);
   const getErrorMessage = useErrorMessage();
   const { confirm } = useDialog();
@@ -38,13 +45,21 @@ export function AnswerSheet({ attempt, questions, currentItemId, submission, onS
   }
 
   function getAppearance(item: ExamItem): CellAppearance {
-    return isAnswered(attempt.answers[item.id]) ? { description: strings.answered, tone: 'accent' } : { description: strings.unanswered };
+    return isAnswered(attempt.answers[item.id])
+      ? { description: strings.answered, tone: 'accent' }
+      : { description: strings.unanswered };
   }
 
   const footer = (
     <>
-      {submission.error && <Notice tone="error" message={strings.formatSubmitFailed(getErrorMessage(submission.error))} />}
-      <Button label={strings.submit} isLoading={submission.isPending} onPress={() => void confirmSubmission()} />
+      {submission.error && (
+        <Notice tone="error" message={strings.formatSubmitFailed(getErrorMessage(submission.error))} />
+      )}
+      <Button
+        label={strings.submit}
+        isLoading={submission.isPending}
+        onPress={() => void confirmSubmission()}
+      />
     </>
   );
   return (
@@ -56,8 +71,16 @@ export function AnswerSheet({ attempt, questions, currentItemId, submission, onS
       </Row>
       {groupQuestionsBySection(questions).map(([section, sectionQuestions]) => (
         <Stack key={section.name} gap="sm">
-          <Text role="heading" aria-level={2} variant="secondary" font="bold">{section.name}</Text>
-          <QuestionGrid questions={sectionQuestions} flags={attempt.flags} currentItemId={currentItemId} getAppearance={getAppearance} onSelect={onSelect} />
+          <Text role="heading" aria-level={2} variant="secondary" font="bold">
+            {section.name}
+          </Text>
+          <QuestionGrid
+            questions={sectionQuestions}
+            flags={attempt.flags}
+            currentItemId={currentItemId}
+            getAppearance={getAppearance}
+            onSelect={onSelect}
+          />
         </Stack>
       ))}
     </Sheet>

@@ -52,13 +52,26 @@ export function RunningAttempt({ attempt }: { attempt: Attempt }) {
 
   function renderBody() {
     if (isTimeUp) return <TimeUpState submitError={submission.error} />;
-    if (!question) return <QuestionsFallback resource={questions} secondaryAction={{ label: strings.submitAnyway, onPress: openSheet }} />;
-    return <ActiveQuestion attempt={attempt} question={question} progress={progress} onOpenSheet={openSheet} />;
+    if (!question)
+      return (
+        <QuestionsFallback
+          resource={questions}
+          secondaryAction={{ label: strings.submitAnyway, onPress: openSheet }}
+        />
+      );
+    return (
+      <ActiveQuestion attempt={attempt} question={question} progress={progress} onOpenSheet={openSheet} />
+    );
   }
 
   const toolbar = (
     <>
-      <TestHeader attempt={attempt} title={question?.section.name ?? attempt.paperTitle} questionIndex={questionIndex} onTimeUpChange={setIsTimeUp} />
+      <TestHeader
+        attempt={attempt}
+        title={question?.section.name ?? attempt.paperTitle}
+        questionIndex={questionIndex}
+        onTimeUpChange={setIsTimeUp}
+      />
       {!isOnline && question && <Notice tone="gold" icon="cloud-offline" message={strings.offlineNotice} />}
     </>
   );
@@ -73,10 +86,24 @@ export function RunningAttempt({ attempt }: { attempt: Attempt }) {
     />
   );
   return (
-    <Screen header="none" body={question ? 'fixed' : 'scroll'} width="full" toolbar={toolbar} footer={footer} contentStyle={styles.content}>
+    <Screen
+      header="none"
+      body={question ? 'fixed' : 'scroll'}
+      width="full"
+      toolbar={toolbar}
+      footer={footer}
+      contentStyle={styles.content}
+    >
       {renderBody()}
       {isSheetOpen && !isTimeUp && (
-        <AnswerSheet attempt={attempt} questions={questions.data ?? []} currentItemId={question?.item.id} submission={submission} onSelect={selectItem} onClose={() => setIsSheetOpen(false)} />
+        <AnswerSheet
+          attempt={attempt}
+          questions={questions.data ?? []}
+          currentItemId={question?.item.id}
+          submission={submission}
+          onSelect={selectItem}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Screen>
   );

@@ -16,7 +16,14 @@ interface TestFooterProps {
   onMove: (offset: number) => void;
 }
 
-export function TestFooter({ isFlagged, isFirst, isLast, onToggleFlag, onOpenSheet, onMove }: TestFooterProps) {
+export function TestFooter({
+  isFlagged,
+  isFirst,
+  isLast,
+  onToggleFlag,
+  onOpenSheet,
+  onMove,
+}: TestFooterProps) {
   const strings = useDictionary(mockTestDictionary);
   const { isNarrow, isWide } = useLayout();
   const square = { size: sizes.button, style: styles.square };
@@ -38,10 +45,16 @@ export function TestFooter({ isFlagged, isFirst, isLast, onToggleFlag, onOpenShe
         ) : (
           <Button {...previous} variant="secondary" style={styles.button} />
         )}
-        <Button label={isLast ? strings.finish : strings.next} onPress={isLast ? onOpenSheet : () => onMove(1)} style={styles.button} />
+        <Button
+          label={isLast ? strings.finish : strings.next}
+          onPress={isLast ? onOpenSheet : () => onMove(1)}
+          style={styles.button}
+        />
       </Row>
       {isWide && HAS_KEYBOARD_SHORTCUTS && (
-        <Text variant="caption" color="mutedText" align="center">{strings.shortcuts}</Text>
+        <Text variant="caption" color="mutedText" align="center">
+          {strings.shortcuts}
+        </Text>
       )}
     </>
   );

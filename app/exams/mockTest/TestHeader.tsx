@@ -1,6 +1,15 @@
 import { StyleSheet } from 'react-native';
 
-import { Badge, IconButton, ProgressBar, Row, Stack, Text, useAnnouncement, useGoBack } from '@/components/ui';
+import {
+  Badge,
+  IconButton,
+  ProgressBar,
+  Row,
+  Stack,
+  Text,
+  useAnnouncement,
+  useGoBack,
+} from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
 import { spacing } from '@/constants/layout';
@@ -29,8 +38,12 @@ export function TestHeader({ attempt, title, questionIndex, onTimeUpChange }: Te
       <Row gap="md">
         <IconButton icon="close" label={close} onPress={goBack} />
         <Stack gap="none" flex={1}>
-          <Text role="heading" variant="label" numberOfLines={1}>{title}</Text>
-          <Text role="status" variant="caption" color="mutedText">{position}</Text>
+          <Text role="heading" variant="label" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text role="status" variant="caption" color="mutedText">
+            {position}
+          </Text>
         </Stack>
         {deadlineAt === null ? (
           <Badge label={strings.untimed} icon="infinite" tone="neutral" />

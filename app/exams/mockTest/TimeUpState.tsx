@@ -15,9 +15,15 @@ export function TimeUpState({ submitError }: { submitError: Error | null }) {
   useAnnouncement(strings.timeUpTitle);
 
   return (
-    <StateView illustration="alarm-clock" title={strings.timeUpTitle} message={isOnline ? strings.submitting : strings.timeUpOffline}>
+    <StateView
+      illustration="alarm-clock"
+      title={strings.timeUpTitle}
+      message={isOnline ? strings.submitting : strings.timeUpOffline}
+    >
       {isOnline && <ActivityIndicator color={colors.accent} aria-label={strings.submitting} />}
-      {isOnline && submitError && <Notice tone="gold" message={strings.formatSubmitFailed(getErrorMessage(submitError))} />}
+      {isOnline && submitError && (
+        <Notice tone="gold" message={strings.formatSubmitFailed(getErrorMessage(submitError))} />
+      )}
     </StateView>
   );
 }

@@ -44,7 +44,9 @@ export function TimerPill({ startedAt, deadlineAt, onTimeUpChange }: TimerPillPr
       style={[styles.pill, { backgroundColor: colors[tint] }]}
     >
       <Icon name={isLow ? 'alarm' : 'timer-outline'} size={17} color={text} />
-      <Text variant="label" color={text} style={styles.digits}>{formatClock(remainingSec)}</Text>
+      <Text variant="label" color={text} style={styles.digits}>
+        {formatClock(remainingSec)}
+      </Text>
     </Row>
   );
 }

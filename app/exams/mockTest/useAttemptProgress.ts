@@ -37,7 +37,12 @@ export function useAttemptProgress({ id, itemIds, answers, flags }: Attempt) {
   const { records, attemptStore } = useSession();
   const deviceState = useSyncExternalStore(attemptStore.subscribe, () => attemptStore.get(id));
   // A device that has not shown the attempt yet resumes at its first unanswered item.
-  const [initialIndex] = useState(() => Math.max(0, itemIds.findIndex((itemId) => !isAnswered(answers[itemId]))));
+  const [initialIndex] = useState(() =>
+    Math.max(
+      0,
+      itemIds.findIndex((itemId) => !isAnswered(answers[itemId])),
+    ),
+  );
   const questionIndex = deviceState.questionIndex ?? initialIndex;
   const { bufferTyping, flushTyping } = useTypingBuffer((itemId, text) =>
     records.saveFields('testAttempts', id, { answers: { [itemId]: text } }),

@@ -21,7 +21,10 @@ interface ClipControlsProps {
 function ClipControls({ url, hasUrlFailed, allowance, onRetry }: ClipControlsProps) {
   const strings = useDictionary(mockTestDictionary);
   const { retry } = useDictionary(commonDictionary);
-  const { isPlaying, hasFailed, isExhausted, positionSec, durationSec, togglePlayback } = useClipPlayback(url, allowance);
+  const { isPlaying, hasFailed, isExhausted, positionSec, durationSec, togglePlayback } = useClipPlayback(
+    url,
+    allowance,
+  );
 
   function getStatusText(): string {
     if (isPlaying) return strings.playing;
@@ -46,9 +49,14 @@ function ClipControls({ url, hasUrlFailed, allowance, onRetry }: ClipControlsPro
       />
       <Stack gap="sm" flex={1}>
         <Row justify="space-between" wrap>
-          <Text variant="secondary" font="bold">{getStatusText()}</Text>
+          <Text variant="secondary" font="bold">
+            {getStatusText()}
+          </Text>
           {durationSec > 0 && (
-            <Text variant="caption" color="mutedText">{`${formatClock(positionSec)} / ${formatClock(durationSec)}`}</Text>
+            <Text
+              variant="caption"
+              color="mutedText"
+            >{`${formatClock(positionSec)} / ${formatClock(durationSec)}`}</Text>
           )}
         </Row>
         <ProgressBar value={durationSec > 0 ? positionSec / durationSec : 0} />
@@ -78,5 +86,11 @@ export function ListeningClip({ audioKey, allowance }: { audioKey: string; allow
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, paddingRight: spacing.lg },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingRight: spacing.lg,
+  },
 });

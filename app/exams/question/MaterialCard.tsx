@@ -52,9 +52,16 @@ export function MaterialCard({ question, answers, onSelectItem }: MaterialCardPr
         onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         {group.imageKey !== null && (
-          <MediaImage mediaKey={group.imageKey} alt={strings.picture} contentFit="contain" style={[styles.picture, !isWide && styles.phonePicture]} />
+          <MediaImage
+            mediaKey={group.imageKey}
+            alt={strings.picture}
+            contentFit="contain"
+            style={[styles.picture, !isWide && styles.phonePicture]}
+          />
         )}
-        {group.passage !== '' && <Passage question={question} answers={answers} onSelectItem={onSelectItem} />}
+        {group.passage !== '' && (
+          <Passage question={question} answers={answers} onSelectItem={onSelectItem} />
+        )}
       </ScrollView>
       {!isWide && group.passage !== '' && (isClipped || isExpanded) && (
         <>

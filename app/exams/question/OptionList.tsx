@@ -28,7 +28,8 @@ export function OptionList({ question: { item, group }, answers, onToggle, answe
   const options = getItemOptions(item, group);
   const selectedIndexes = getSelectedIndexes(answers[item.id]);
   const isBank = options === group.optionBank;
-  const isCompact = isBank && !isNarrow && !answerIndexes && options.every(({ text }) => text.length <= MAX_COMPACT_LENGTH);
+  const isCompact =
+    isBank && !isNarrow && !answerIndexes && options.every(({ text }) => text.length <= MAX_COMPACT_LENGTH);
 
   function getLabel({ text, imageKey }: ExamOption): string {
     return text || (imageKey === null ? strings.spokenOption : strings.pictureOption);
@@ -40,12 +41,18 @@ export function OptionList({ question: { item, group }, answers, onToggle, answe
   }
 
   function renderTrailing({ imageKey }: ExamOption, optionIndex: number) {
-    if (imageKey !== null) return <MediaImage mediaKey={imageKey} contentFit="contain" style={styles.picture} />;
+    if (imageKey !== null)
+      return <MediaImage mediaKey={imageKey} contentFit="contain" style={styles.picture} />;
     if (!isBank || answerIndexes) return null;
     const otherItem = group.items.find((other) => other !== item && answers[other.id] === optionIndex);
     return (
       otherItem && (
-        <Text variant="caption" font="bold" color="mutedText" aria-label={strings.formatUsedBy(otherItem.number)}>
+        <Text
+          variant="caption"
+          font="bold"
+          color="mutedText"
+          aria-label={strings.formatUsedBy(otherItem.number)}
+        >
           {otherItem.number}
         </Text>
       )
@@ -53,7 +60,10 @@ export function OptionList({ question: { item, group }, answers, onToggle, answe
   }
 
   return (
-    <View role={item.type === 'single' ? 'radiogroup' : 'group'} style={[styles.list, isCompact && styles.grid]}>
+    <View
+      role={item.type === 'single' ? 'radiogroup' : 'group'}
+      style={[styles.list, isCompact && styles.grid]}
+    >
       {options.map((option, optionIndex) => (
         <OptionCard
           key={optionIndex}
@@ -73,7 +83,13 @@ export function OptionList({ question: { item, group }, answers, onToggle, answe
 
 const styles = StyleSheet.create({
   list: { gap: 10 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.sm, columnGap: 0 },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+    columnGap: 0,
+  },
   cell: { width: '49%', minHeight: 46, gap: spacing.sm, padding: spacing.sm },
   picture: { width: '55%', maxWidth: 210, aspectRatio: 3 / 2, borderRadius: radii.small },
 });

@@ -27,7 +27,13 @@ interface QuestionGridProps {
   onSelect: (itemId: string) => void;
 }
 
-export function QuestionGrid({ questions, flags, currentItemId, getAppearance, onSelect }: QuestionGridProps) {
+export function QuestionGrid({
+  questions,
+  flags,
+  currentItemId,
+  getAppearance,
+  onSelect,
+}: QuestionGridProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const strings = useDictionary(mockTestDictionary);
@@ -44,7 +50,9 @@ export function QuestionGrid({ questions, flags, currentItemId, getAppearance, o
         return (
           <View key={item.id} style={[styles.slot, { width }]}>
             <Touchable
-              aria-label={[strings.formatQuestion(item.number), description, isFlagged && strings.flagged].filter(Boolean).join(', ')}
+              aria-label={[strings.formatQuestion(item.number), description, isFlagged && strings.flagged]
+                .filter(Boolean)
+                .join(', ')}
               onPress={() => onSelect(item.id)}
               style={[
                 styles.cell,
@@ -52,7 +60,9 @@ export function QuestionGrid({ questions, flags, currentItemId, getAppearance, o
                 item.id === currentItemId && styles.current,
               ]}
             >
-              <Text variant="secondary" font="bold" color={color}>{item.number}</Text>
+              <Text variant="secondary" font="bold" color={color}>
+                {item.number}
+              </Text>
               {icon && <Icon name={icon} size={13} color={color} />}
               {isFlagged && (
                 <View style={styles.flag}>

@@ -21,7 +21,13 @@ interface QuestionLayoutProps {
 }
 
 /** Keeps a group's audio, picture and passage in view above or beside the question, which scrolls by itself. */
-export function QuestionLayout({ question, answers, onSelectItem, playAllowance, children }: QuestionLayoutProps) {
+export function QuestionLayout({
+  question,
+  answers,
+  onSelectItem,
+  playAllowance,
+  children,
+}: QuestionLayoutProps) {
   const { group, item } = question;
   const { isWide } = useLayout();
   const hasMaterial = group.passage !== '' || group.imageKey !== null;

@@ -35,9 +35,11 @@ export function useClipPlayback(url: string | null, allowance: PlayAllowance | u
   }, [player]);
 
   useEffect(() => {
-    setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false, interruptionMode: 'doNotMix' }).catch(
-      (error) => logError('Setting the audio mode', error),
-    );
+    setAudioModeAsync({
+      playsInSilentMode: true,
+      allowsRecording: false,
+      interruptionMode: 'doNotMix',
+    }).catch((error) => logError('Setting the audio mode', error));
   }, []);
 
   async function startPlay(): Promise<void> {

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Badge, ListRow } from '@/components/ui';
+import { examsDictionary } from '@/constants/i18n/exams';
+import type { Attempt } from '@/domain/exams/attempt';
+import { useDictionary } from '@/hooks/useDictionary';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNow } from '@/hooks/useNow';
+
+import { formatScore, getScoreRatio, getScoreTone } from './scoreDisplay';
+
+interface AttemptRowProps {
+  record: Attempt;
+  action?: ReactNode;
+  /** For a list on the paper's own page. */
+  isPaperTitleHidden?: boolean;
+}
+
+export function AttemptRow({ record: attempt, action, isPaperTitleHidden }: AttemptRowProps) {
+  const navigation = useNavigation();
+  const strings = useDictionary(examsDictionary);
+  const { formatRelativeDate, formatTime } = useFormatters();
+  const now = useNow();
+  const isOpen = attempt.status === 'in_progress';
+  const mode = attempt.sectionName === null ? strings.mockTest : strings.formatPractice(attempt.sectionName);
+  const time = `${formatRelativeDate(attempt.startedAt, now)} ${formatTime(attempt.startedAt)}`;
+
+  return (
+    <ListRow
+      title={isPaperTitleHidden ? mode : attempt.paperTitle}
+      subtitle={isPaperTitleHidden ? time : `${mode} · ${time}`}
+      trailing={
+        isOpen ? (
+          <Badge label={strings.inProgress} />
+        ) : (
+          <Badge label={formatScore(attempt)} tone={getScoreTone(getScoreRatio(attempt))} />
+        )
+      }
+      action={action}
+      onPress={() => navigation.navigate(isOpen ? 'MockTest' : 'ExamResults', { attemptId: attempt.id })}
+    />
+  );
+}

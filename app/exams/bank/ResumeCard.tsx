@@ -1,0 +1,59 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Button, Card, ProgressBar, Row, Stack, Text, useToast } from '@/components/ui';
+import { examsDictionary } from '@/constants/i18n/exams';
+import { mockTestDictionary } from '@/constants/i18n/mockTest';
+import { spacing } from '@/constants/layout';
+import { type Attempt, countAnsweredItems } from '@/domain/exams/attempt';
+import { useDictionary } from '@/hooks/useDictionary';
+
+import { useDeadlineSubmission } from '../data/useDeadlineSubmission';
+import { useSubmitAttempt } from '../data/useSubmitAttempt';
+import { TimerPill } from '../mockTest/TimerPill';
+
+/** An attempt in progress. It submits the attempt when its time runs out, or has already. */
+export function ResumeCard({ attempt }: { attempt: Attempt }) {
+  const { id: attemptId, startedAt, deadlineAt, sectionName, itemIds } = attempt;
+  const navigation = useNavigation();
+  const strings = useDictionary(examsDictionary);
+  const { untimed } = useDictionary(mockTestDictionary);
+  const { showToast } = useToast();
+  const isFocused = useIsFocused();
+  const [isTimeUp, setIsTimeUp] = useState(false);
+  const answeredCount = countAnsweredItems(attempt);
+  const submission = useSubmitAttempt(attemptId, () =>
+    showToast(strings.autoSubmitted, {
+      action: { label: strings.seeResult, onPress: () => navigation.navigate('ExamResults', { attemptId }) },
+    }),
+  );
+  // While the test itself is open above this card, that screen submits.
+  useDeadlineSubmission(submission, isTimeUp && isFocused);
+
+  return (
+    <Card tone="accent" style={styles.card}>
+      <Row gap="md">
+        <Stack gap="none" flex={1}>
+          <Text variant="label">{attempt.paperTitle}</Text>
+          <Text variant="caption" size={13} color="mutedText">
+            {`${sectionName ?? strings.mockTest} · ${strings.formatAnswered(answeredCount, itemIds.length)}`}
+          </Text>
+        </Stack>
+        {deadlineAt === null && <Badge label={untimed} icon="infinite" tone="neutral" />}
+        {deadlineAt !== null && isFocused && (
+          <TimerPill startedAt={startedAt} deadlineAt={deadlineAt} onTimeUpChange={setIsTimeUp} />
+        )}
+      </Row>
+      <ProgressBar value={answeredCount / itemIds.length} />
+      <Button
+        size="small"
+        label={strings.resume}
+        isLoading={submission.isPending}
+        onPress={() => navigation.navigate('MockTest', { attemptId })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

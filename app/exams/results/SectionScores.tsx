@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+
+import { Card, ProgressBar, Row, Text } from '@/components/ui';
+import { examResultsDictionary } from '@/constants/i18n/examResults';
+import { spacing } from '@/constants/layout';
+import { type Attempt, listSectionScores, type SectionScore } from '@/domain/exams/attempt';
+import { useDictionary } from '@/hooks/useDictionary';
+
+import { getScoreRatio, getScoreTone, roundForDisplay } from '../scoreDisplay';
+
+function SectionRow({ name, score }: { name: string; score: SectionScore }) {
+  const strings = useDictionary(examResultsDictionary);
+  const ratio = getScoreRatio(score);
+  // Written work earns a share of its points and is not right or wrong.
+  const count = score.skill === 'writing' ? '' : `${score.correct}/${score.total}`;
+  const points =
+    score.maxPoints === 0
+      ? strings.outcomes.ungraded
+      : strings.formatSectionPoints(roundForDisplay(score.points), score.maxPoints);
+  const countLabel = count && strings.formatCorrect(score.correct, score.total);
+
+  return (
+    <Row accessible role="listitem" aria-label={[name, countLabel, points].filter(Boolean).join(', ')}>
+      <Text variant="secondary" style={styles.name}>
+        {name}
+      </Text>
+      <ProgressBar value={ratio} tone={getScoreTone(ratio)} style={styles.bar} />
+      <Text variant="secondary" font="bold" align="right" style={styles.count}>
+        {count}
+      </Text>
+      <Text variant="caption" color="mutedText" align="right" style={styles.points}>
+        {points}
+      </Text>
+    </Row>
+  );
+}
+
+export function SectionScores({ attempt }: { attempt: Attempt }) {
+  return (
+    <Card role="list" style={styles.card}>
+      {listSectionScores(attempt).map(({ name, ...score }) => (
+        <SectionRow key={name} name={name} score={score} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  name: { width: '25%' },
+  bar: { flex: 1 },
+  count: { minWidth: 42 },
+  points: { minWidth: 58 },
+});
