@@ -1,0 +1,57 @@
+import { sum } from 'd3-array';
+
+import { ESSAY_CRITERIA } from '@/domain/writing/essayGrade';
+
+import type { Features } from './essayFeatures';
+
+export const ESSAY_TARGETS = ['overall', ...ESSAY_CRITERIA] as const;
+export type EssayTarget = (typeof ESSAY_TARGETS)[number];
+
+export const MIN_SCORE = 1;
+export const MAX_SCORE = 5;
+const MAX_STANDARD_SCORE = 3.5;
+
+export interface FeatureSpace {
+  measurements: { name: string; mean: number; deviation: number }[];
+  patterns: string[];
+}
+
+export interface Regression {
+  intercept: number;
+  /** One weight for each measurement, then one for each pattern. */
+  weights: number[];
+}
+
+export interface EssayModel extends FeatureSpace {
+  regressions: Record<EssayTarget, Regression>;
+  /** For each common stem, the share of the training essays that contain it. */
+  stemShares: [stem: string, share: number][];
+}
+
+export interface EssayFeatures {
+  measurements: Features;
+  patterns: ReadonlyMap<string, number>;
+}
+
+export type SparseVector = [index: number, value: number][];
+
+export function createFeatureVector(
+  features: EssayFeatures,
+  { measurements, patterns }: FeatureSpace,
+): SparseVector {
+  const vector: SparseVector = measurements.map(({ name, mean, deviation }, index) => {
+    const standardScore = ((features.measurements[name] ?? mean) - mean) / deviation;
+    // Clamping keeps one unusual measurement from deciding the score.
+    return [index, Math.max(-MAX_STANDARD_SCORE, Math.min(MAX_STANDARD_SCORE, standardScore))];
+  });
+  patterns.forEach((pattern, index) => {
+    const value = features.patterns.get(pattern);
+    if (value !== undefined) vector.push([measurements.length + index, value]);
+  });
+  return vector;
+}
+
+export function predictScore(vector: SparseVector, { intercept, weights }: Regression): number {
+  const score = intercept + sum(vector, ([index, value]) => value * (weights[index] ?? 0));
+  return Math.max(MIN_SCORE, Math.min(MAX_SCORE, score));
+}

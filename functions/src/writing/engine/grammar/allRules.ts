@@ -1,0 +1,35 @@
+import type { Rule } from './Rule';
+import { AGREEMENT_RULES } from './rules/agreementRules';
+import { ARTICLE_RULES } from './rules/articleRules';
+import { AUXILIARY_RULES } from './rules/auxiliaryRules';
+import { CLAUSE_RULES } from './rules/clauseRules';
+import { COMPLEMENT_RULES } from './rules/complementRules';
+import { NARRATIVE_RULES } from './rules/narrativeRules';
+import { NOUN_NUMBER_RULES, UNCOUNTABLE_PLURAL_RULE } from './rules/nounNumberRules';
+import { PREPOSITION_RULES } from './rules/prepositionRules';
+import { REAL_WORD_RULE } from './rules/realWordRules';
+import { PUNCTUATION_RULES, SPELLING_RULES } from './rules/spellingRules';
+import { TIME_CUE_RULES } from './rules/timeCueRules';
+import { WORD_CHOICE_RULES } from './rules/wordChoiceRules';
+import { WORD_FORM_RULES } from './rules/wordFormRules';
+import { WORD_ORDER_RULES } from './rules/wordOrderRules';
+
+/** In order of precedence: where two rules mark the same words, the earlier one is reported. */
+export const RULES: readonly Rule[] = [
+  UNCOUNTABLE_PLURAL_RULE,
+  ...SPELLING_RULES,
+  ...WORD_ORDER_RULES,
+  ...WORD_CHOICE_RULES,
+  ...CLAUSE_RULES,
+  ...WORD_FORM_RULES,
+  ...AUXILIARY_RULES,
+  ...TIME_CUE_RULES,
+  ...NARRATIVE_RULES,
+  ...COMPLEMENT_RULES,
+  ...AGREEMENT_RULES,
+  ...PREPOSITION_RULES,
+  ...NOUN_NUMBER_RULES,
+  ...ARTICLE_RULES,
+  REAL_WORD_RULE,
+  ...PUNCTUATION_RULES,
+];

@@ -1,0 +1,119 @@
+import type { Predicate } from '../../text/findPredicates';
+import { conjugatePast, conjugatePresent } from '../../text/inflection';
+import { hasVerbForm, isWord, joinTokens } from '../../text/tokenQueries';
+import { checkPhrases } from '../checkPhrases';
+import { selectMostFluent } from '../fluency';
+import { checkEachPredicate, replaceToken, type Rule } from '../Rule';
+
+/** "If I were" and "I suggest that he go" are correct. */
+function isSubjunctive({ verb, start }: Predicate, words: string[]): boolean {
+  const earlierWords = words.slice(0, start.index + 1);
+  if (isWord(verb, 'were'))
+    return earlierWords.some((word) => /^(if|wish(es|ed)?|though|rather)$/.test(word));
+  return (
+    hasVerbForm(verb, 'base') &&
+    earlierWords.some((word) =>
+      /^(suggest|recommend|insist|demand|request|requir|propos|essential|necessary|god)/.test(word),
+    )
+  );
+}
+
+function getAgreeingForm({ verb, subject, tense }: Predicate): string | null {
+  if (!verb.verb || !subject || subject.number === 'unknown') return null;
+  if (tense === 'present') return conjugatePresent(verb.verb, subject.number);
+  return isWord(verb, 'was', 'were') ? conjugatePast(verb.verb, subject.number) : null;
+}
+
+const subjectVerbAgreement: Rule = {
+  id: 'subject-verb-agreement',
+  category: 'agreement',
+  explain: ({ original, fix, cue }) => ({
+    'zh-TW': `動詞要和主詞「${cue}」的人稱、單複數一致：「${original}」應改為「${fix}」。`,
+    en: `The verb must agree with its subject “${cue}”: “${fix}”, not “${original}”.`,
+  }),
+  find: checkEachPredicate((predicate, sentence, model) => {
+    const { verb, subject, coordinatedWith } = predicate;
+    const form = getAgreeingForm(predicate);
+    if (
+      !subject ||
+      !form ||
+      form === verb.word ||
+      verb.word === "'s" ||
+      isSubjunctive(predicate, sentence.words)
+    )
+      return null;
+    if (coordinatedWith && getAgreeingForm(coordinatedWith) !== coordinatedWith.verb.word) return null;
+    // A noun that is seldom a verb is more likely to be mistagged than to be the predicate.
+    const isRareVerb = model.lexicon.getTagShare(verb.word, 'NOUN') > 0.6;
+    if (isRareVerb && (coordinatedWith || (subject.head.tag !== 'PRON' && sentence.predicates.length > 1)))
+      return null;
+    const head =
+      subject.head.tag === 'PRON' && subject.head.previous && isWord(subject.head, 'who', 'that', 'which')
+        ? subject.head.previous
+        : subject.head;
+    const cue = joinTokens(head.index < subject.start.index ? head : subject.start, head);
+    return selectMostFluent(
+      [replaceToken(verb, form, cue)],
+      sentence,
+      model,
+      subject.head.tag === 'PRON' ? -Infinity : -3,
+    );
+  }),
+};
+
+const invertedAgreement: Rule = {
+  id: 'inverted-agreement',
+  category: 'agreement',
+  explain: ({ original, fix }) => ({
+    'zh-TW': `這個句型的主詞在動詞後面，動詞要跟著它變化：「${original}」應改為「${fix}」。`,
+    en: `Here the subject follows the verb, and the verb must agree with it: “${fix}”, not “${original}”.`,
+  }),
+  find: checkPhrases([
+    [
+      'there [is] ADV|so|too? many|several|two|three|four|five|few|numerous !NOUN|ADJ? ADJ* @plural&!@time',
+      'are',
+    ],
+    ['there [is] some|no|more|other? ADJ* @plural&!@time !NOUN', 'are'],
+    ['there [is] a lot of ADJ* @plural !NOUN', 'are'],
+    ['there [is] lots of ADJ* @plural !NOUN', 'are'],
+    ['there [was] ADV|so|too? many|several|two|three|four|five|some ADJ* @plural&!@time', 'were'],
+    ['there [was] a lot of ADJ* @plural !NOUN', 'were'],
+    [
+      'there [are] a|an|one ADJ&!few* @singular&!lot|number|couple|variety|bunch|range|total|dozen|million|ton|group|few $|ADP&!,',
+      'is',
+    ],
+    ['there [are] much|some|no? @uncountable !NOUN|and|,', 'is'],
+    ['^|@questionWord [do] he|she|it not? VERB', 'does'],
+    ['^|@questionWord [does] i|you|we|they', 'do'],
+    ['^ [do] your|my|his|her|the @singular VERB&@base', 'does'],
+    ['^|@questionWord [is] you|we|they ADJ|@gerund', 'are'],
+    ['^|@questionWord [are] he|she|it ADJ|@gerund', 'is'],
+    ['^ [have] he|she ADV? @participle', 'has'],
+    ['^ [has] you|we|they ADV? @participle', 'have'],
+  ]),
+};
+
+const singularSubject: Rule = {
+  id: 'singular-subject',
+  category: 'agreement',
+  explain: ({ original, fix, cue }) => ({
+    'zh-TW': `「${cue}」當主詞時視為單數：「${original}」應改為「${fix}」。`,
+    en: `“${cue}” is a singular subject: “${fix}”, not “${original}”.`,
+  }),
+  find: checkPhrases([
+    [
+      '^|because|that VERB&@gerund a|an|the|@possessive ADJ? NOUN ADV? [make|help|give|have|mean|take|bring&VERB] !$',
+      '$1:thirdPerson',
+    ],
+    [
+      '^|because|that playing|reading|watching|doing|having|taking|making|eating|using|being ADJ? NOUN|ADJ [make|help|give] me|you|us|people|them|students',
+      '$1:thirdPerson',
+    ],
+    ['^ playing|reading|watching|doing|having|taking|making|eating|using ADJ? @plural [are]', 'is'],
+    ['^ the number of ADJ? @plural [are]', 'is'],
+    ['^|and|because that ADV? [make|mean|help|give|sound|show|seem] !$', '$1:thirdPerson'],
+    [', which [make|mean] me|it|us|that|them|you', '$1:thirdPerson'],
+  ]),
+};
+
+export const AGREEMENT_RULES = [invertedAgreement, singularSubject, subjectVerbAgreement];

@@ -1,0 +1,232 @@
+import type { EnglishModel } from '../../model/loadEnglishModel';
+import { getIndefiniteArticle } from '../../text/inflection';
+import type { Token } from '../../text/Token';
+import {
+  findPhraseStart,
+  hasTag,
+  isLemmaIn,
+  isNoun,
+  isPossessiveMarker,
+  isVerb,
+  isWord,
+  isWordIn,
+  startsWithDeterminer,
+} from '../../text/tokenQueries';
+import { createWordSet, POSSESSIVES, TIME_NOUNS, UNCOUNTABLE_NOUNS } from '../../text/wordClasses';
+import { checkPhrases } from '../checkPhrases';
+import { selectMostFluent } from '../fluency';
+import { checkEachToken, insertBefore, replaceToken, type Finding, type Rule } from '../Rule';
+
+const aOrAn: Rule = {
+  id: 'a-or-an',
+  category: 'article',
+  explain: ({ fix, cue }) => {
+    const isVowel = fix.toLowerCase() === 'an';
+    return {
+      'zh-TW': `「${cue}」的第一個音是${isVowel ? '母音' : '子音'}，前面要用「${fix}」。`,
+      en: `“${cue}” begins with a ${isVowel ? 'vowel' : 'consonant'} sound, so use “${fix}”.`,
+    };
+  },
+  find: checkEachToken((token) => {
+    const { next } = token;
+    if (!isWord(token, 'a', 'an') || (token.text === 'A' && token.index > 0)) return null;
+    // Abbreviations and single letters are read letter by letter.
+    if (!next || !/^[A-Za-z][a-z]/.test(next.text) || /^(herb|histor)/.test(next.word)) return null;
+    if (!hasTag(next, 'NOUN', 'PROPN', 'ADJ', 'ADV', 'VERB')) return null;
+    const article = getIndefiniteArticle(next.word);
+    return article === token.word ? null : replaceToken(token, article, next.text);
+  }),
+};
+
+const articleWithUncountable: Rule = {
+  id: 'article-with-uncountable',
+  category: 'article',
+  explain: ({ original, cue }) => ({
+    'zh-TW': `「${cue}」是不可數名詞或複數，前面不能加「${original}」。`,
+    en: `“${cue}” is uncountable or plural, so it cannot follow “${original}”.`,
+  }),
+  find: checkPhrases([
+    [
+      "[a|an] ADJ&!little|few* @uncountable&NOUN&!knowledge|vocabulary|fun|happiness|patience|courage !NOUN|PROPN|ADJ|'s|and|VERB",
+      '',
+    ],
+    ['[a|an] @plural&!@time|lots|sports|series !NOUN|PROPN|ADJ|PART|PUNCT&!VERB', ''],
+  ]),
+};
+
+const pluralAfterA: Rule = {
+  id: 'plural-after-a',
+  category: 'nounNumber',
+  explain: ({ original, fix }) => ({
+    'zh-TW': `a 或 an 只能接單數名詞：「${original}」應改為「${fix}」。`,
+    en: `“a” and “an” go only with a singular noun: “${fix}”, not “${original}”.`,
+  }),
+  find: checkPhrases([
+    [
+      "[a|an ADJ&!few|many|little|dozen|couple|further|mere @plural&!@time|sports|lots|arts] !NOUN|PROPN|ADJ|'s|'|-",
+      '$2 $3|$1 $2 $3:singular',
+      0,
+    ],
+    ['[a|an @plural&!sports|lots|arts|ways] .|!|?|,|ADP|and|that', '$2|$1 $2:singular', 0],
+  ]),
+};
+
+const missingThe: Rule = {
+  id: 'missing-the',
+  category: 'article',
+  explain: ({ original, fix }) => ({
+    'zh-TW': `這裡指的是特定或獨一無二的事物，要加 the：「${original}」應改為「${fix}」。`,
+    en: `This is something specific or unique, so it needs “the”: “${fix}”, not “${original}”.`,
+  }),
+  find: checkPhrases([
+    ['~be|~have|in|at|on|to|of [] same NOUN|as|$', 'the'],
+    [
+      '@finiteBe [] best|worst|biggest|largest|tallest|highest|smallest|oldest|youngest|greatest|only NOUN&@singular',
+      'the',
+      1,
+    ],
+    ['@finiteBe [] most ADJ @singular', 'the'],
+    ['one of [] most|best|biggest|largest|greatest|worst ADJ|NOUN', 'the'],
+    ['in|to|from|visit|visited [] united states|kingdom', 'the'],
+    ['in|from [] usa|uk|u.s.|philippines|netherlands !NOUN', 'the'],
+    ['on|use|using|surf|surfing|from|through [] internet !NOUN', 'the'],
+    ['^ [] internet VERB|AUX', 'the'],
+    ['in [] morning|afternoon|evening|future|past|world|beginning !NOUN|ADJ|PROPN|and|-', 'the'],
+    ['around|over [] world !NOUN|PROPN', 'the'],
+    ['at [] end|beginning|top|bottom of', 'the'],
+    ['in [] middle of', 'the'],
+    ['most of [] time !NOUN', 'the'],
+    ['!of|an|the all [] time $|and|but|because', 'the'],
+    ['for [] first|last|second time', 'the'],
+    ['on [] other hand', 'the'],
+    ['~protect|~pollute|~save [] environment !NOUN', 'the'],
+    ['~play [] piano|violin|flute $|and|very|well|every', 'the', 2],
+    ['^ [] weather|sun|moon @finiteBe', 'the'],
+    ['most|some|all|many|one of [] ADJ? students|people|teachers|things|friends !NOUN', 'the', 1],
+  ]),
+};
+
+const unneededThe: Rule = {
+  id: 'unneeded-the',
+  category: 'article',
+  explain: ({ original, cue }) => ({
+    'zh-TW': `和「${cue}」連用的這個說法不加冠詞，請刪掉「${original}」。`,
+    en: `This expression with “${cue}” takes no article. Remove “${original}”.`,
+  }),
+  find: checkPhrases([
+    ['~play [the|a] basketball|baseball|soccer|football|tennis|volleyball|badminton|golf|chess !NOUN', ''],
+    ['~go|~come|~get|~return back? [to the] home $|and|at|after', ''],
+    ['~go to [the] bed $|at|early|late|before|after', ''],
+    ['~go|~come|~travel !by* by [the|a] bus|train|car|plane|taxi|bike|mrt|scooter !NOUN', ''],
+    ['~have|~eat [the|a] breakfast|lunch $|at|with|every', '', 1],
+    [
+      'in|to|from|visit|visited [the] taiwan|japan|china|korea|taipei|america|canada|england|france|australia|europe|asia|germany|india $|ADP|CCONJ|AUX|VERB|last|next',
+      '',
+    ],
+    ['~speak|~learn|~study [the] english|chinese|japanese|french|spanish $|ADP|CCONJ|ADV|every', ''],
+    ['[the|a|an] @possessive NOUN|ADJ', ''],
+    ['of|since|to|by|with [the] covid|covid-19 $|VERB|AUX', ''],
+    ['in [the] general|particular|conclusion|addition ,', ''],
+    ['~love|~enjoy|with|to [the] nature $|and', ''],
+    ['in [the] life $|and|because|but|you|we', ''],
+    ['^ [the] most of', ''],
+  ]),
+};
+
+const missingA: Rule = {
+  id: 'missing-a',
+  category: 'article',
+  explain: ({ original, fix }) => ({
+    'zh-TW': `這個慣用說法需要冠詞：「${original}」應改為「${fix}」。`,
+    en: `This expression needs an article: “${fix}”, not “${original}”.`,
+  }),
+  find: checkPhrases([
+    ['VERB|AUX|ADP [] lot of', 'a'],
+    ['for [] long time|while', 'a'],
+    ['~have [] good|great|hard|wonderful time $|with|in|at|there|@gerund', 'a'],
+    ['~take [] shower|bath|walk|break|nap|look|rest|trip !NOUN', 'a', 0],
+    ['~have|~catch [] cold|fever|headache|stomachache $|and|so|last|yesterday', 'a'],
+    ['as [] result ,|of', 'a'],
+    ['once|twice|times [] day|week|month|year', 'a'],
+    ['@finiteBe|~have [] variety|number|couple|bit of', 'a', 1],
+    ['@finiteBe|~feel [] little bit', 'a'],
+    ['such|what [] ADJ @singular&!@uncountable $', 'a/an', 2],
+  ]),
+};
+
+/** Singular nouns that are often correct with no determiner although they are countable. */
+const BARE_NOUNS = createWordSet(`
+  lot bit kind sort type part school class home bed work college church town prison court fun today
+  president captain chairman head director member mom dad mother father way thing one top front right left
+  number self future past world reason example case hand face step side level matter order term`);
+const MAX_BARE_SHARE = 0.13;
+
+function isBareCountNoun(head: Token, { lexicon }: EnglishModel): boolean {
+  if (head.tag !== 'NOUN' || !head.noun || head.noun.isPlural || head.isRespelled || head.text !== head.word)
+    return false;
+  if (isWordIn(head, BARE_NOUNS) || isWordIn(head, UNCOUNTABLE_NOUNS) || isLemmaIn(head, TIME_NOUNS))
+    return false;
+  const { next } = head;
+  const continuesPhrase = isNoun(next) && !isLemmaIn(next, TIME_NOUNS) && !isWord(next, 'everyday');
+  if (
+    continuesPhrase ||
+    isPossessiveMarker(next) ||
+    hasTag(next, 'NUM', 'X') ||
+    isWord(next, '-', '/', 'and', 'or', '"')
+  )
+    return false;
+  return (
+    lexicon.getBareShare(head.word) <= MAX_BARE_SHARE &&
+    lexicon.getTagShare(head.word, 'NOUN') > 0.6 &&
+    lexicon.getCount(head.noun.plural) >= 5
+  );
+}
+
+function listDeterminerCorrections(start: Token, head: Token, governor: Token): Finding[] {
+  const article = insertBefore(start, getIndefiniteArticle(start.word), head.text);
+  const isSingularComplement = governor.lemma === 'be' && !isWord(governor, 'are', 'were');
+  const definite = insertBefore(start, 'the', head.text);
+  return isSingularComplement
+    ? [article, definite]
+    : [article, definite, replaceToken(head, head.noun?.plural ?? '', head.text)];
+}
+
+const bareCountNoun: Rule = {
+  id: 'bare-count-noun',
+  category: 'article',
+  explain: ({ original, fix, cue }) => ({
+    'zh-TW': `「${cue}」是可數名詞，要加冠詞或用複數：「${original}」應改為「${fix}」。`,
+    en: `“${cue}” is countable, so it needs an article or a plural: “${fix}”, not “${original}”.`,
+  }),
+  find: checkEachToken((head, sentence, model) => {
+    if (!isBareCountNoun(head, model)) return null;
+    const start = findPhraseStart(head);
+    const governor = isWord(start.previous, 'not', 'also', 'still')
+      ? start.previous?.previous
+      : start.previous;
+    if (!governor || startsWithDeterminer(start) || isWordIn(start, POSSESSIVES) || hasTag(start, 'PROPN'))
+      return null;
+    if (
+      sentence.tokens.slice(start.index, head.index).some(isPossessiveMarker) ||
+      /^(next|last|other|more|most|less|enough|such|own)$/.test(start.word)
+    )
+      return null;
+    const followsVerb =
+      isVerb(governor) &&
+      !(/(ing|ed)$/.test(governor.word) && hasTag(governor.previous, 'DET', 'ADJ', 'ADP'));
+    const followsPreposition =
+      governor.tag === 'ADP' && !isWord(governor, 'of', 'by', 'per', 'as', 'from', 'after');
+    if (!followsVerb && !followsPreposition) return null;
+    return selectMostFluent(listDeterminerCorrections(start, head, governor), sentence, model, 1.5);
+  }),
+};
+
+export const ARTICLE_RULES = [
+  articleWithUncountable,
+  pluralAfterA,
+  aOrAn,
+  missingThe,
+  missingA,
+  unneededThe,
+  bareCountNoun,
+];

@@ -1,0 +1,108 @@
+import type { Sentence } from '../text/analyzeText';
+import type { Predicate } from '../text/findPredicates';
+import type { Token } from '../text/Token';
+import {
+  hasVerbForm,
+  isPossessiveMarker,
+  isVerb,
+  isWord,
+  joinTokens,
+  listTokens,
+} from '../text/tokenQueries';
+import { compilePattern } from './tokenPattern';
+
+/** A phrase that places a clause in time. */
+export interface TimeCue {
+  first: Token;
+  last: Token;
+  text: string;
+}
+
+type CueFinder = (sentence: Sentence) => TimeCue[];
+
+/** Compiles patterns whose square brackets enclose the cue. */
+export function createCueFinder(patterns: string[]): CueFinder {
+  const matchers = patterns.map(compilePattern);
+  return ({ tokens }) =>
+    matchers
+      .flatMap((findMatches) => findMatches(tokens))
+      .flatMap(({ markStart, markEnd }) => {
+        const [first, last] = [tokens[markStart], tokens[markEnd - 1]];
+        return first && last && !isPossessiveMarker(last.next)
+          ? { first, last, text: joinTokens(first, last) }
+          : [];
+      });
+}
+
+/** After these words a time phrase is a noun or a starting point, and does not date the verb. */
+const NOT_ADVERBIAL =
+  '!since|than|from|until|till|of|as|like|about|to|for|with|unlike|the|@possessive|@finiteBe';
+const LIFE_STAGES =
+  'young|younger|little|small|child|kid|kids|children|boy|girl|baby|teenager|student|freshman';
+
+const findPastPhrases = createCueFinder([
+  `${NOT_ADVERBIAL} [yesterday]`,
+  `${NOT_ADVERBIAL}&!at|every|each|this|that|@modal [last @time&!minute|second|moment|day|hour]`,
+  `${NOT_ADVERBIAL}&!ADJ|NUM|DET|ADV|@time [just|only|about|not? DET* NUM|ADJ|couple|of* @time|while|long|ages ago]`,
+  `${NOT_ADVERBIAL} [the other day|night]`,
+  `${NOT_ADVERBIAL} [earlier today|this|that @time?]`,
+  `${NOT_ADVERBIAL} [the previous @time]`,
+  '[in|during @month|@time? NUM? ,? of? the? @year] !@plural',
+  '[in|during the summer|winter|spring|fall|autumn of @year]',
+  '[on @month NUM ,? @year]',
+  '[once upon a time]',
+  '[back then]',
+  '[just now] $',
+  '[in those days]',
+  '[in the old days]',
+  '^ [in the past] ,|PRON|@plural',
+  '^ [at that time|moment]',
+  '^ [on? that day|night|morning|afternoon|evening|summer|winter|year|weekend] ,|PRON|DET',
+  '^ [this morning] ,? PRON|DET|PROPN',
+  '[in|during my|our childhood]',
+  `[when @subject was|were a|an|still|very* ${LIFE_STAGES}|NUM]`,
+]);
+
+export function findPastCues(sentence: Sentence): TimeCue[] {
+  const currentYear = new Date().getFullYear();
+  return findPastPhrases(sentence).filter(
+    ({ last }) => last.kind !== 'number' || Number(last.word) < currentYear,
+  );
+}
+
+export const findFutureCues = createCueFinder([
+  `${NOT_ADVERBIAL}&!by|before [tomorrow]`,
+  `${NOT_ADVERBIAL}&!by|before [next week|month|year|weekend|semester|summer|winter|@weekday]`,
+  '^ [in the future]',
+]);
+
+/** Whether a gerund or a participle between the verb and `cue` may be what the cue dates. */
+function hasInterveningEvent(predicate: Predicate, cue: TimeCue): boolean {
+  const isStatement = /^(be|remember|regret|thank|apologize|appreciate|recall|want|like|miss|feel)$/.test(
+    predicate.mainVerb.lemma,
+  );
+  const between = listTokens(predicate.mainVerb, cue.first).slice(1);
+  return between.some((token) =>
+    isStatement
+      ? isVerb(token) ||
+        isWord(token, 'sorry', 'grateful', 'thankful', 'what') ||
+        (predicate.mainVerb.lemma !== 'be' && isWord(token, 'for'))
+      : isVerb(token) && hasVerbForm(token, 'participle') && !hasVerbForm(token, 'base'),
+  );
+}
+
+/** The predicate that `cue` dates: the one in its clause, or the next main one when the cue comes first. */
+export function findDatedPredicate({ predicates }: Sentence, cue: TimeCue): Predicate | undefined {
+  const previous = predicates.findLast(({ verb }) => verb.index < cue.first.index);
+  const following = predicates.filter(({ verb }) => verb.index > cue.last.index);
+  const opensClause =
+    isWord(cue.first.previous, ',', ';', '"', 'and', 'but', 'so', 'because', 'that') && following.length > 0;
+  if (previous && !opensClause) return hasInterveningEvent(previous, cue) ? undefined : previous;
+
+  const next = following.find(({ subordinator }) => !subordinator) ?? following[0];
+  const predicate = previous ? following[0] : next;
+  // In "The party last night is over" and "Yesterday is gone", the cue is part of the subject.
+  const isInSubject =
+    (predicate?.subject?.start.index ?? 0) < cue.first.index && predicate?.verb.lemma !== 'be';
+  return isInSubject || predicate?.subject?.head.word === 'yesterday' ? undefined : predicate;
+}

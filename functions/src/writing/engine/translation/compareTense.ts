@@ -1,0 +1,47 @@
+import { isPerfect } from '../grammar/tenseChanges';
+import type { Predicate } from '../text/findPredicates';
+import { hasVerbForm, isWord } from '../text/tokenQueries';
+import type { Translation } from './alignSentences';
+
+type Time = 'past' | 'present' | 'future';
+
+const ANY_TIME: Time[] = ['past', 'present', 'future'];
+
+/** The times that a predicate can refer to. */
+function listTimes(predicate: Predicate): Time[] {
+  const { verb, mainVerb, tense } = predicate;
+  if (isWord(verb, 'will', 'shall')) return ['future'];
+  if (isWord(verb, 'can', 'must', 'may', 'should')) return ['present', 'future'];
+  if (tense === 'modal' || (tense === 'ambiguous' && predicate.subject?.number !== 'singular'))
+    return ANY_TIME;
+  if (tense !== 'present') return ['past'];
+  if (
+    isPerfect(predicate) ||
+    (verb.word === "'s" && hasVerbForm(mainVerb, 'participle') && mainVerb !== verb)
+  )
+    return ['past', 'present'];
+  return hasVerbForm(mainVerb, 'gerund') ? ['present', 'future'] : ['present'];
+}
+
+function shareTime(first: Predicate, second: Predicate): boolean {
+  return listTimes(first).some((time) => listTimes(second).includes(time));
+}
+
+/** The learner's predicates whose time no reference allows. */
+export function findWrongTenses(answer: Translation, references: Translation[]): Predicate[] {
+  const referencePredicates = references.flatMap(({ predicates }) => predicates);
+  return answer.predicates.filter((predicate) => {
+    const counterparts = referencePredicates.filter(
+      ({ mainVerb }) => mainVerb.lemma === predicate.mainVerb.lemma,
+    );
+    const isPast = (other: Predicate) => listTimes(other).includes('past');
+    const isOnlyPast = (other: Predicate) => listTimes(other).length === 1 && isPast(other);
+    if (counterparts.length > 0)
+      return !counterparts.some((counterpart) => shareTime(predicate, counterpart));
+    // With another verb, only past against non-past is certain: "will succeed" can be "is sure to succeed".
+    if (answer.predicates.length > 1 || referencePredicates.length === 0) return false;
+    return isOnlyPast(predicate)
+      ? !referencePredicates.some(isPast)
+      : !isPast(predicate) && referencePredicates.every(isOnlyPast);
+  });
+}

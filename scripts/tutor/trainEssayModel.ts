@@ -1,0 +1,55 @@
+import { analyzeEssay } from '@/functions/src/writing/engine/essay/analyzeEssay';
+import { countPatterns, measureEssay } from '@/functions/src/writing/engine/essay/essayFeatures';
+import {
+  createFeatureVector,
+  type EssayModel,
+  type EssayTarget,
+} from '@/functions/src/writing/engine/essay/EssayModel';
+import { listTopicStems, RARE_STEM_SHARE } from '@/functions/src/writing/engine/essay/topicRelevance';
+import { loadEnglishModel } from '@/functions/src/writing/engine/model/loadEnglishModel';
+import { MODEL_FILES, writeJsonModel } from '@/functions/src/writing/engine/model/modelFiles';
+
+import { getDataDirectoryArgument, WRITING_MODEL_DIRECTORY } from './directories';
+import {
+  computeDocumentShares,
+  createFeatureSpace,
+  fitRegression,
+  readRatedEssays,
+} from './training/essayRegression';
+
+const model = loadEnglishModel(WRITING_MODEL_DIRECTORY);
+const ratedEssays = readRatedEssays(getDataDirectoryArgument());
+const samples = ratedEssays.map(({ text }) => {
+  const essay = analyzeEssay(text, model);
+  return {
+    measurements: measureEssay(essay, model),
+    patterns: countPatterns(essay, model),
+    stems: listTopicStems(essay.words),
+  };
+});
+
+const space = createFeatureSpace(samples);
+const rows = samples.map((sample) => createFeatureVector(sample, space));
+const fitTarget = (target: EssayTarget) =>
+  fitRegression(
+    rows,
+    ratedEssays.map(({ score, traits }) => (target === 'overall' ? score : traits[target])),
+    space,
+  );
+
+const essayModel: EssayModel = {
+  ...space,
+  regressions: {
+    overall: fitTarget('overall'),
+    cohesion: fitTarget('cohesion'),
+    syntax: fitTarget('syntax'),
+    grammar: fitTarget('grammar'),
+    vocabulary: fitTarget('vocabulary'),
+  },
+  stemShares: computeDocumentShares(
+    samples.map(({ stems }) => stems),
+    RARE_STEM_SHARE,
+  ).map(([stem, share]) => [stem, Number(share.toFixed(4))]),
+};
+writeJsonModel(WRITING_MODEL_DIRECTORY, MODEL_FILES.essay, essayModel);
+console.log(`Essay model: ${space.measurements.length} measurements, ${space.patterns.length} patterns`);

@@ -1,0 +1,28 @@
+import path from 'node:path';
+
+import {
+  MODEL_FILES,
+  writeJsonModel,
+  writeNgramTable,
+} from '@/functions/src/writing/engine/model/modelFiles';
+
+import { getDataDirectoryArgument, WRITING_MODEL_DIRECTORY } from './directories';
+import { readLines } from './readDataFile';
+import { buildLexicon } from './training/buildLexicon';
+import { countNgrams } from './training/countNgrams';
+import { tagCorpus } from './training/tagCorpus';
+import { trainTagger } from './training/trainTagger';
+
+const corpus = tagCorpus(readLines(path.join(getDataDirectoryArgument(), 'training-text.txt.gz')));
+
+const lexicon = buildLexicon(corpus);
+writeJsonModel(WRITING_MODEL_DIRECTORY, MODEL_FILES.lexicon, [...lexicon.entries]);
+console.log(`Lexicon: ${lexicon.entries.size} words`);
+
+const ngramTable = countNgrams(corpus, lexicon.entries.keys());
+writeNgramTable(WRITING_MODEL_DIRECTORY, ngramTable);
+console.log(`Language model: ${ngramTable.keys.length} n-grams`);
+
+const taggerWeights = trainTagger(corpus, lexicon);
+writeJsonModel(WRITING_MODEL_DIRECTORY, MODEL_FILES.tagger, [...taggerWeights]);
+console.log(`Tagger: ${taggerWeights.size} features`);
