@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { OwnerCollection } from '@/domain/content/storageKey';
+import { levelSchema } from '@/domain/level';
 import { timestampSchema } from '@/domain/time/timestampFields';
 
 export const CONTENT_STATUSES = ['published', 'scheduled', 'withdrawn'] as const;
@@ -12,6 +13,8 @@ export const contentItemSchema = z.object({
   kind: z.string(),
   contentId: z.string(),
   title: z.string(),
+  level: levelSchema.nullable(),
+  imageKey: z.string().nullable(),
   searchTokens: z.array(z.string()),
   status: z.enum(CONTENT_STATUSES),
   publishAt: timestampSchema,

@@ -32,6 +32,8 @@ export const previewContentCallable = defineCallable({
     z.object({
       status: z.literal('built'),
       documents: z.array(contentDocumentSchema),
+      publishAt: timestampSchema,
+      isDue: z.boolean(),
       missingWords: z.array(z.string()),
     }),
   ]),

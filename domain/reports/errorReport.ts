@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineCallable } from '@/domain/Callable';
 import { identifierSchema } from '@/domain/identifier';
+import { getContentItemId } from '@/domain/publishing/contentItem';
 import { timestampSchema } from '@/domain/time/timestampFields';
 
 export const DAILY_REPORT_LIMIT = 10;
@@ -19,6 +20,21 @@ const reportTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('tutorFeedback'), feature: z.enum(['translation', 'essay', 'speaking']) }),
 ]);
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
+
+/** Returns the id of the content item in which an editor fixes `target`, or null for tutor feedback. */
+export function getReportedItemId(target: ReportTarget): string | null {
+  switch (target.type) {
+    case 'lesson':
+      // A lesson's id is its issue's id, an underscore and its own id.
+      return getContentItemId('issues', target.lessonId.replace(/_.*/, ''));
+    case 'themeVideo':
+      return getContentItemId('themeVideos', target.videoId);
+    case 'question':
+      return getContentItemId('examPapers', target.paperId);
+    case 'tutorFeedback':
+      return null;
+  }
+}
 
 const reportReasonSchema = z.enum(['text', 'translation', 'media', 'answer', 'feedback', 'other']);
 export type ReportReason = z.infer<typeof reportReasonSchema>;

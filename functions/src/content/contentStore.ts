@@ -1,6 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { AppError } from '@/domain/AppError';
+import { splitDocumentPath } from '@/domain/database/documentQuery';
 import {
   contentItemSchema,
   type ContentDocument,
@@ -26,6 +27,11 @@ export async function readContentItem(firestore: Firestore, itemId: string): Pro
 
 export function getStatusAt(publishAt: number, now: number): ContentStatus {
   return publishAt <= now ? 'published' : 'scheduled';
+}
+
+/** Returns the document's data with the fields that every published document has. */
+export function stampDocument({ path, data }: ContentDocument, publishAt: number, isPublished: boolean) {
+  return { ...data, id: splitDocumentPath(path).id, publishAt, isPublished };
 }
 
 /**
@@ -54,9 +60,11 @@ export function writeContent(
       if (isRetained) transaction.update(firestore.doc(path), { isPublished });
       else transaction.delete(firestore.doc(path));
     }
-    for (const { path, data } of content.documents) {
-      const reference = firestore.doc(path);
-      transaction.set(reference, serializeDocument({ ...data, id: reference.id, publishAt, isPublished }));
+    for (const document of content.documents) {
+      transaction.set(
+        firestore.doc(document.path),
+        serializeDocument(stampDocument(document, publishAt, isPublished)),
+      );
     }
 
     const documents = [

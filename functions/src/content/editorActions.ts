@@ -5,7 +5,7 @@ import type { previewContentCallable, publishContentCallable } from '@/domain/pu
 
 import type { FunctionDependencies } from '../core/FunctionDependencies';
 import { getContentKind } from './contentKinds';
-import { writeContent } from './contentStore';
+import { getStatusAt, stampDocument, writeContent } from './contentStore';
 import { prepareSubmissions } from './prepareSubmissions';
 
 type PreviewRequest = z.output<typeof previewContentCallable.requestSchema>;
@@ -28,7 +28,13 @@ async function prepareRequest(
 export async function previewContent(dependencies: FunctionDependencies, request: PreviewRequest) {
   const { content, problems } = await prepareRequest(dependencies, request);
   if (problems) return { status: 'refused' as const, problems };
-  return { status: 'built' as const, documents: content.documents, missingWords: content.missingWords };
+  const { publishAt } = content.item;
+  const isDue = getStatusAt(publishAt, dependencies.getNow()) === 'published';
+  const documents = content.documents.map((document) => ({
+    ...document,
+    data: stampDocument(document, publishAt, isDue),
+  }));
+  return { status: 'built' as const, documents, publishAt, isDue, missingWords: content.missingWords };
 }
 
 export async function publishContent(dependencies: FunctionDependencies, request: PublishRequest) {

@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
 
 import type { Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
 import { createSearchTokens } from '@/domain/content/searchTokens';
+import { levelSchema } from '@/domain/level';
 import { getContentItemId, type ContentDocument } from '@/domain/publishing/contentItem';
 import { parseSource, type ContentProblem, type FieldPath } from '@/domain/publishing/contentProblem';
 import { contentIdSchema } from '@/domain/publishing/sourceFields';
@@ -13,6 +15,15 @@ import { readContentItem, type PreparedContent } from './contentStore';
 
 /** Firestore's limit is 1 MiB, and its encoding is about as long as JSON. */
 const MAX_DOCUMENT_BYTES = 950_000;
+
+/** What the back office lists beside the title, from whichever of these fields a source has. */
+const listingSchema = z
+  .object({ level: levelSchema, coverKey: z.string(), thumbnailKey: z.string() })
+  .partial()
+  .transform(({ level = null, coverKey, thumbnailKey }) => ({
+    level,
+    imageKey: coverKey ?? thumbnailKey ?? null,
+  }));
 
 export interface ContentSubmission {
   kind: ContentKind;
@@ -76,6 +87,7 @@ export async function prepareContent(
     kind: kind.name,
     contentId,
     title,
+    ...listingSchema.parse(source),
     searchTokens: createSearchTokens([title, contentId]),
     publishAt,
     revision: createHash('sha256')

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import { TextField } from '@/components/ui';
+import { useDictionary } from '@/hooks/useDictionary';
+
+import { formDictionary } from '../i18n/form';
+import { useField } from './formContext';
+
+export interface FieldProps {
+  /** The field's name in the current scope. */
+  name: string;
+  label: string;
+  hint?: string;
+}
+
+export function StringField({ name, isMultiline, ...labels }: FieldProps & { isMultiline?: boolean }) {
+  const { value, setValue, error } = useField<string>(name);
+  return (
+    <TextField {...labels} multiline={isMultiline} value={value} onChangeText={setValue} error={error} />
+  );
+}
+
+/** Keeps the text as it is typed, such as "1." or a final line break, while it parses to the field's value. */
+function useParsedField<Value>(
+  name: string,
+  parse: (text: string) => Value,
+  format: (value: Value) => string,
+) {
+  const { value, setValue, error } = useField<Value>(name);
+  const [typedText, setTypedText] = useState('');
+  const valueText = format(value);
+  return {
+    error,
+    value: format(parse(typedText)) === valueText ? typedText : valueText,
+    onChangeText(text: string) {
+      setTypedText(text);
+      setValue(parse(text));
+    },
+  };
+}
+
+/** Text that is not a number is kept, so that validation reports it. */
+function parseNumber(text: string): number | string | null {
+  const normalizedText = text.normalize('NFKC').trim();
+  if (normalizedText === '') return null;
+  return /^\d+\.?\d*$/.test(normalizedText) ? Number(normalizedText) : text;
+}
+
+export function NumberField({ name, ...labels }: FieldProps) {
+  const inputProps = useParsedField(name, parseNumber, (value) => String(value ?? ''));
+  return <TextField {...labels} inputMode="decimal" {...inputProps} />;
+}
+
+function parseLines(text: string): string[] {
+  return text.split('\n').filter((line) => line.trim() !== '');
+}
+
+/** Edits a list of short strings. */
+export function LinesField({ name, label, hint }: FieldProps) {
+  const strings = useDictionary(formDictionary);
+  const inputProps = useParsedField(name, parseLines, (lines) => lines.join('\n'));
+  return <TextField label={label} hint={hint ?? strings.onePerLine} multiline {...inputProps} />;
+}

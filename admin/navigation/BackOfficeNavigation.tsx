@@ -1,0 +1,44 @@
+import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useDictionary } from '@/hooks/useDictionary';
+
+import { ContentEditorScreen } from '../content/ContentEditorScreen';
+import { ContentListScreen } from '../content/ContentListScreen';
+import { shellDictionary } from '../i18n/shell';
+import { ReportsScreen } from '../reports/ReportsScreen';
+import type { BackOfficeRoutes } from './routes';
+import { SidebarLayout } from './SidebarLayout';
+
+const Stack = createNativeStackNavigator<BackOfficeRoutes>();
+
+const linking: LinkingOptions<BackOfficeRoutes> = {
+  prefixes: [],
+  config: {
+    screens: {
+      ContentList: 'content/:kind',
+      ContentEditor: 'content/:kind/:contentId',
+      Reports: 'reports',
+    },
+  },
+};
+
+export function BackOfficeNavigation() {
+  const { name } = useDictionary(shellDictionary);
+  return (
+    <NavigationContainer linking={linking} documentTitle={{ formatter: () => `Moonread ${name}` }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, navigation, children }) => (
+          <SidebarLayout route={state.routes[state.index]} dispatch={navigation.dispatch}>
+            {children}
+          </SidebarLayout>
+        )}
+      >
+        <Stack.Screen name="ContentList" component={ContentListScreen} initialParams={{ kind: 'issues' }} />
+        <Stack.Screen name="ContentEditor" component={ContentEditorScreen} />
+        <Stack.Screen name="Reports" component={ReportsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
