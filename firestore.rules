@@ -177,6 +177,38 @@ service cloud.firestore {
       allow delete: if isOwner(uid);
     }
 
+    match /examPapers/{paperId} {
+      allow read: if isCatalogReadable();
+    }
+
+    // Every version follows the publication state of its paper. No rule allows reading answerKeys.
+    match /examContents/{versionId} {
+      allow get: if hasAccess()
+        && get(/databases/$(database)/documents/examPapers/$(resource.data.paperId)).data.isPublished == true;
+    }
+
+    match /users/{uid}/testAttempts/{attemptId} {
+      // The 30 s are ANSWER_GRACE_MS in domain/exams/attempt.ts.
+      function acceptsAnswers(attempt) {
+        return attempt.status == 'in_progress'
+          && (attempt.deadlineAt == null || request.time <= attempt.deadlineAt + duration.value(30, 's'));
+      }
+
+      function hasOnlyOwnItems(attempt) {
+        return attempt.answers.keys().hasOnly(attempt.itemIds)
+          && attempt.flags is list
+          && attempt.flags.size() <= attempt.itemIds.size()
+          && attempt.flags.hasOnly(attempt.itemIds);
+      }
+
+      allow read: if isOwner(uid);
+      allow update: if canOwnerWrite(uid)
+        && acceptsAnswers(resource.data)
+        && changesOnlyFields(['answers', 'flags'])
+        && hasOnlyOwnItems(request.resource.data);
+      allow delete: if canDeleteRecord(uid, 'testAttempts', attemptId);
+    }
+
     match /users/{uid}/reviewCards/{cardId} {
       function isOptionalText(value, maxLength) {
         return value == null || isText(value, maxLength);
