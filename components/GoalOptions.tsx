@@ -6,7 +6,7 @@ import { useDictionary } from '@/hooks/useDictionary';
 
 const goalIllustrations = {
   general: 'globe-showing-asia-australia',
-  exam: 'graduation-cap',
+  exam: 'school',
   work: 'briefcase',
 } as const;
 

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Row, Text, Touchable } from '@/components/ui';
@@ -17,7 +17,7 @@ export function LegalLinks() {
         <Touchable
           key={name}
           role="link"
-          onPress={() => navigation.dispatch(CommonActions.navigate('Legal', { document: name }))}
+          onPress={() => navigation.navigate('Legal', { document: name })}
           style={styles.link}
         >
           <Text variant="caption" font="bold" color="accent" align="center">

@@ -13,7 +13,7 @@ const COVER_HEIGHT = 213;
 /** In drawing order, so the last one is in front. */
 const covers = [
   { level: 'BEGINNER', title: 'A Cup of\nTaiwan', color: 'teal', illustration: 'bubble-tea', side: -1 },
-  { level: 'UPPER', title: 'Small Island,\nBig Ideas', color: 'indigo', illustration: 'rocket', side: 1 },
+  { level: 'UPPER', title: 'Big\nIdeas', color: 'indigo', illustration: 'rocket', side: 1 },
   {
     level: 'INTERMEDIATE',
     title: 'Lights Over\nPingxi',

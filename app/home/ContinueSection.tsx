@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card, ListRow, Row, SectionHeader, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
+import { commonDictionary } from '@/constants/i18n/common';
 import { homeDictionary } from '@/constants/i18n/home';
 import { radii, spacing } from '@/constants/layout';
 import { watchProgressSchema } from '@/domain/progress/watchProgress';
@@ -32,6 +33,8 @@ function ContinuePrompt({ isNewUser }: { isNewUser: boolean }) {
 
 export function ContinueSection() {
   const strings = useDictionary(homeDictionary);
+  const { seeAll } = useDictionary(commonDictionary);
+  const navigation = useNavigation();
   const { user } = useSession();
   const { data: records, error } = useDocumentList(
     {
@@ -44,15 +47,16 @@ export function ContinueSection() {
   // The issue section above reports a failed load, and this row returns with the connection.
   if (!records && error) return null;
   const unfinishedRecords = records?.filter((record) => !record.completed) ?? [];
+  const seeAllAction = { label: seeAll, onPress: () => navigation.navigate('Progress') };
 
   return (
     <Stack>
-      <SectionHeader title={strings.continueWatching} />
+      <SectionHeader title={strings.continueWatching} action={records?.length ? seeAllAction : undefined} />
       {!records && (
         <SkeletonGroup>
           <Row gap="md">
-            <Skeleton width={CONTINUE_TILE_WIDTH} height={89} radius={radii.option} />
-            <Skeleton height={89} radius={radii.option} style={styles.secondSkeleton} />
+            <Skeleton width={CONTINUE_TILE_WIDTH} height={94} radius={radii.option} />
+            <Skeleton height={94} radius={radii.option} style={styles.secondSkeleton} />
           </Row>
         </SkeletonGroup>
       )}

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { CatalogImage } from '@/components/CatalogImage';
@@ -8,22 +8,24 @@ import { radii, spacing } from '@/constants/layout';
 import type { WatchProgress } from '@/domain/progress/watchProgress';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 
-export const CONTINUE_TILE_WIDTH = 159;
+export const CONTINUE_TILE_WIDTH = 168;
 
 export function ContinueTile({ progress }: { progress: WatchProgress }) {
   const { mediaId, kind, title, thumbnailKey, positionSec, durationSec } = progress;
   const strings = useDictionary(homeDictionary);
   const navigation = useNavigation();
   const { formatMinutes } = useFormatters();
+  const { isMedium } = useLayout();
 
   function openVideo() {
-    if (kind === 'lesson') navigation.dispatch(CommonActions.navigate('Lesson', { lessonId: mediaId }));
-    else navigation.dispatch(CommonActions.navigate('ThemeVideo', { videoId: mediaId }));
+    if (kind === 'lesson') navigation.navigate('Lesson', { lessonId: mediaId });
+    else navigation.navigate('ThemeVideo', { videoId: mediaId });
   }
 
   return (
-    <Touchable onPress={openVideo} style={styles.tile}>
+    <Touchable onPress={openVideo} style={[styles.tile, isMedium && styles.wideTile]}>
       <CatalogImage mediaKey={thumbnailKey} style={styles.thumbnail} />
       <ProgressBar value={positionSec / durationSec} />
       <Stack gap="none">
@@ -40,5 +42,6 @@ export function ContinueTile({ progress }: { progress: WatchProgress }) {
 
 const styles = StyleSheet.create({
   tile: { width: CONTINUE_TILE_WIDTH, gap: spacing.xs + 2, borderRadius: radii.option },
+  wideTile: { width: 216 },
   thumbnail: { borderRadius: radii.option },
 });

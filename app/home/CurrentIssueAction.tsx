@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import { useOpenIssue } from '@/app/magazine/useOpenIssue';
 import { Button } from '@/components/ui';
@@ -35,7 +35,7 @@ export function CurrentIssueAction({
       size="small"
       icon="play"
       label={!isLocked && nextLesson ? getLessonLabel(nextLesson.lessonNumber) : strings.watchPreview}
-      onPress={() => navigation.dispatch(CommonActions.navigate('Lesson', { lessonId: lesson.id }))}
+      onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
     />
   );
 }

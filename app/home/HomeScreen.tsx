@@ -1,11 +1,13 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
 
+import { NotificationInvitation } from '@/app/notifications/NotificationInvitation';
+import { StreakBadge } from '@/app/progress/StreakBadge';
 import { SubscriptionBanner } from '@/app/subscription/SubscriptionBanner';
-import { FadeIn, Notice, Screen } from '@/components/ui';
+import { FadeIn, IconButton, Notice, Screen } from '@/components/ui';
 import { homeDictionary } from '@/constants/i18n/home';
+import { usePullToRefresh } from '@/hooks/data/usePullToRefresh';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { ContinueSection } from './ContinueSection';
 import { CurrentIssueSection } from './CurrentIssueSection';
@@ -13,14 +15,28 @@ import { HomeHeader } from './HomeHeader';
 
 export function HomeScreen() {
   const strings = useDictionary(homeDictionary);
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const queryClient = useQueryClient();
-  const refreshProps = usePullToRefresh(() => queryClient.invalidateQueries({ queryKey: ['database'] }));
+  const { refreshing, onRefresh } = usePullToRefresh();
 
   return (
-    <Screen header="none" {...refreshProps}>
-      <HomeHeader />
-      {!isOnline && <Notice tone="neutral" icon="cloud-offline" message={strings.offlineNotice} />}
+    <Screen header="none" isRefreshing={refreshing} onRefresh={onRefresh}>
+      <HomeHeader>
+        <StreakBadge />
+        <IconButton
+          icon="person-outline"
+          label={strings.profile}
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </HomeHeader>
+      {!isOnline && (
+        <Notice
+          tone="neutral"
+          icon="cloud-offline"
+          message={strings.offlineNotice}
+          action={{ label: strings.downloads, onPress: () => navigation.navigate('Downloads') }}
+        />
+      )}
       <SubscriptionBanner position="top" />
       <FadeIn>
         <CurrentIssueSection />
@@ -29,6 +45,7 @@ export function HomeScreen() {
         <ContinueSection />
       </FadeIn>
       <SubscriptionBanner position="bottom" />
+      <NotificationInvitation />
     </Screen>
   );
 }

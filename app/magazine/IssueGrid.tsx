@@ -7,11 +7,11 @@ import { issueSchema } from '@/domain/content/issue';
 import type { Level } from '@/domain/level';
 import { getTaipeiMonth } from '@/domain/time/taipeiTime';
 import { useDocumentPages } from '@/hooks/data/useDocumentPages';
+import { usePullToRefresh } from '@/hooks/data/usePullToRefresh';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLayout } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { COVER_ASPECT_RATIO } from './IssueCover';
 import { getIssuesQuery } from './issueQueries';
@@ -40,7 +40,7 @@ export function IssueGrid({ level }: { level: Level }) {
   const currentMonth = getTaipeiMonth(useNow());
   const columnCount = useLayout().isMedium ? 3 : 2;
   const issues = useDocumentPages(getIssuesQuery(level, PAGE_SIZE), issueSchema);
-  const { isRefreshing, onRefresh } = usePullToRefresh(issues.refetch);
+  const refreshProps = usePullToRefresh();
 
   function renderEmptyList() {
     if (issues.data) {
@@ -78,8 +78,7 @@ export function IssueGrid({ level }: { level: Level }) {
       ListEmptyComponent={renderEmptyList()}
       ListFooterComponent={renderFooter()}
       onEndReached={issues.loadNextPage}
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
+      {...refreshProps}
     />
   );
 }

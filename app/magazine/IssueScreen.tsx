@@ -1,5 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 
+import { DownloadTiles } from '@/app/downloads/DownloadTiles';
 import { Button, ErrorState, Row, Screen, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
 import { magazineDictionary } from '@/constants/i18n/magazine';
 import { radii } from '@/constants/layout';
@@ -68,6 +69,7 @@ export function IssueScreen({ route }: StaticScreenProps<{ issueId: string }>) {
       }
     >
       <IssueSummary issue={issue} />
+      <DownloadTiles issue={issue} />
       <LessonList issue={issue} />
     </Screen>
   );

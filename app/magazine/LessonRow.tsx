@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import { CatalogImage } from '@/components/CatalogImage';
 import { Badge, Icon, ListRow, ProgressRing } from '@/components/ui';
@@ -27,13 +27,13 @@ export function LessonRow({ progress, isLocked }: { progress: LessonProgress; is
 
   function openLesson() {
     if (state === 'locked') navigation.navigate('Subscription', { feature: 'lesson' });
-    else navigation.dispatch(CommonActions.navigate('Lesson', { lessonId: lesson.id }));
+    else navigation.navigate('Lesson', { lessonId: lesson.id });
   }
 
   return (
     <ListRow
       aria-label={`${lesson.title}, ${duration}, ${strings.lessonStates[state]}`}
-      leading={<CatalogImage mediaKey={lesson.thumbnailKey} style={{ width: isNarrow ? 64 : 84 }} />}
+      leading={<CatalogImage mediaKey={lesson.thumbnailKey} style={{ width: isNarrow ? 56 : 84 }} />}
       title={lesson.title}
       subtitle={strings.lessonFacts(lesson.titleZh, duration)}
       trailing={indicators[state]}

@@ -5,7 +5,7 @@ import { useDictionary } from '@/hooks/useDictionary';
 const benefits = [
   { name: 'magazines', illustration: 'books' },
   { name: 'themes', illustration: 'clapper-board' },
-  { name: 'exams', illustration: 'graduation-cap' },
+  { name: 'exams', illustration: 'memo' },
   { name: 'tutor', illustration: 'robot' },
 ] as const;
 

@@ -26,8 +26,7 @@ export function ChangePlanRow({ plan, price, store }: { plan: Plan; price: strin
     <ListRow
       icon="swap-horizontal"
       title={title}
-      subtitle={isPending ? strings.waitingForStore : strings.dailyAiLimit(DAILY_AI_LIMITS[plan])}
-      value={`${price} ${strings.perMonth}`}
+      subtitle={isPending ? strings.waitingForStore : strings.planFacts(price, DAILY_AI_LIMITS[plan])}
       trailing={isPending && <ActivityIndicator />}
       hasChevron={!isPending}
       disabled={store.pendingType !== null}

@@ -43,7 +43,7 @@ export function CheckoutFooter({ plan, trialEndsAt, store }: CheckoutFooterProps
       <Stack gap="xs">
         <Text variant="caption" color="mutedText" align="center" maxFontSizeMultiplier={1.3}>
           {isTrial ? strings.trialTerms(price, formatMonthDay(trialEndsAt)) : strings.purchaseTerms(price)}
-          {strings.cancellationTerms}
+          {`\n${strings.cancellationTerms}`}
         </Text>
         <LegalLinks />
       </Stack>

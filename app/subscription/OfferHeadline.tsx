@@ -10,7 +10,7 @@ const featureIllustrations = {
   theme: 'globe-showing-asia-australia',
   ebook: 'open-book',
   game: 'puzzle-piece',
-  exam: 'graduation-cap',
+  exam: 'memo',
   tutor: 'robot',
 } as const;
 

@@ -43,9 +43,7 @@ export function PlanCard({ plan, price, isSelected, disabled, onPress }: PlanCar
       </Row>
       {price !== undefined && (
         <Row gap="xs" align="baseline" wrap>
-          <Text variant="title" font="display">
-            {price}
-          </Text>
+          <Text variant="heading">{price}</Text>
           <Text variant="caption" color="mutedText">
             {strings.perMonth}
           </Text>

@@ -36,7 +36,7 @@ describe('paywall', () => {
     await openSubscription();
 
     expect(
-      await screen.findByText(/First charge of NT\$299 on Feb 9, then renews monthly. Cancel in your store/),
+      await screen.findByText(/First charge of NT\$299 on Feb 9, then renews monthly.\sCancel in your store/),
     ).toBeOnTheScreen();
   });
 

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 
 import { type ColumnWidth, spacing } from '@/constants/layout';
+import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { ScreenBackground } from './ScreenBackground';
@@ -49,6 +50,9 @@ export function Screen({
 }: ScreenProps) {
   const { colors } = useTheme();
   const { columnStyle, safeAreaStyle, bottomInset } = useScreenLayout(width);
+  const { isMedium } = useLayout();
+  // On a large screen the bottom edge is too far from a short form for its action.
+  const isFooterInline = isMedium && width === 'form' && Boolean(footer);
   const paddingBottom = footer ? spacing.md : spacing.lg + bottomInset;
   const bodyStyle = [columnStyle, styles.content, { paddingBottom }, contentStyle];
   const refreshControl = onRefresh && (
@@ -66,6 +70,7 @@ export function Screen({
         {body === 'scroll' && (
           <ScrollView
             ref={scrollRef}
+            style={isFooterInline && styles.contentHeight}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.grow, bodyStyle]}
@@ -87,6 +92,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  contentHeight: { flexGrow: 0 },
   grow: { flexGrow: 1 },
   content: { gap: spacing.md, paddingTop: spacing.xs },
   toolbar: { gap: spacing.sm, paddingBottom: spacing.sm },

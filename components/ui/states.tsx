@@ -32,7 +32,7 @@ export function ErrorState({ error, onRetry, ...overrides }: RetryProps & { erro
   return (
     <StateView
       illustration={code === 'notFound' ? 'magnifying-glass-tilted-left' : 'thinking-face'}
-      title={strings.errorTitle}
+      title={code === 'notFound' ? strings.notFoundTitle : strings.errorTitle}
       message={strings.errors[code]}
       action={onRetry && { label: strings.retry, onPress: () => onRetry() }}
       {...overrides}
