@@ -1,0 +1,34 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+import { Illustration, Screen } from '@/components/ui';
+import { themesDictionary } from '@/constants/i18n/themes';
+import { sizes } from '@/constants/layout';
+import { THEME_CATEGORY_LABELS, type ThemeCategory, themeCategorySchema } from '@/domain/content/themeVideo';
+import { useDictionary } from '@/hooks/useDictionary';
+import { useLanguage } from '@/hooks/useLanguage';
+
+import { CATEGORY_ARTWORK } from './categoryArtwork';
+import { SearchField } from './SearchField';
+import { ThemeVideoList } from './ThemeVideoList';
+import { useThemeSearch } from './useThemeSearch';
+
+export function ThemeCategoryScreen({ route }: StaticScreenProps<{ category: ThemeCategory | 'all' }>) {
+  const strings = useDictionary(themesDictionary);
+  const language = useLanguage();
+  const search = useThemeSearch();
+  // A URL can carry any text. Whatever is not a category lists all videos.
+  const category = themeCategorySchema.safeParse(route.params.category).data;
+
+  return (
+    <Screen
+      title={category ? THEME_CATEGORY_LABELS[category][language] : strings.allVideos}
+      headerTrailing={
+        category && <Illustration name={CATEGORY_ARTWORK[category].illustration} size={sizes.touchTarget} />
+      }
+      toolbar={<SearchField search={search} />}
+      body="list"
+    >
+      <ThemeVideoList category={category} search={search} />
+    </Screen>
+  );
+}

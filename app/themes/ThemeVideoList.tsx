@@ -1,0 +1,95 @@
+import { useState } from 'react';
+
+import { Button, EmptyState, ErrorState, Notice, ScreenList } from '@/components/ui';
+import { commonDictionary } from '@/constants/i18n/common';
+import { themesDictionary } from '@/constants/i18n/themes';
+import { isConnectionError } from '@/domain/AppError';
+import type { ThemeCategory } from '@/domain/content/themeVideo';
+import type { PagedResource } from '@/hooks/data/useDocumentPages';
+import { useAccess } from '@/hooks/useAccess';
+import { useDictionary } from '@/hooks/useDictionary';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+
+import { FilterChips } from './FilterChips';
+import { ThemeListSkeleton } from './ThemeListSkeleton';
+import type { ThemeFilters } from './themeQuery';
+import { ThemeVideoRow } from './ThemeVideoRow';
+import type { ThemeSearch } from './useThemeSearch';
+import { type ThemeListItem, useThemeVideos } from './useThemeVideos';
+
+/** Rows stay mounted for this many screen heights, centered on the visible one. */
+const WINDOW_SIZE = 5;
+
+export function ThemeVideoList({ category, search }: { category?: ThemeCategory; search: ThemeSearch }) {
+  const [filters, setFilters] = useState<ThemeFilters>({});
+  const videos = useThemeVideos({ ...filters, category }, search.query);
+  const isLocked = useAccess().state === 'denied';
+  const isFiltered = Boolean(filters.level ?? filters.year ?? search.query);
+
+  function clearFilters() {
+    setFilters({});
+    search.setText('');
+  }
+
+  return (
+    <ScreenList
+      testID="theme-list"
+      data={videos.data ?? []}
+      keyExtractor={(item) => item.video.id}
+      renderItem={({ item }) => <ThemeVideoRow item={item} isLocked={isLocked} />}
+      windowSize={WINDOW_SIZE}
+      // A search that has run dry continues only on request, so the end of an empty list loads nothing.
+      onEndReached={videos.data?.length ? videos.loadNextPage : undefined}
+      onEndReachedThreshold={0.5}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={<FilterChips filters={filters} onChange={setFilters} />}
+      ListFooterComponent={
+        <ListStatus videos={videos} onClearFilters={isFiltered ? clearFilters : undefined} />
+      }
+    />
+  );
+}
+
+interface ListStatusProps {
+  videos: PagedResource<ThemeListItem>;
+  onClearFilters: (() => void) | undefined;
+}
+
+/** What follows the rows: the next page, or why there are none. */
+function ListStatus({ videos, onClearFilters }: ListStatusProps) {
+  const strings = useDictionary(themesDictionary);
+  const { loadMore } = useDictionary(commonDictionary);
+  const getErrorMessage = useErrorMessage();
+  const { data, error, hasNextPage, isLoadingNextPage, loadNextPage, refetch } = videos;
+
+  if (!data)
+    return error ? (
+      <ErrorState isInline error={error} onRetry={refetch} />
+    ) : (
+      <ThemeListSkeleton rowCount={5} />
+    );
+  if (hasNextPage && isConnectionError(error))
+    return <Notice tone="neutral" message={getErrorMessage(error)} />;
+  if (isLoadingNextPage) return <ThemeListSkeleton rowCount={1} />;
+  if (hasNextPage) {
+    return (
+      <Button
+        variant="secondary"
+        label={data.length > 0 ? loadMore : strings.keepSearching}
+        onPress={loadNextPage}
+      />
+    );
+  }
+  if (data.length > 0) return null;
+  if (!onClearFilters)
+    return <EmptyState isInline title={strings.noVideos} message={strings.noVideosMessage} />;
+  return (
+    <EmptyState
+      isInline
+      illustration="magnifying-glass-tilted-left"
+      title={strings.noMatches}
+      message={strings.noMatchesMessage}
+      action={{ label: strings.clearFilters, onPress: onClearFilters }}
+    />
+  );
+}
