@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { ErrorState, OfflineState, Screen } from '@/components/ui';
@@ -24,6 +25,7 @@ interface PlayerLoaderProps extends Resource<PlayableVideo> {
 /** Shows the loading, offline or error state until the video can be opened, and the player from then on. */
 export function PlayerLoader({ mediaId, startSec, data: video, ...request }: PlayerLoaderProps) {
   const strings = useDictionary(playerDictionary);
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [hasBeenOnline, setHasBeenOnline] = useState(isOnline);
   if (isOnline && !hasBeenOnline) setHasBeenOnline(true);
@@ -52,7 +54,11 @@ export function PlayerLoader({ mediaId, startSec, data: video, ...request }: Pla
       {isOnline && getErrorCode(error) !== 'offline' ? (
         <ErrorState error={error} onRetry={isMissing ? undefined : retry} />
       ) : (
-        <OfflineState message={strings.offlineMessage + resumeMessage} onRetry={retry} />
+        <OfflineState
+          message={strings.offlineMessage + resumeMessage}
+          onRetry={retry}
+          secondaryAction={{ label: strings.seeDownloads, onPress: () => navigation.navigate('Downloads') }}
+        />
       )}
     </Screen>
   );

@@ -6,9 +6,9 @@ import { commonDictionary } from '@/constants/i18n/common';
 import { playerDictionary } from '@/constants/i18n/player';
 import { spacing } from '@/constants/layout';
 import { useDictionary } from '@/hooks/useDictionary';
+import { HAS_KEYBOARD_SHORTCUTS } from '@/hooks/useKeyboardShortcuts';
 
 import { PlaybackControls } from './controls/PlaybackControls';
-import { HAS_KEYBOARD_SHORTCUTS } from './platform/keyboardShortcuts';
 import { usePlayer } from './PlayerContext';
 import { SelectedWordCard } from './study/SelectedWordCard';
 import { useWordLookup } from './study/WordLookup';

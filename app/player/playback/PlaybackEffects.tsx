@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
+import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
 import { usePreference } from '@/hooks/usePreference';
 import { useStudyTimer } from '@/hooks/useStudyTimer';
 
-import { addKeyboardShortcuts } from '../platform/keyboardShortcuts';
 import { usePlayback, usePlayer } from '../PlayerContext';
 import { selectIsRunning } from './createPlaybackStore';
 
@@ -17,27 +17,26 @@ function KeepAwake() {
 
 /** A component of its own, so that what these effects subscribe to renders nothing else. */
 export function PlaybackEffects({ onToggleFullscreen }: { onToggleFullscreen: () => void }) {
-  const { store } = usePlayer();
+  const { pause, setSpeed, stepCue, toggleLoop, togglePlay } = usePlayer().store.getState();
   const isRunning = usePlayback(selectIsRunning);
   const isFocused = useIsFocused();
   const [speed] = usePreference('playbackRate');
-  const toggleFullscreen = useEffectEvent(onToggleFullscreen);
 
   useStudyTimer({ isListening: usePlayback((state) => state.isPlaying) });
 
-  useEffect(() => store.getState().setSpeed(speed), [store, speed]);
+  useEffect(() => setSpeed(speed), [setSpeed, speed]);
 
   useEffect(() => {
-    const { pause, stepCue, toggleLoop, togglePlay } = store.getState();
-    if (!isFocused) return pause();
-    return addKeyboardShortcuts({
-      Space: togglePlay,
-      ArrowLeft: () => stepCue(-1),
-      ArrowRight: () => stepCue(1),
-      KeyR: toggleLoop,
-      KeyF: () => toggleFullscreen(),
-    });
-  }, [store, isFocused]);
+    if (!isFocused) pause();
+  }, [isFocused, pause]);
+
+  useKeyboardShortcuts({
+    Space: togglePlay,
+    ArrowLeft: () => stepCue(-1),
+    ArrowRight: () => stepCue(1),
+    KeyR: toggleLoop,
+    KeyF: onToggleFullscreen,
+  });
 
   return isRunning ? <KeepAwake /> : null;
 }
