@@ -14,6 +14,7 @@ import {
   computeDocumentShares,
   createFeatureSpace,
   fitRegression,
+  getRating,
   readRatedEssays,
 } from './training/essayRegression';
 
@@ -33,7 +34,7 @@ const rows = samples.map((sample) => createFeatureVector(sample, space));
 const fitTarget = (target: EssayTarget) =>
   fitRegression(
     rows,
-    ratedEssays.map(({ score, traits }) => (target === 'overall' ? score : traits[target])),
+    ratedEssays.map((essay) => getRating(essay, target)),
     space,
   );
 

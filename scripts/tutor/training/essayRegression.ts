@@ -5,6 +5,7 @@ import { deviation, mean } from 'd3-array';
 import type { EssayCriterion } from '@/domain/writing/essayGrade';
 import type {
   EssayFeatures,
+  EssayTarget,
   FeatureSpace,
   Regression,
   SparseVector,
@@ -26,6 +27,10 @@ const PATTERN_PENALTY = 3;
 
 export function readRatedEssays(dataDirectory: string): RatedEssay[] {
   return readJsonLines(path.join(dataDirectory, 'essays.jsonl.gz'));
+}
+
+export function getRating({ score, traits }: RatedEssay, target: EssayTarget): number {
+  return target === 'overall' ? score : traits[target];
 }
 
 /** For each key, the share of `documents` that contain it, if that is at least `minShare`. */

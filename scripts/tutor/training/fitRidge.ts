@@ -1,4 +1,4 @@
-import type { SparseVector } from '@/functions/src/writing/engine/essay/EssayModel';
+import { computeWeightedSum, type SparseVector } from '@/functions/src/writing/engine/essay/EssayModel';
 
 const ITERATION_COUNT = 120;
 
@@ -7,9 +7,7 @@ function computeDotProduct(first: Float64Array, second: Float64Array): number {
 }
 
 export function multiplyRows(rows: SparseVector[], weights: Float64Array): Float64Array {
-  return Float64Array.from(rows, (row) =>
-    row.reduce((total, [index, value]) => total + value * (weights[index] ?? 0), 0),
-  );
+  return Float64Array.from(rows, (row) => computeWeightedSum(row, weights));
 }
 
 function multiplyColumns(
@@ -18,11 +16,18 @@ function multiplyColumns(
   columnCount: number,
 ): Float64Array {
   const product = new Float64Array(columnCount);
-  rows.forEach((row, rowIndex) => {
+  rows.forEach(({ indexes, values }, rowIndex) => {
     const coefficient = coefficients[rowIndex] ?? 0;
-    for (const [index, value] of row) product[index] = (product[index] ?? 0) + value * coefficient;
+    for (let entry = 0; entry < indexes.length; entry += 1) {
+      const index = indexes[entry] ?? 0;
+      product[index] = (product[index] ?? 0) + (values[entry] ?? 0) * coefficient;
+    }
   });
   return product;
+}
+
+function addScaled(base: Float64Array, scale: number, addend: Float64Array): Float64Array {
+  return base.map((value, index) => value + scale * (addend[index] ?? 0));
 }
 
 function center(values: Float64Array): Float64Array {
@@ -35,11 +40,16 @@ function center(values: Float64Array): Float64Array {
  * solver, so this uses conjugate gradients with a diagonal preconditioner.
  */
 export function fitRidge(rows: SparseVector[], targets: number[], penalties: Float64Array): Float64Array {
-  const diagonal = Float64Array.from(penalties);
-  for (const [index, value] of rows.flat()) diagonal[index] = (diagonal[index] ?? 0) + value * value;
+  const squaredRows = rows.map(({ indexes, values }) => ({
+    indexes,
+    values: values.map((value) => value ** 2),
+  }));
+  const diagonal = addScaled(
+    penalties,
+    1,
+    multiplyColumns(squaredRows, new Float64Array(rows.length).fill(1), penalties.length),
+  );
   const precondition = (vector: Float64Array) => vector.map((value, index) => value / (diagonal[index] ?? 1));
-  const addScaled = (base: Float64Array, scale: number, addend: Float64Array) =>
-    base.map((value, index) => value + scale * (addend[index] ?? 0));
 
   let weights: Float64Array = new Float64Array(penalties.length);
   let residual = multiplyColumns(rows, center(Float64Array.from(targets)), penalties.length);

@@ -1,5 +1,3 @@
-import { sum } from 'd3-array';
-
 import { ESSAY_CRITERIA } from '@/domain/writing/essayGrade';
 
 import type { Features } from './essayFeatures';
@@ -33,25 +31,38 @@ export interface EssayFeatures {
   patterns: ReadonlyMap<string, number>;
 }
 
-export type SparseVector = [index: number, value: number][];
+export interface SparseVector {
+  indexes: number[];
+  values: number[];
+}
 
 export function createFeatureVector(
   features: EssayFeatures,
   { measurements, patterns }: FeatureSpace,
 ): SparseVector {
-  const vector: SparseVector = measurements.map(({ name, mean, deviation }, index) => {
+  const values = measurements.map(({ name, mean, deviation }) => {
     const standardScore = ((features.measurements[name] ?? mean) - mean) / deviation;
     // Clamping keeps one unusual measurement from deciding the score.
-    return [index, Math.max(-MAX_STANDARD_SCORE, Math.min(MAX_STANDARD_SCORE, standardScore))];
+    return Math.max(-MAX_STANDARD_SCORE, Math.min(MAX_STANDARD_SCORE, standardScore));
   });
+  const indexes = [...values.keys()];
   patterns.forEach((pattern, index) => {
     const value = features.patterns.get(pattern);
-    if (value !== undefined) vector.push([measurements.length + index, value]);
+    if (value === undefined) return;
+    indexes.push(measurements.length + index);
+    values.push(value);
   });
-  return vector;
+  return { indexes, values };
+}
+
+export function computeWeightedSum({ indexes, values }: SparseVector, weights: ArrayLike<number>): number {
+  let total = 0;
+  for (let entry = 0; entry < indexes.length; entry += 1) {
+    total += (values[entry] ?? 0) * (weights[indexes[entry] ?? 0] ?? 0);
+  }
+  return total;
 }
 
 export function predictScore(vector: SparseVector, { intercept, weights }: Regression): number {
-  const score = intercept + sum(vector, ([index, value]) => value * (weights[index] ?? 0));
-  return Math.max(MIN_SCORE, Math.min(MAX_SCORE, score));
+  return Math.max(MIN_SCORE, Math.min(MAX_SCORE, intercept + computeWeightedSum(vector, weights)));
 }

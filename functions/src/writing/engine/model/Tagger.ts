@@ -65,9 +65,10 @@ export class Tagger {
   private predictTag(features: string[]): Tag {
     const scores = TAGS.map(() => 0);
     for (const feature of features) {
-      this.weights.get(feature)?.forEach((weight, tagIndex) => {
-        scores[tagIndex] = (scores[tagIndex] ?? 0) + weight;
-      });
+      const row = this.weights.get(feature) ?? [];
+      for (let tagIndex = 0; tagIndex < row.length; tagIndex += 1) {
+        scores[tagIndex] = (scores[tagIndex] ?? 0) + (row[tagIndex] ?? 0);
+      }
     }
     return TAGS[scores.indexOf(Math.max(...scores))] ?? 'X';
   }

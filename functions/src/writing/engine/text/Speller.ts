@@ -13,7 +13,7 @@ const EXTRA_WORDS = createWordSet(`
   manga boba oolong tofu mochi ramen udon miso matcha hotpot bento taro longan lychee mahjong erhu pinyin
   zhuyin hakka cosplay esports livestream livestreaming unfriend teamwork afterschool healthcare
   lol haha hahaha hehe hmm hmmm umm yeah yep yup nope gonna wanna gotta kinda ok okay tv pc app apps
-  ai etc km kg cm pm vs`);
+  gamer gamers zumba karaoke learnt leant spelt dreamt de ai etc km kg cm pm vs`);
 const MIN_CANDIDATE_COUNT = 3;
 const MAX_WORD_LENGTH = 20;
 const SPLIT_COST = 1.1;
@@ -64,14 +64,18 @@ export class Speller {
   findCorrection(lexemes: readonly Lexeme[], index: number): string | null {
     const lexeme = lexemes[index];
     if (!lexeme || !/^[A-Za-z][a-z]+$/.test(lexeme.text) || lexeme.text.length > MAX_WORD_LENGTH) return null;
-    if (lexeme.isClitic || this.isKnown(lexeme.word)) return null;
+    if (lexeme.isClitic || this.isKnown(lexeme.word) || this.isDerived(lexeme.word)) return null;
     const mayBeName = isCapitalized(lexeme.text);
-    if (mayBeName && (index > 0 || lexeme.word.length < 5)) return null;
+    if (
+      mayBeName &&
+      (index > 0 || lexeme.word.length < 5 || isCapitalized(lexemes[1]?.text.replace(/^I$/, '') ?? ''))
+    )
+      return null;
 
     const words = lexemes.map(({ word }) => word);
     const maxCost = Math.min(0.6 + lexeme.word.length * (mayBeName ? 0.1 : 0.2), 2.6);
     const [best] = this.listCandidates(lexeme.word, maxCost)
-      .filter(({ word }) => !mayBeName || this.lexicon.getTagShare(word, 'PROPN') < 0.5)
+      .filter((candidate) => this.isPlausible(candidate, mayBeName))
       .map(({ word, cost }) => ({
         word,
         score:
@@ -81,21 +85,36 @@ export class Speller {
     return best?.word ?? null;
   }
 
+  /** Whether `word` is a known word with a productive prefix, such as "unstaffed". */
+  private isDerived(word: string): boolean {
+    const base = word.replace(/^(non|anti|multi|micro|semi|super|over|under)|^un(?=.+ed$)/, '');
+    return base !== word && base.length >= 4 && this.lexicon.entries.has(base);
+  }
+
+  /** The further a candidate is from what was typed, the more common it has to be. */
+  private isPlausible({ word, cost }: Candidate, mayBeName: boolean): boolean {
+    if (word.includes(' ')) return !mayBeName || word.length > 6;
+    const count = this.lexicon.getCount(word);
+    if (this.lexicon.getTagShare(word, 'PROPN') > 0.7) return cost <= 1.1 && count >= 80 && word.length >= 6;
+    return count >= (mayBeName ? 40 : MIN_CANDIDATE_COUNT) * Math.max(1, cost) ** 3;
+  }
+
   private listCandidates(misspelling: string, maxCost: number): Candidate[] {
     const letterMask = createLetterMask(misspelling);
+    const ending = misspelling.slice(-2);
     const candidates: Candidate[] = [];
     for (const words of this.wordsByLength.slice(
       Math.max(1, misspelling.length - 2),
-      misspelling.length + 4,
+      misspelling.length + 3,
     )) {
       for (const { word, letterMask: candidateMask } of words ?? []) {
         if (!hasAtMostFourBits(letterMask ^ candidateMask)) continue;
-        if (
-          word[0] !== misspelling[0] &&
-          word[1] !== misspelling[1] &&
-          word.slice(-2) !== misspelling.slice(-2)
-        )
-          continue;
+        const sharesAnEnd =
+          word[0] === misspelling[0] ||
+          word[0] === misspelling[1] ||
+          word[1] === misspelling[1] ||
+          word.endsWith(ending);
+        if (!sharesAnEnd) continue;
         candidates.push({ word, cost: computeSpellingCost(misspelling, word, maxCost) });
       }
     }

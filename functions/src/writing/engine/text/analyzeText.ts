@@ -1,9 +1,9 @@
 import type { EnglishModel } from '../model/loadEnglishModel';
+import { correctTags } from './correctTags';
 import { findPredicates, type Predicate } from './findPredicates';
 import { splitSentences } from './splitSentences';
-import type { Tag, Token } from './Token';
+import type { Token } from './Token';
 import { tokenize, type Lexeme } from './tokenize';
-import { createWordSet, NOMINATIVE_PRONOUNS } from './wordClasses';
 
 export interface Sentence {
   tokens: Token[];
@@ -15,30 +15,7 @@ export interface Sentence {
   next: Sentence | undefined;
 }
 
-const PRE_VERBAL_ADVERBS = createWordSet(
-  'also always never often usually really just still sometimes finally',
-);
 const FIRST_FULL_WIDTH_CODE = 0x3000;
-const MIN_VERB_SHARE = 0.02;
-
-/** Overrules the tagger where the grammar leaves no choice. */
-function correctTag(tag: Tag, lexemes: readonly Lexeme[], index: number, model: EnglishModel): Tag {
-  const getWord = (offset: number) => lexemes[index + offset]?.word ?? '';
-  if (getWord(0) === "'s") {
-    if (getWord(-1) === 'let') return 'PRON';
-    return /^(it|he|she|that|there|here|what|who|where|how)$/.test(getWord(-1)) ? 'AUX' : tag;
-  }
-  const subjectOffset = PRE_VERBAL_ADVERBS.has(getWord(-1)) ? -2 : -1;
-  const followsSubject =
-    NOMINATIVE_PRONOUNS.has(getWord(subjectOffset)) &&
-    !/^(am|is|are|was|were|not)$/.test(getWord(subjectOffset - 1));
-  const canBeVerb =
-    model.morphology.findVerb(getWord(0)) !== null &&
-    model.lexicon.getTagShare(getWord(0), 'VERB') >= MIN_VERB_SHARE;
-  return followsSubject && canBeVerb && ['NOUN', 'PROPN', 'ADP', 'SCONJ', 'INTJ'].includes(tag)
-    ? 'VERB'
-    : tag;
-}
 
 function createTokens(source: string, originalLexemes: Lexeme[], model: EnglishModel): Token[] {
   const lexemes = originalLexemes.map((lexeme, index) => ({
@@ -47,11 +24,8 @@ function createTokens(source: string, originalLexemes: Lexeme[], model: EnglishM
   }));
   const tags = model.tagger.tagSentence(lexemes);
   const tokens = lexemes.map(({ kind, text, word, start, end, isClitic }, index): Token => {
-    const tag = correctTag(tags[index] ?? 'X', lexemes, index, model);
-    const isVerbal = tag === 'VERB' || tag === 'AUX';
-    const verb = kind === 'word' ? model.morphology.findVerb(word === "'s" && isVerbal ? 'is' : word) : null;
+    const verb = kind === 'word' ? model.morphology.findVerb(word === "'s" ? 'is' : word) : null;
     const noun = kind === 'word' ? model.morphology.findNoun(word) : null;
-    const lemma = (isVerbal ? verb?.base : tag === 'NOUN' ? noun?.singular : word) ?? word;
     const isRespelled = word !== originalLexemes[index]?.word;
     return {
       kind,
@@ -61,8 +35,8 @@ function createTokens(source: string, originalLexemes: Lexeme[], model: EnglishM
       end,
       isClitic,
       index,
-      tag,
-      lemma,
+      tag: tags[index] ?? 'X',
+      lemma: word,
       verb,
       noun,
       isRespelled,
@@ -76,6 +50,7 @@ function createTokens(source: string, originalLexemes: Lexeme[], model: EnglishM
     token.previous = tokens[token.index - 1];
     token.next = tokens[token.index + 1];
   }
+  correctTags(tokens, model.lexicon);
   return tokens;
 }
 

@@ -42,6 +42,8 @@ const ALWAYS_FINITE_VERBS = createWordSet(`am is are was were has does did 's ${
 function getTense(verb: Token): Tense {
   if (isWordIn(verb, MODALS)) return 'modal';
   if (isWord(verb, 'were')) return 'past';
+  // "lay" is the past of "lie" too.
+  if (isWord(verb, 'lay')) return 'ambiguous';
   if (hasVerbForm(verb, 'base')) return hasVerbForm(verb, 'past') ? 'ambiguous' : 'present';
   return hasVerbForm(verb, 'past') || hasVerbForm(verb, 'participle') ? 'past' : 'present';
 }
@@ -92,6 +94,13 @@ function isFrontedPhrase(token: Token): boolean {
 /** Whether `verb`, which follows "and" or "but", could instead continue an infinitive or a participle. */
 function hasNonFiniteVerbBetween(previous: Predicate, verb: Token): boolean {
   for (let token = previous.verb.next; token && token !== verb; token = token.next) {
+    if (
+      isWord(token, 'to') &&
+      !hasTag(token.next, 'DET', 'PRON', 'PROPN') &&
+      token.next?.verb &&
+      !isWord(token.next, 'school', 'work', 'bed')
+    )
+      return true;
     if (isVerb(token) && (!hasVerbForm(token, 'gerund') || token === previous.mainVerb)) return true;
   }
   return false;

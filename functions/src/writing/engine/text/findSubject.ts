@@ -19,6 +19,7 @@ import {
   MODALS,
   NOMINATIVE_PRONOUNS,
   OBJECT_PRONOUNS,
+  QUESTION_WORDS,
   RELATIVE_PRONOUNS,
   REPORTING_VERBS,
   SUBORDINATORS,
@@ -73,11 +74,16 @@ function findClauseOpening(token: Token): Token | undefined {
   return previous;
 }
 
+function hasEarlierVerb({ previous }: Token): boolean {
+  return previous !== undefined && (isVerb(previous) || hasEarlierVerb(previous));
+}
+
 /** Whether a clause can begin at `start`, as opposed to `start` being the object of an earlier word. */
 function canStartClause(start: Token): boolean {
   const previous = findPreviousNonAdverb(start);
   if (!previous || isBoundary(previous) || hasTag(previous, 'INTJ')) return true;
   if (isWordIn(previous, COORDINATORS) || isWordIn(previous, SUBORDINATORS)) return true;
+  if (isWord(start, 'you') && isNoun(previous)) return true;
   if (isWordIn(previous, OBJECT_PRONOUNS)) return previous.previous?.lemma === 'tell';
   return (
     (isVerb(previous) &&
@@ -115,6 +121,7 @@ export function findSubject(last: Token): Subject | null {
   if (isWordIn(last, RELATIVE_PRONOUNS) && last.previous && hasTag(last.previous, 'NOUN', 'PROPN', 'PRON')) {
     return findRelativeSubject(last, last.previous);
   }
+  if (isWord(last, 'me') && !last.previous) return { start: last, head: last, number: 'unknown' };
   if (isWord(last, 'all', 'both') && last.previous && isWord(last.previous, 'we', 'they', 'you')) {
     return findSubject(last.previous);
   }
@@ -128,7 +135,7 @@ export function findSubject(last: Token): Subject | null {
     beforeLink &&
     (isNoun(beforeLink) || isWord(beforeLink, 'you', 'he', 'she', 'i', 'me'))
   ) {
-    const firstConjunct = isWord(beforeLink, 'me') ? null : findSubject(beforeLink);
+    const firstConjunct = findSubject(beforeLink);
     const isSeparateClause = isWord(last, 'it', 'he', 'she', 'they', 'we') && !firstConjunct;
     if (!isSeparateClause) {
       const isPair =
@@ -144,11 +151,19 @@ export function findSubject(last: Token): Subject | null {
   }
   if (isWordIn(last, NOMINATIVE_PRONOUNS)) {
     const auxiliary = isWord(link, 'not') ? beforeLink : link;
-    return isWordIn(auxiliary, MODALS) || isWordIn(auxiliary, DO_FORMS) ? null : phrase;
+    const isInverted =
+      isWordIn(auxiliary, MODALS) ||
+      isWordIn(auxiliary, DO_FORMS) ||
+      (hasTag(auxiliary, 'AUX') && (!auxiliary?.previous || isWordIn(auxiliary.previous, QUESTION_WORDS)));
+    return isInverted ? null : phrase;
   }
   if (isWordIn(link, MODIFYING_PREPOSITIONS) && beforeLink) {
     const modified = findSubject(beforeLink);
     return modified && isWord(modified.head, 'one', 'each') ? { ...modified, number: 'singular' } : modified;
   }
-  return canStartClause(phrase.start) ? phrase : null;
+  if (!canStartClause(phrase.start)) return null;
+  // The phrase may be the last item of a list: "Chairs, tables, and a stove are ...".
+  const endsList =
+    isWord(link, 'and', 'or') && beforeLink !== undefined && isNoun(last) && !hasEarlierVerb(last);
+  return endsList ? { ...phrase, number: 'unknown' } : phrase;
 }

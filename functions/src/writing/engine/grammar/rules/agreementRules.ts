@@ -5,6 +5,8 @@ import { checkPhrases } from '../checkPhrases';
 import { selectMostFluent } from '../fluency';
 import { checkEachPredicate, replaceToken, type Rule } from '../Rule';
 
+const MAX_COORDINATION_DISTANCE = 6;
+
 /** "If I were" and "I suggest that he go" are correct. */
 function isSubjunctive({ verb, start }: Predicate, words: string[]): boolean {
   const earlierWords = words.slice(0, start.index + 1);
@@ -42,8 +44,18 @@ const subjectVerbAgreement: Rule = {
       isSubjunctive(predicate, sentence.words)
     )
       return null;
-    if (coordinatedWith && getAgreeingForm(coordinatedWith) !== coordinatedWith.verb.word) return null;
+    // After a long clause, "and" may join the verb to another one than the parser found.
+    if (
+      coordinatedWith &&
+      (getAgreeingForm(coordinatedWith) !== coordinatedWith.verb.word ||
+        verb.index - coordinatedWith.verb.index > MAX_COORDINATION_DISTANCE ||
+        verb.lemma === 'be' ||
+        coordinatedWith.verb.lemma === 'be' ||
+        coordinatedWith.subordinator)
+    )
+      return null;
     // A noun that is seldom a verb is more likely to be mistagged than to be the predicate.
+    if (model.lexicon.getTagShare(verb.word, 'ADJ') > 0.5) return null;
     const isRareVerb = model.lexicon.getTagShare(verb.word, 'NOUN') > 0.6;
     if (isRareVerb && (coordinatedWith || (subject.head.tag !== 'PRON' && sentence.predicates.length > 1)))
       return null;

@@ -100,7 +100,7 @@ const missingThe: Rule = {
     ['for [] first|last|second time', 'the'],
     ['on [] other hand', 'the'],
     ['~protect|~pollute|~save [] environment !NOUN', 'the'],
-    ['~play [] piano|violin|flute $|and|very|well|every', 'the', 2],
+
     ['^ [] weather|sun|moon @finiteBe', 'the'],
     ['most|some|all|many|one of [] ADJ? students|people|teachers|things|friends !NOUN', 'the', 1],
   ]),
@@ -158,7 +158,7 @@ const missingA: Rule = {
 const BARE_NOUNS = createWordSet(`
   lot bit kind sort type part school class home bed work college church town prison court fun today
   president captain chairman head director member mom dad mother father way thing one top front right left
-  number self future past world reason example case hand face step side level matter order term`);
+  number quarter little series self future past world reason example case hand face step side level matter order term`);
 const MAX_BARE_SHARE = 0.13;
 
 function isBareCountNoun(head: Token, { lexicon }: EnglishModel): boolean {
@@ -167,7 +167,10 @@ function isBareCountNoun(head: Token, { lexicon }: EnglishModel): boolean {
   if (isWordIn(head, BARE_NOUNS) || isWordIn(head, UNCOUNTABLE_NOUNS) || isLemmaIn(head, TIME_NOUNS))
     return false;
   const { next } = head;
-  const continuesPhrase = isNoun(next) && !isLemmaIn(next, TIME_NOUNS) && !isWord(next, 'everyday');
+  const continuesPhrase =
+    (isNoun(next) || next?.noun?.isPlural === true) &&
+    !isLemmaIn(next, TIME_NOUNS) &&
+    !isWord(next, 'everyday');
   if (
     continuesPhrase ||
     isPossessiveMarker(next) ||
@@ -185,10 +188,15 @@ function isBareCountNoun(head: Token, { lexicon }: EnglishModel): boolean {
 function listDeterminerCorrections(start: Token, head: Token, governor: Token): Finding[] {
   const article = insertBefore(start, getIndefiniteArticle(start.word), head.text);
   const isSingularComplement = governor.lemma === 'be' && !isWord(governor, 'are', 'were');
+  const isUnique =
+    /^(sun|moon|sky|world|earth|government|environment|internet|door|truth|virus|sea|ocean)$/.test(
+      head.word,
+    ) || isWord(head.next, 'of', 'that');
   const definite = insertBefore(start, 'the', head.text);
-  return isSingularComplement
-    ? [article, definite]
-    : [article, definite, replaceToken(head, head.noun?.plural ?? '', head.text)];
+  const plural = replaceToken(head, head.noun?.plural ?? '', head.text);
+  if (isSingularComplement) return [article, definite];
+  // An object that a learner leaves bare is seldom a specific one, although "the" is the more frequent word.
+  return isVerb(governor) && !isUnique ? [article, plural] : [article, definite, plural];
 }
 
 const bareCountNoun: Rule = {

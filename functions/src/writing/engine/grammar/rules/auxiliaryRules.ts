@@ -16,7 +16,7 @@ const baseAfterAuxiliary: Rule = {
     en: `Use the base form after “${cue}”: “${fix}”, not “${original}”.`,
   }),
   find: checkPhrases([
-    [`@modal&AUX not? ADV? [${INFLECTED}&!is|was|are]`, '$1:base|be $1'],
+    [`@modal&AUX&!@clitic not? ADV? [${INFLECTED}&!is|was|are]`, '$1:base|be $1'],
     ['PRON|NOUN will|would|must|should|may|might not? [is|are|am]', 'be'],
     [`~do not ADV? [${INFLECTED}&!@finiteBe]`, '$1:base'],
     [
@@ -25,7 +25,10 @@ const baseAfterAuxiliary: Rule = {
     ],
     [`^|@questionWord do|does|did the|@possessive NOUN [VERB&@thirdPerson|@past&!@base]`, '$1:base'],
     ['@subject did [VERB&@past&!@base|@participle]', '$1:base'],
-    ['@modal&AUX not? [to] VERB|AUX&@base', ''],
+    [
+      '!all|everything|what|best|as|whatever|anything PRON|NOUN|PROPN @modal&AUX not? [to] VERB|AUX&@base',
+      '',
+    ],
     ['had better not? [to] @base', ''],
     ["let 's [VERB&@gerund|@past&!@base]", '$1:base'],
   ]),
@@ -45,7 +48,11 @@ const participleAfterHave: Rule = {
       '$1:participle',
     ],
     ['have|has|had not [VERB|AUX&@base&!@participle]', '$1:participle'],
-    ['@subject|NOUN|@modal have|has|had [VERB|AUX&@base&!@participle]', '$1:participle|to $1', 2],
+    [
+      '@subject|NOUN|@modal have|has|had [VERB|AUX&@base&!@participle|work|help|love|time|hope|practice|experience]',
+      '$1:participle|to $1',
+      2,
+    ],
     ['^ have|has @subject ever|already? [VERB|AUX&@base|@past&!@participle|got]', '$1:participle'],
     ['@modal not? [of] @participle&VERB|AUX', 'have'],
   ]),
@@ -59,8 +66,10 @@ const participleAsPast: Rule = {
     en: `The participle “${original}” cannot be the verb on its own. Use “${fix}”.`,
   }),
   find: checkPhrases([
-    ['!~have|~be|not @nominative ADV? [been]', 'have been'],
-    ['!~have|~be|not @nominative ADV? [@participle&VERB&!@past|@base]', '$1:past'],
+    ['!~have|~be|not i|we|they [been]', 'have been'],
+    ['!~have|~be|not he|she [been]', 'has been'],
+    ['!~have|~be|not i|we|they [] never|always|already been|done|seen|gone', 'have'],
+    ['!~have|~be|not @nominative ADV? [@participle&VERB&!@past|@base|born]', '$1:past'],
   ]),
 };
 
@@ -68,7 +77,7 @@ const participleAsPast: Rule = {
 const PREDICATIVE_WORDS = createWordSet(`
   like open close clean free clear complete correct present separate live warm cool dry empty slow calm quiet
   back last mean key welcome content fit long right wrong perfect fun love work home time part done select
-  own further lower better round double sound`);
+  spot bound own further lower better round double sound`);
 
 function listBeCorrections(be: Token, verb: Token, activeForm: string): Finding[] {
   const { gerund = '', participle = '' } = verb.verb ?? {};

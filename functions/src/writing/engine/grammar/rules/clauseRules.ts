@@ -70,8 +70,10 @@ const thereHave: Rule = {
 function startsVerblessPredicate(token: Token): boolean {
   if (isWord(token, 'very', 'so', 'too', 'really', 'not', 'always', 'still') && token.next)
     return startsVerblessPredicate(token.next);
+  const isPastVerb =
+    hasVerbForm(token, 'past') && !/^(tired|excited|interested|bored|scared)$/.test(token.word);
   const isAdjective =
-    token.tag === 'ADJ' && !hasTag(token.next, 'NOUN', 'PROPN', 'ADJ') && !isVerb(token.next);
+    token.tag === 'ADJ' && !isPastVerb && !hasTag(token.next, 'NOUN', 'PROPN', 'ADJ') && !isVerb(token.next);
   return isAdjective || (token.tag === 'VERB' && hasVerbForm(token, 'gerund'));
 }
 
@@ -139,7 +141,9 @@ const missingSubject: Rule = {
 };
 
 const findClausesWithoutSubject = checkPhrases([
-  ['because|if|when|~think|~believe|although [] is|was not? ADV|very|so|too|more? ADJ|a|an|because', 'it'],
+  ['because|if|when|although [] is|was not? ADV|very|so|too|more? ADJ|a|an|because', 'it'],
+  ['^|but|and|so|because i think|believe [] is|was not? ADV|very|so|too|more? ADJ|a|an|because', 'it'],
+  ['^ for me|example ,? [] is not? ADV|very|so? ADJ', 'it'],
   [
     '~think|~believe|~know|~learn|~say that [] is not? ADV? better|important|easy|hard|necessary|good to|for',
     'it',
@@ -176,11 +180,11 @@ const redundantWord: Rule = {
   find: checkPhrases([
     ['^ my|his|her|our|the ADJ? mother|father|brother|sister|friend|teacher|mom|dad [he|she] VERB|AUX', ''],
     ['^ my|the|some|many ADJ? parents|friends|students|people [they] VERB|AUX', ''],
-    ['~return|~reply [back] to|home|$', ''],
+
     ['~repeat @object? [again] $', '', 0],
     ['@modal&AUX [can] VERB', ''],
     [
-      '[more] better|worse|easier|harder|bigger|faster|happier|stronger|smarter|healthier|cheaper|higher|older|closer|safer|smaller|larger|taller',
+      '[more] better|worse|easier|harder|bigger|faster|happier|stronger|smarter|healthier|cheaper|higher|older|closer|safer|smaller|larger|taller !@plural',
       '',
     ],
     ['[most] best|worst|easiest|biggest|happiest|tallest|largest|fastest', ''],
@@ -232,6 +236,7 @@ const commaSplice: Rule = {
     )
       return null;
     if (
+      isVerb(comma.previous) ||
       !isStatement(firstPredicate) ||
       !isStatement(predicate) ||
       !isWord(predicate.start, 'i', 'he', 'she', 'it', 'we', 'they', 'there')

@@ -3,7 +3,7 @@ import type { Rule } from '../Rule';
 
 const BASE_VERB = 'VERB|be|have|do&@base';
 /** A base form that cannot be read as a past tense or a participle. */
-const PLAIN_VERB = `${BASE_VERB}&!@participle|like`;
+const PLAIN_VERB = `${BASE_VERB}&!put|cut|set|hurt|let|hit|shut|spread|fit|upset|like`;
 const GERUND_VERBS = '~enjoy|~finish|~avoid|~practice|~mind|~quit|~consider|~imagine|~suggest|~miss|~keep';
 const INFINITIVE_VERBS =
   '~want|~need|~decide|~hope|~plan|~try|~learn|~promise|~refuse|~agree|~choose|~forget|~wish|~expect|~afford|~tend';
@@ -51,7 +51,8 @@ const gerundAfterPreposition: Rule = {
     [`i|we|you|he|she am|are|is|~get not? ADV? used to [${PLAIN_VERB}]`, '$1:gerund'],
     [`~thank @object? for [${BASE_VERB}]`, '$1:gerund'],
     [`good|bad at [@base&!@participle] DET|NOUN|PROPN`, '$1:gerund', 0],
-    [`of|about|without|by|from|in|at|with|after|before|while|during [${PLAIN_VERB}]`, '$1:gerund', 1.5],
+    [`NOUN|ADJ|VERB|instead&!sort|kind of [${PLAIN_VERB}]`, '$1:gerund', 1.5],
+    [`about|without|by|from|in|at|with|after|before|while|during [${PLAIN_VERB}]`, '$1:gerund', 1.5],
     [`[for ${PLAIN_VERB}]`, 'for $2:gerund|to $2', 2],
   ]),
 };
@@ -100,7 +101,8 @@ const baseAfterTo: Rule = {
       '$1:base',
       -1,
     ],
-    ['to [VERB|has&@past|@participle|@thirdPerson&!@base]', '$1:base', 3.5],
+    ['to [VERB&@past|@participle&!@base]', '$1:base', 3.5],
+    ['to [VERB|has&@thirdPerson] DET|PRON', '$1:base', 3.5],
     [`${INFINITIVE_ADJECTIVES}|going to [VERB|AUX&@gerund]`, '$1:base', 2],
   ]),
 };

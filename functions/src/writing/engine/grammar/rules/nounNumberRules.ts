@@ -29,7 +29,14 @@ const pluralAfterQuantifier: Rule = {
   }),
   find: checkEachToken((quantifier, sentence, model) => {
     const head = isPluralQuantifier(quantifier) ? findPhraseHead(quantifier.next) : undefined;
-    if (head?.tag !== 'NOUN' || !head.noun || head.noun.isPlural || isWord(head.next, '-')) return null;
+    if (
+      head?.tag !== 'NOUN' ||
+      !head.noun ||
+      head.noun.isPlural ||
+      isWord(head.next, '-', 'and', 'or') ||
+      (hasTag(head.next, 'NUM', 'ADJ') && head.next?.next?.tag === 'NOUN')
+    )
+      return null;
     if (isWordIn(head, UNCOUNTABLE_NOUNS) || isWordIn(head, MEASURE_NOUNS)) return null;
     if (sentence.tokens.slice(quantifier.index, head.index).some(({ noun }) => noun?.isPlural)) return null;
     const finding = replaceToken(head, head.noun.plural, joinTokens(quantifier, quantifier));
@@ -81,7 +88,7 @@ const singularAfterDeterminer: Rule = {
     en: `“${cue}” is followed by a singular noun: “${fix}”, not “${original}”.`,
   }),
   find: checkPhrases([
-    [`every|each ADJ&!few? [@plural&!sports] ${ENDS_PHRASE}`, '$1:singular', 0],
+    [`every|each ADJ&!few? [@plural&!sports] ${ENDS_PHRASE}`, '$1:singular', -2],
     [`another ADJ&!few? [@plural&!sports] ${ENDS_PHRASE}`, '$1:singular', 1],
     [`!no|the|NUM|or|to|than|this|that one [@plural&!sports] ${ENDS_PHRASE}`, '$1:singular', 2],
   ]),
@@ -115,7 +122,7 @@ const uncountablePlural: Rule = {
   find: checkEachToken((token) => {
     const word = token.text.toLowerCase();
     const singular = word.replace(/s$/, '');
-    if (singular === word || !UNCOUNTABLE_NOUNS.has(singular)) return null;
+    if (singular === word || token.tag === 'PROPN' || !UNCOUNTABLE_NOUNS.has(singular)) return null;
     return token.tag === 'VERB' && ACCEPTED_PLURALS.has(word) ? null : replaceToken(token, singular);
   }),
 };
@@ -145,9 +152,10 @@ const pluralModifier: Rule = {
   }),
   find: checkPhrases([
     ['[others] @plural', 'other', 0],
+    ['each [others] !NOUN', 'other'],
     ['NUM [hundreds|thousands|millions] NOUN', '$1:singular'],
     ['a|an NUM -? [years] -? old NOUN', 'year'],
-    ['many|the|some|all|of|young|other|most [peoples] !of', 'people', -1],
+    ['many|the|some|all|of|young|other|most [peoples] !of|NOUN', 'people', -1],
   ]),
 };
 

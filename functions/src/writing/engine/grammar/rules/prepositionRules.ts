@@ -65,14 +65,11 @@ const wrongPreposition: Rule = {
     ['[on|for] my opinion', 'in'],
     ['[in] my|his|her|our|their way to|home', 'on'],
     ['[in] the internet|phone|radio|website|computer $|and|or|ADP|because', 'on', 0.5],
-    [
-      '[in] tv|television|facebook|youtube|instagram|netflix|amazon|google|twitter|campus|vacation !NOUN',
-      'on',
-    ],
+    ['[in] tv|facebook|youtube|instagram|netflix|amazon|google|twitter|campus|vacation !NOUN', 'on'],
     ['[in] social media !NOUN', 'on'],
     ['[in|at] the first|second|third|top floor', 'on'],
     ['[in] home $|and|or|ADP|because|all', 'at'],
-    ['[by] foot $', 'on'],
+
     ['[in|on] the same time', 'at'],
     ['[in] the end of the|@possessive|this', 'at'],
     ['[with] my|your|his|her|our|their own $', 'on'],
@@ -88,7 +85,7 @@ const timePreposition: Rule = {
   }),
   find: checkPhrases([
     ["[in|at] @weekday|mondays|fridays|saturdays|sundays|weekdays !'s", 'on'],
-    ['[in] the? weekends|weekend !NOUN', 'on'],
+    ['[in] the? weekends !NOUN', 'on'],
     ['[in|at] @possessive birthday !NOUN', 'on'],
     ['[in|at] @month NUM&!@year', 'on'],
     ['[on|at] @month&PROPN $|@year|and', 'in'],
@@ -110,7 +107,7 @@ const missingPreposition: Rule = {
     en: `A preposition is missing after “${cue}”: “${fix}”, not “${original}”.`,
   }),
   find: checkPhrases([
-    [`~listen [] ${OBJECT_START}|what`, 'to'],
+    [`~listen&VERB [] ${OBJECT_START}`, 'to'],
     [`~wait&VERB [] me|him|her|us|them|you|the&!@time !turn|@time|rest|whole|VERB|AUX`, 'for'],
     ['~look&VERB [] me|him|us|them $', 'at'],
     ['~look&VERB [] the|this picture|photo|sky|map|blackboard', 'at'],

@@ -1,3 +1,4 @@
+import { SENTENCE_BOUNDARY } from '../../model/LanguageModel';
 import { selectMostFluent } from '../fluency';
 import { checkEachToken, replaceToken, type Rule } from '../Rule';
 
@@ -23,6 +24,7 @@ for (const words of CONFUSION_SETS.split(',').map((set) => set.trim().split(' ')
 }
 
 const MIN_FLUENCY_GAIN = 7;
+const MIN_TARGET_COUNT = 60;
 
 export const REAL_WORD_RULE: Rule = {
   id: 'real-word-typo',
@@ -34,7 +36,16 @@ export const REAL_WORD_RULE: Rule = {
   find: checkEachToken((token, sentence, model) => {
     const alternatives =
       token.tag === 'PROPN' || token.next?.isClitic ? [] : (ALTERNATIVES.get(token.word) ?? []);
-    const candidates = alternatives.map((word) => replaceToken(token, word));
+    const [before, after] = [
+      token.previous?.word ?? SENTENCE_BOUNDARY,
+      token.next?.word ?? SENTENCE_BOUNDARY,
+    ];
+    const isAttested = (word: string) =>
+      model.languageModel.getCount(before, word) > 0 && model.languageModel.getCount(word, after) > 0;
+    if (alternatives.length === 0 || isAttested(token.word)) return null;
+    const candidates = alternatives
+      .filter((word) => model.lexicon.getCount(word) >= MIN_TARGET_COUNT && isAttested(word))
+      .map((word) => replaceToken(token, word));
     return selectMostFluent(candidates, sentence, model, MIN_FLUENCY_GAIN);
   }),
 };

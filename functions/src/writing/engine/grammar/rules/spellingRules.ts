@@ -33,7 +33,7 @@ const irregularForm: Rule = {
   find: checkEachToken((token, _sentence, { speller }) => {
     const word = token.text.toLowerCase();
     const plural = IRREGULAR_PLURALS.get(word);
-    if (plural) return replaceToken(token, plural);
+    if (plural && token.tag !== 'PROPN') return replaceToken(token, plural);
     if (!word.endsWith('ed') || token.tag === 'PROPN' || speller.isKnown(word)) return null;
     const forms = listBaseCandidates(word)
       .map((base) => IRREGULAR_VERBS.get(base))

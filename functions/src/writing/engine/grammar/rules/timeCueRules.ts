@@ -99,7 +99,7 @@ const sinceNeedsPerfect: Rule = {
     );
     if (tense !== 'present' || isPerfect(predicate) || !verb.verb || isMilestone || isWord(verb.next, 'not'))
       return null;
-    if (verb.lemma === 'be' && isWord(subject?.head, 'it')) return null;
+    if ((verb.lemma === 'be' && isWord(subject?.head, 'it')) || isWord(verb.next, 'since')) return null;
     const isSingular = subject?.number === 'singular' || hasVerbForm(verb, 'thirdPerson');
     return replaceToken(verb, `${isSingular ? 'has' : 'have'} ${verb.verb.participle}`, cue);
   }),
@@ -115,7 +115,14 @@ const willInTimeClause: Rule = {
   find: checkEachPredicate(
     ({ verb, subject, subordinator, start, coordinatedWith }, { predicates, words }) => {
       const infinitive = verb.next;
-      if (!isWord(verb, 'will') || !infinitive?.verb || !subject || coordinatedWith) return null;
+      if (
+        !isWord(verb, 'will') ||
+        isWord(start.next, 'then') ||
+        !infinitive?.verb ||
+        !subject ||
+        coordinatedWith
+      )
+        return null;
       if (!/^(if|when|before|after|until|unless)$/.test(subordinator ?? '') || predicates.length < 2)
         return null;
       const isIndirectQuestion = words

@@ -56,10 +56,10 @@ const confusedWord: Rule = {
     en: `“${original}” and “${fix}” look or sound alike, but this sentence needs “${fix}”.`,
   }),
   find: checkPhrases([
-    ['NOUN [its] about|ADJ|not|a|an|the|very !NOUN', 'is', 3],
+    ['^|because|but DET|@possessive NOUN [its] about|ADJ|not|a|an|the|very !NOUN', 'is'],
     ['that|this [its] not|a|an|the|very', 'is'],
     ['[its] a|an|the|not|been|because|going|so|too|really|just|ok|okay|like|all|what|about|my|your', "it's"],
-    ['[its] ADV|more? ADJ&!own $|to|for|that|because|if|when|and&!,', "it's"],
+    ['[its] ADV|more? ADJ&!own|first|second|last .|!|to|for|that|because|if|when', "it's"],
     ["ADP [it 's] own", 'its'],
     ['[your] a|an|the|not|going|gonna|so|welcome|doing|always|never !NOUN', "you're"],
     ['[your] right|wrong .|!|,', "you're", 2],
@@ -92,7 +92,7 @@ const confusedWord: Rule = {
     ['[our|them selves]', '$1+$2'],
     ['[with out] !of', 'without'],
     ['[home work] !VERB', 'homework', 3],
-    ['[on line] $', 'online', 0],
+    ['[on line] $|and|ADP', 'online', 0],
     ['^ [lets] VERB|AUX', "let's"],
   ]),
 };

@@ -40,7 +40,7 @@ function createComparative(adjective: string): string[] {
 }
 
 const SHORT_ADJECTIVE_PATTERN =
-  /^(easy|happy|busy|healthy|heavy|early|big|small|tall|short|fast|cheap|old|young|strong|hard|high|low|large|long|smart|rich|safe|nice|hot|cold|warm|slow|close)$/;
+  /^(easy|happy|busy|healthy|heavy|early|big|small|tall|short|fast|cheap|old|young|strong|hard|high|low|large|long|smart|rich|nice|hot|cold|warm|slow|close)$/;
 
 const comparative: Rule = {
   id: 'comparative-form',
@@ -59,7 +59,7 @@ const findAnalyticComparatives = checkEachToken((token, _sentence, { lexicon }) 
   if (
     !SHORT_ADJECTIVE_PATTERN.test(token.word) ||
     hasTag(token.next, 'NOUN', 'PROPN', 'ADJ') ||
-    isWord(token.next, 'and', ',')
+    isWord(token.next, 'and', ',', 'one')
   )
     return null;
   const form = createComparative(token.word).find(
@@ -154,7 +154,8 @@ const wordClass: Rule = {
       ] as const,
       [`@possessive|of|~have [${adjective}] .|!|?|is|ADP`, noun, 3] as const,
     ]),
-    ['@modal|to not? [success] !NOUN|is', 'succeed', 1],
+    ['@modal not? [success] !NOUN|is', 'succeed'],
+    ['~want|~need|~try|able|order|how to [success] !NOUN', 'succeed'],
     ['@modal|to not? [choice] DET|PRON|to|what', 'choose'],
     ['@modal|to not? [advice] @object|@possessive', 'advise'],
     ['@modal|to not? [effect] @object|@possessive', 'affect'],

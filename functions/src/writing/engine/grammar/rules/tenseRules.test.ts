@@ -1,0 +1,65 @@
+import { describeRules } from '@/tests/support/writing/describeRules';
+
+import { NARRATIVE_RULES } from './narrativeRules';
+import { TIME_CUE_RULES } from './timeCueRules';
+
+describeRules([...TIME_CUE_RULES, ...NARRATIVE_RULES], {
+  'past-time-cue': {
+    fires: [
+      'Last Friday my uncle [drive>drove] us to the harbor.',
+      'The museum [opens>opened] three years ago.',
+      'When I was little, we [live>lived] near a temple.',
+      "[I'm>I was] sick yesterday.",
+      "She [doesn't>didn't] call me last night.",
+      "I [can't>couldn't] sleep last night.",
+    ],
+    silent: [
+      'The cake that I bought yesterday is delicious.',
+      'I remember seeing her last week.',
+      "Yesterday's newspaper is on the table.",
+      'It is colder than yesterday.',
+      'The last week of June is always busy.',
+    ],
+  },
+  'perfect-with-past-time': {
+    fires: ['We [have visited>visited] Kenting last summer.'],
+    silent: ['We have been busy since last summer.'],
+  },
+  'future-time-cue': {
+    fires: ['Next week my class [went>will go] to the zoo.'],
+    silent: ['We decided to leave tomorrow.'],
+  },
+  'since-needs-perfect': {
+    fires: ['My aunt [works>has worked] here since 2010.'],
+    silent: ['It is a long time since we met.'],
+  },
+  'will-in-time-clause': {
+    fires: ['I will call you when I [will arrive>arrive].'],
+    silent: ["I don't know when he will arrive."],
+  },
+  'past-perfect': {
+    fires: ['By the time I woke up, my parents [have>had] left.'],
+    silent: ['By the time you read this, I will have left.'],
+  },
+  'stative-progressive': {
+    fires: ['I [am knowing>know] the answer.'],
+    silent: ['I am learning the answer.'],
+  },
+  'tense-sequence': {
+    fires: [
+      'She picked up the phone and [calls>called] her mother.',
+      'When the bell rang, we [run>ran] outside.',
+    ],
+    silent: ['I was shy, but now I enjoy meeting people.', 'He wanted to go home and sleep.'],
+  },
+  'past-narrative': {
+    fires: [
+      'We reached the top at noon. The view was amazing. My brother [takes>took] many photos. Then we walked down.',
+      'Last month I joined a race. I [run>ran] as fast as I could.',
+    ],
+    silent: [
+      'We reached the top at noon. The view was amazing. I still remember that day.',
+      'We visited a farm. The owner was kind. He said, "I get up at five." Then he left.',
+    ],
+  },
+});

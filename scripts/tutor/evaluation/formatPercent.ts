@@ -1,0 +1,3 @@
+export function formatPercent(count: number, total: number): string {
+  return `${((100 * count) / total).toFixed(1)}% (${count} of ${total})`;
+}
