@@ -1,0 +1,161 @@
+import type { Page } from '@playwright/test';
+
+import { examResultsDictionary } from '@/constants/i18n/examResults';
+import { examsDictionary } from '@/constants/i18n/exams';
+import { mockTestDictionary } from '@/constants/i18n/mockTest';
+import type { Language } from '@/domain/language';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/duration';
+import { capture } from '@/tests/support/browser/capture';
+import { expect, test } from '@/tests/support/browser/fixtures';
+import { disruptServers, setOffline } from '@/tests/support/browser/network';
+import { writeSampleAttempt } from '@/tests/support/browser/sampleAttempts';
+
+const paperId = 'gsat-full-1';
+const CONTENT = { tag: '@content' };
+
+async function openQuestion(page: Page, language: Language, number: number): Promise<void> {
+  const strings = mockTestDictionary[language];
+  await page.getByRole('button', { name: strings.answerSheet }).click();
+  await page.getByRole('button', { name: `${strings.formatQuestion(number)},` }).click();
+}
+
+test('exams: bank and paper', CONTENT, async ({ page, signIn, backend, language }) => {
+  const { uid } = await signIn({ subscription: 'value' });
+  await writeSampleAttempt(backend, uid, { paperId: 'toeic-short-1', answeredCount: 8 });
+  await writeSampleAttempt(backend, uid, {
+    paperId,
+    isFinished: true,
+    answeredCount: 50,
+    mistakeInterval: 5,
+  });
+  await page.goto('/exams');
+  await expect(page.getByRole('button', { name: examsDictionary[language].resume })).toBeVisible();
+  await capture(page, 'exams-bank');
+  await page.getByRole('button', { name: '學測英文 模擬卷 1' }).click();
+  await expect(page.getByText(examsDictionary[language].historyTitle)).toBeVisible();
+  await capture(page, 'exams-paper');
+  await page
+    .getByRole('button', { name: examsDictionary[language].formatPractice('英文作文') })
+    .scrollIntoViewIfNeeded();
+  await capture(page, 'exams-paper-practice');
+});
+
+test('exams: mock test', CONTENT, async ({ page, signIn, backend, language }) => {
+  const strings = mockTestDictionary[language];
+  const { uid } = await signIn({ subscription: 'value' });
+  const startedAt = Date.now() - 21 * MINUTE_MS;
+  const answers = { q21: 4, q22: 9, q23: 5 };
+  await page.goto(
+    `/tests/${await writeSampleAttempt(backend, uid, { paperId, startedAt, answeredCount: 11, answers, flags: ['q4', 'q9'] })}`,
+  );
+  await page.getByRole('radio').nth(2).click();
+  await capture(page, 'exams-cloze');
+  await page.getByRole('button', { name: strings.answerSheet }).click();
+  await capture(page, 'exams-answer-sheet');
+  await page.getByRole('button', { name: `${strings.formatQuestion(4)},` }).click();
+  await capture(page, 'exams-vocabulary');
+  for (const [name, number] of Object.entries({ 'option-bank': 24, reading: 36, 'fill-in': 47, essay: 53 })) {
+    await openQuestion(page, language, number);
+    await capture(page, `exams-${name}`);
+  }
+});
+
+test('exams: listening', CONTENT, async ({ page, signIn, backend, language }) => {
+  const strings = mockTestDictionary[language];
+  const { uid } = await signIn({ subscription: 'value' });
+  await page.goto(`/tests/${await writeSampleAttempt(backend, uid, { paperId: 'listening-short-1' })}`);
+  await expect(page.getByRole('button', { name: strings.play })).toBeEnabled();
+  await capture(page, 'exams-picture-options');
+  await page.getByRole('button', { name: strings.next }).click();
+  await page.getByRole('button', { name: strings.play }).click();
+  await page.getByRole('checkbox').first().click();
+  await capture(page, 'exams-spoken-options');
+});
+
+test('exams: results and review', CONTENT, async ({ page, signIn, backend, language }) => {
+  const { formatQuestion } = mockTestDictionary[language];
+  const { uid } = await signIn({ subscription: 'value' });
+  const finished = { paperId, isFinished: true, answeredCount: 50 };
+  await writeSampleAttempt(backend, uid, {
+    ...finished,
+    id: 'earlier',
+    startedAt: Date.now() - DAY_MS,
+    mistakeInterval: 4,
+  });
+  const attemptId = await writeSampleAttempt(backend, uid, {
+    ...finished,
+    mistakeInterval: 7,
+    flags: ['q4', 'q14'],
+  });
+  await page.goto(`/tests/${attemptId}/results`);
+  await expect(page.getByText(examResultsDictionary[language].reviewTitle)).toBeVisible();
+  await capture(page, 'exams-results');
+  await page.getByRole('button', { name: examResultsDictionary[language].retake }).scrollIntoViewIfNeeded();
+  await capture(page, 'exams-results-grid');
+  await page.getByRole('button', { name: `${formatQuestion(14)},` }).click();
+  await capture(page, 'exams-review');
+});
+
+test('exams: listening results', async ({ page, signIn, backend, language }) => {
+  const { uid } = await signIn({ subscription: 'value' });
+  const attemptId = await writeSampleAttempt(backend, uid, {
+    paperId: 'gept-intermediate-short-1',
+    isFinished: true,
+    answeredCount: 14,
+    mistakeInterval: 4,
+    status: 'expired',
+    lateAnswers: { q15: 0 },
+  });
+  await page.goto(`/tests/${attemptId}/results`);
+  await expect(page.getByText(examResultsDictionary[language].reviewTitle)).toBeVisible();
+  await capture(page, 'exams-results-expired');
+  await page.getByRole('button', { name: `${mockTestDictionary[language].formatQuestion(4)},` }).click();
+  await capture(page, 'exams-review-transcript');
+});
+
+test('exams: locked', async ({ page, signIn, backend, language }) => {
+  const { uid } = await signIn({ subscription: 'expired' });
+  const attemptId = await writeSampleAttempt(backend, uid, {
+    paperId: 'one-minute',
+    isFinished: true,
+    answeredCount: 3,
+  });
+  await page.goto('/exams');
+  await expect(page.getByText(examsDictionary[language].lockedNotice)).toBeVisible();
+  await capture(page, 'exams-bank-locked');
+  await page.getByRole('button', { name: '學測英文 精簡卷 1' }).click();
+  await capture(page, 'exams-paper-locked');
+  await page.goto(`/tests/${attemptId}/results`);
+  await expect(page.getByText(examResultsDictionary[language].lockedReview)).toBeVisible();
+  await capture(page, 'exams-results-locked');
+});
+
+test('exams: offline and out of time', async ({ page, signIn, backend, language }) => {
+  const strings = mockTestDictionary[language];
+  const { uid } = await signIn({ subscription: 'value' });
+  const attemptId = await writeSampleAttempt(backend, uid, { paperId: 'one-minute' });
+  await page.goto(`/tests/${attemptId}`);
+  await page.getByRole('button', { name: strings.answerSheet }).click();
+  await page.getByRole('button', { name: strings.submit }).click();
+  await capture(page, 'exams-submit-confirmation');
+  await page.getByRole('button', { name: strings.keepWorking }).click();
+  await page.getByRole('button', { name: `${strings.formatQuestion(1)},` }).click();
+  await setOffline(page, true);
+  await capture(page, 'exams-test-offline');
+  await page.clock.install();
+  await page.clock.fastForward(2 * MINUTE_MS);
+  await page.reload();
+  await expect(page.getByText(strings.timeUpTitle)).toBeVisible();
+  await capture(page, 'exams-time-up');
+});
+
+test('exams: loading and missing', async ({ page, signIn, language }) => {
+  await signIn({ subscription: 'value' });
+  await page.goto('/tests/deleted');
+  await expect(page.getByText(mockTestDictionary[language].missingTitle)).toBeVisible();
+  await capture(page, 'exams-missing');
+  await disruptServers(page, 'unresponsive', ['firestore']);
+  await page.goto('/exams');
+  await expect(page.getByText(examsDictionary[language].subtitle)).toBeVisible();
+  await capture(page, 'exams-bank-loading');
+});
