@@ -113,7 +113,7 @@ export const geptShort: SamplePaper = {
           ],
           items: [
             createChoice(
-              'Who is the woman most likely to be?',
+              'Who most likely is the woman?',
               ['A soccer player.', 'A photographer.', 'A reporter.', 'A doctor.'],
               'D',
               '她按壓傷處檢查，又安排照 X 光，可見是醫師。',

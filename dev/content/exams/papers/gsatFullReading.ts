@@ -174,7 +174,7 @@ const mixed: SampleSection = {
       ),
       items: [
         createFillIn(
-          '從文章中選出一個單詞，並視需要變化字形，填入空格：\nAmber says that her ______ in class has improved since she stopped checking her messages.',
+          '從文章中選出一個單詞，並視需要變化字形，填入空格：\nAmber says that her ______ has improved: she can now keep her mind on a lesson from start to finish.',
           ['concentration'],
           'Amber 說 I can concentrate for a whole period。所有格 her 後面要接名詞，所以把 concentrate 改成 concentration。',
         ),

@@ -103,7 +103,7 @@ export const juniorShort: SamplePaper = {
               'B',
               '撿到皮夾是過去的事，而他在那之前就想要腳踏車很久了，用過去完成式 had wanted。',
             ),
-            createBlank(['But', 'Or', 'If', 'So'], 'D', '他想到失主一定很擔心，「所以」把皮夾送到警察局。'),
+            createBlank(['Until', 'Or', 'If', 'So'], 'D', '他想到失主一定很擔心，「所以」把皮夾送到警察局。'),
             createBlank(
               [
                 'is glad about what he did',

@@ -39,7 +39,6 @@ export const listeningShort: SamplePaper = {
           picture: {
             backdrop: 'outdoor',
             sprites: [
-              ['sun', 620, 80, 120],
               ['deciduous-tree', 570, 260, 250],
               ['tent', 210, 280, 270],
               ['dog', 410, 385, 140],
@@ -53,7 +52,7 @@ export const listeningShort: SamplePaper = {
             'Some campers are cooking a meal.',
           ],
           answerLetters: 'AC',
-          explanation: '圖中有搭好的帳篷，草地上站著一隻狗。天氣晴朗，也沒有任何人。',
+          explanation: '圖中有搭好的帳篷，草地上站著一隻狗。沒有下雨，也沒有任何人。',
         }),
       ],
     },

@@ -218,7 +218,7 @@ export const toeicShort1: SamplePaper = {
           '文中提到慶祝第二個據點開幕，可見它正在擴大營業。',
         ),
         createChoice(
-          'What is the cheapest plan for someone who works after 8 P.M.?',
+          'What is the cheapest plan for someone who needs a desk after 8 P.M.?',
           ['Day Pass', 'Flex', 'Studio', 'No plan allows this.'],
           'B',
           'Day Pass 只到下午六點；Flex 和 Studio 都能 24 小時使用，其中 Flex 比較便宜。',

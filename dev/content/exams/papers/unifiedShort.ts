@@ -64,7 +64,7 @@ export const unifiedShort: SamplePaper = {
           items: [
             createBlank(
               [
-                'Would you like anything to drink?',
+                'Are you waiting for someone?',
                 'How will you be paying?',
                 'How would you like it cooked?',
                 'How many are in your party?',
@@ -105,7 +105,7 @@ export const unifiedShort: SamplePaper = {
               [
                 'How much will it cost?',
                 'How often should I come?',
-                'How far is the shop?',
+                'Where did you buy them?',
                 'How long will it take?',
               ],
               'D',
