@@ -53,7 +53,7 @@ export function fitRidge(rows: SparseVector[], targets: number[], penalties: Flo
 
   let weights: Float64Array = new Float64Array(penalties.length);
   let residual = multiplyColumns(rows, center(Float64Array.from(targets)), penalties.length);
-  let direction = precondition(residual);
+  let direction: Float64Array = precondition(residual);
   let residualNorm = computeDotProduct(residual, direction);
   for (let iteration = 0; iteration < ITERATION_COUNT && residualNorm > 1e-6; iteration += 1) {
     const penalized = direction.map((value, index) => value * (penalties[index] ?? 0));
