@@ -1,0 +1,108 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
+
+import { getTaipeiDate } from '@/domain/time/taipeiTime';
+import { deleteRecordsCallable } from '@/domain/user/deletionCallables';
+import { TEST_UID } from '@/tests/support/createTestAuth';
+import { createTestServices } from '@/tests/support/createTestServices';
+import { createIssue, createProgressDocuments } from '@/tests/support/magazineFixtures';
+import { renderApp, restartApp, setOnline } from '@/tests/support/renderApp';
+
+jest.mock('@/services/logError');
+
+const RECORDS_PATH = `users/${TEST_UID}/watchProgress`;
+const issue = createIssue();
+const lessonDocuments = createProgressDocuments(TEST_UID, issue, [1, 0.5]);
+
+function renderProgress(documents: Record<string, object> = lessonDocuments) {
+  return renderApp('/progress', createTestServices({ documents }));
+}
+
+function createStudyDay(deviceId: string, studySec: number) {
+  const date = getTaipeiDate(Date.now());
+  return {
+    [`users/${TEST_UID}/studyDays/${date}_${deviceId}`]: {
+      date,
+      deviceId,
+      studySec,
+      streakDayCount: 12,
+      updatedAt: 1,
+    },
+  };
+}
+
+test("the week's minutes are summed over devices", async () => {
+  await renderProgress({ ...createStudyDay('phone', 600), ...createStudyDay('tablet', 420) });
+
+  expect(await screen.findByLabelText(/, 17 minutes$/)).toBeOnTheScreen();
+});
+
+test('the streak is shown', async () => {
+  await renderProgress(createStudyDay('phone', 600));
+
+  expect(await screen.findByText('12-day streak')).toBeOnTheScreen();
+});
+
+test('only completed lessons are counted', async () => {
+  await renderProgress();
+
+  expect(await screen.findByLabelText('Lessons done: 1')).toBeOnTheScreen();
+});
+
+test('a new user is told where records come from', async () => {
+  await renderProgress({});
+
+  expect(await screen.findByText('No lessons watched yet')).toBeOnTheScreen();
+});
+
+test('the history loads its next page at the end of the list', async () => {
+  const lessons = Array.from({ length: 25 }, (_, index) => ({ ...issue.lessons[0]!, id: `lesson-${index}` }));
+  await renderProgress(createProgressDocuments(TEST_UID, { ...issue, lessons }, Array(25).fill(0.5)));
+  const getList = () => screen.UNSAFE_getAllByType(FlatList).at(-1)!;
+  await waitFor(() => expect(getList().props.data).toHaveLength(20));
+
+  fireEvent(getList(), 'endReached');
+
+  await waitFor(() => expect(getList().props.data).toHaveLength(25));
+});
+
+test('a record deleted offline stays deleted after a restart and syncs on reconnect', async () => {
+  const { user, services } = await renderProgress();
+  const deleteButton = await screen.findByRole('button', { name: 'Delete The Reunion Dinner' });
+  await setOnline(services, false);
+  await user.press(deleteButton);
+  await user.press(await screen.findByRole('button', { name: 'Delete' }));
+
+  await restartApp('/progress', services);
+  await screen.findByText('1 change will sync when you are online.');
+  expect(screen.queryByRole('button', { name: 'Delete The Reunion Dinner' })).toBeNull();
+
+  await setOnline(services, true);
+  await waitFor(() => expect(services.database.list(RECORDS_PATH)).toHaveLength(1));
+});
+
+test('a record deleted on another device disappears on refresh', async () => {
+  const { services } = await renderProgress();
+  await screen.findByRole('button', { name: 'Delete The Reunion Dinner' });
+  services.database.set(`${RECORDS_PATH}/${issue.lessons[1]!.id}`, null);
+
+  await act(async () => screen.UNSAFE_getAllByType(FlatList).at(-1)!.props.onRefresh());
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Delete The Reunion Dinner' })).toBeNull());
+});
+
+test('all records of a kind are deleted together', async () => {
+  const { user, services } = await renderProgress();
+  services.handleCallable(deleteRecordsCallable, () => {
+    Object.keys(lessonDocuments).forEach((path) => services.database.set(path, null));
+    return { deletedAt: Date.now() };
+  });
+
+  await user.press(await screen.findByRole('button', { name: 'Manage records' }));
+  await user.press(screen.getByRole('button', { name: 'Delete all: Lessons' }));
+  await user.press(await screen.findByRole('button', { name: 'Delete' }));
+
+  expect(
+    await screen.findByText('No lessons watched yet', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
