@@ -1,3 +1,5 @@
+import { testAttemptHistory } from '@/app/exams/testAttemptHistory';
+
 import type { HistorySource } from './HistorySource';
 import { lessonHistory } from './lessonHistory';
 
