@@ -74,6 +74,7 @@ export class WriteQueue {
 
   /** Tries to send every pending write now. Never rejects: what could not be sent stays in `store`. */
   async flush(): Promise<void> {
+    if (!this.canSend()) return;
     this.activeFlush ??= this.sendPendingWrites().finally(() => {
       this.activeFlush = null;
       this.scheduleRetry();
