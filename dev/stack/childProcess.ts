@@ -11,11 +11,17 @@ export async function stopChild(child: ChildProcess): Promise<void> {
   await exit;
 }
 
-/** Starts the project's Expo CLI. It needs no network, since the version check and telemetry are off. */
+/** Starts the project's Expo CLI without its version check and telemetry, so that it needs no network. */
 export function spawnExpo(args: string[], options: SpawnOptions = {}): ChildProcess {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     stdio: 'inherit',
     ...options,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...options.env },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      // Expo downloads the React Native DevTools window, which only a terminal's key press can open.
+      EXPO_UNSTABLE_HEADLESS: String(!process.stdout.isTTY),
+    },
   });
 }

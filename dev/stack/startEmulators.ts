@@ -1,13 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
 
 import { checkCommands } from './checkPrerequisites';
 import { stopChild, type Stop } from './childProcess';
 
 const READY_MESSAGE = 'All emulators ready';
-/** The CLI logs every function call. Errors and the functions' own output are what a developer needs. */
-const ROUTINE_LINE_PATTERN = /Beginning execution|Finished "|Callable request verification passed/;
+/** The CLI logs each call. A developer needs only the functions' own output (">") and their failures. */
+const RELEVANT_LINE_PATTERN = /^(>|[⚠⬢!] +functions)(?!.*Callable request verification passed)/;
 
 export interface EmulatorOptions {
   configFile: string;
@@ -50,9 +51,10 @@ export function startEmulators(options: EmulatorOptions): Emulators {
   const ready = new Promise<void>((resolve, reject) => {
     const startupLines: string[] = [];
     let isReady = false;
-    function handleLine(line: string) {
+    function handleLine(coloredLine: string) {
+      const line = stripVTControlCharacters(coloredLine);
       if (!isReady) startupLines.push(line);
-      else if (!ROUTINE_LINE_PATTERN.test(line) && /^>|⚠|^\S*i\S*\s+To /.test(line)) console.log(line);
+      else if (RELEVANT_LINE_PATTERN.test(line)) console.log(line);
       if (line.includes('Failed to load function definition')) reject(new Error(startupLines.join('\n')));
       if (line.includes(READY_MESSAGE)) {
         isReady = true;

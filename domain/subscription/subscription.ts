@@ -18,7 +18,7 @@ export const subscriptionStatusSchema = z.enum([
 export type SubscriptionStatus = z.infer<typeof subscriptionStatusSchema>;
 
 export const TRIAL_DAY_COUNT = 30;
-const GRACE_PERIOD_MS = 3 * DAY_MS;
+export const GRACE_PERIOD_MS = 3 * DAY_MS;
 export const DAILY_AI_LIMITS: Record<Plan, number> = { value: 20, smart: 100 };
 
 /** The whole state of one store subscription at one time. */

@@ -3,6 +3,7 @@ import { createContentFunctions } from './content/createContentFunctions';
 import type { FunctionDependencies } from './core/FunctionDependencies';
 import { createExamFunctions } from './exams/createExamFunctions';
 import { createMediaFunctions } from './media/createMediaFunctions';
+import { createPushFunctions } from './push/createPushFunctions';
 import { createReportFunctions } from './reports/createReportFunctions';
 import { createSpeakingFunctions } from './speaking/createSpeakingFunctions';
 import { createSubscriptionFunctions } from './subscription/createSubscriptionFunctions';
@@ -15,6 +16,7 @@ export function createFunctions(dependencies: FunctionDependencies) {
     ...createContentFunctions(dependencies),
     ...createExamFunctions(dependencies),
     ...createMediaFunctions(dependencies),
+    ...createPushFunctions(dependencies),
     ...createReportFunctions(dependencies),
     ...createSpeakingFunctions(dependencies),
     ...createSubscriptionFunctions(dependencies),

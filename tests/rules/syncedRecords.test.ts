@@ -37,7 +37,7 @@ describe.each([
     collection: 'pushTokens',
     recordId: 'phone',
     record: { token: 'dQw4:APA91b-x_Z', platform: 'android', updatedAt },
-    invalidChanges: [{ platform: 'web' }, { token: '' }, { token: 'a/b' }],
+    invalidChanges: [{ platform: 'web' }, { token: '' }, { token: 'a/b' }, { announcedMonth: '2027-01' }],
   },
 ])('$collection', ({ collection, recordId, record, invalidChanges }) => {
   const path = `users/owner/${collection}/${recordId}`;
