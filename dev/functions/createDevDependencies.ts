@@ -2,6 +2,7 @@ import type { FunctionDependencies } from '@/functions/src/core/FunctionDependen
 import type { PushMessage } from '@/functions/src/push/PushSender';
 
 import { createFakePushSender } from '../push/fakePushSender';
+import { createDevSpeechEngineLoader } from '../speech/createDevSpeechEngineLoader';
 import { createFakeObjectStorage, type FakeObjectStorageOptions } from '../storage/fakeObjectStorage';
 import { fakePurchaseVerifier } from '../subscription/fakePurchaseVerifier';
 
@@ -21,7 +22,7 @@ export function createDevDependencies(options: DevDependencyOptions): FunctionDe
     objectStorage: createFakeObjectStorage(options.media),
     purchaseVerifiers: { appStore: fakePurchaseVerifier, googlePlay: fakePurchaseVerifier },
     pushSenders: { ios: pushSender, android: pushSender },
-    loadSpeechEngine: () => Promise.reject(new Error('No speech engine is configured.')),
+    loadSpeechEngine: createDevSpeechEngineLoader(options.speechModelDirectory),
     modelDirectory: options.modelDirectory,
     getNow: Date.now,
   };

@@ -3,6 +3,8 @@ import { parseArgs } from 'node:util';
 
 import waitOn from 'wait-on';
 
+import { resolveSpeechModel } from '@/scripts/speech/model/resolveSpeechModel';
+
 import { TEST_LOGINS, TEST_PASSWORD } from '../accounts/testLogins';
 import { DEV_PORTS } from './addresses';
 import { checkCommands, checkPortsAreFree } from './checkPrerequisites';
@@ -10,6 +12,17 @@ import { spawnExpo, stopChild } from './childProcess';
 import { LOOPBACK_ACCESS, prepareLanAccess } from './networkAccess';
 import { runStack } from './runStack';
 import { startBackend } from './startBackend';
+
+async function findSpeechModel(): Promise<string | undefined> {
+  try {
+    return await resolveSpeechModel();
+  } catch (error) {
+    console.warn(
+      `${error instanceof Error ? error.message : error}\nUsing the stand-in recognizer for speaking.`,
+    );
+    return undefined;
+  }
+}
 
 function printSummary(host: string): void {
   const logins = TEST_LOGINS.map(({ email, description }) => `  ${email.padEnd(24)}${description}`);
@@ -35,6 +48,7 @@ runStack(async (stack) => {
     network,
     mediaDirectory: 'dev/.data/media',
     emulatorDataDirectory: 'dev/.data/emulators',
+    speechModelDirectory: await findSpeechModel(),
   });
 
   const hostOption = isLanEnabled ? '--lan' : '--localhost';

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { connect, type ClientHttp2Session } from 'node:http2';
 import { text } from 'node:stream/consumers';
 
@@ -36,13 +35,15 @@ function getOutcome(status: number, responseText: string): PushOutcome {
   return 'failed';
 }
 
-async function openSession(url: string): Promise<ClientHttp2Session> {
+function openSession(url: string): Promise<ClientHttp2Session> {
   const session = connect(url);
   session.on('error', (error) => logger.warn('The APNs connection failed.', error));
   session.setTimeout(IDLE_TIMEOUT_MS, () => session.destroy(new Error('APNs did not respond.')));
-  // The settings limit the concurrent streams, and Node queues the requests beyond that limit.
-  await once(session, 'remoteSettings');
-  return session;
+  return new Promise((resolve, reject) => {
+    // The settings limit the concurrent streams, and Node queues the requests beyond that limit.
+    session.once('remoteSettings', () => resolve(session));
+    session.once('close', () => reject(new Error(`The connection to ${url} closed before its handshake.`)));
+  });
 }
 
 /** Sends to iOS devices over APNs' HTTP/2 API, with token-based authentication. */

@@ -10,6 +10,7 @@ import { spawnExpo, stopChild } from '@/dev/stack/childProcess';
 import { LOOPBACK_ACCESS } from '@/dev/stack/networkAccess';
 import { runStack, type Stack } from '@/dev/stack/runStack';
 import { startBackend } from '@/dev/stack/startBackend';
+import { resolveSpeechModel } from '@/scripts/speech/model/resolveSpeechModel';
 
 import { APP_URL, TEST_MEDIA_DIRECTORY } from './testStack';
 
@@ -41,7 +42,7 @@ runStack(async (stack) => {
     startBackend(stack, {
       network: LOOPBACK_ACCESS,
       mediaDirectory: TEST_MEDIA_DIRECTORY,
-      speechModelDirectory: process.env.SPEECH_MODEL_DIRECTORY,
+      speechModelDirectory: process.env.SPEECH_MODEL_DIRECTORY && (await resolveSpeechModel()),
     }),
   ]);
   // Playwright takes a response from the app to mean that the whole stack is ready.

@@ -7,7 +7,7 @@ import type { SubscriptionStatus } from '@/domain/subscription/subscription';
 import type { VerifiedPurchase } from '../PurchaseVerifier';
 
 /** The `status` values of the App Store Server API. */
-export const APP_STORE_STATUS = { active: 1, expired: 2, billingRetry: 3, gracePeriod: 4, revoked: 5 };
+const APP_STORE_STATUS = { active: 1, expired: 2, billingRetry: 3, gracePeriod: 4, revoked: 5 };
 
 /** The fields of a JWSTransactionDecodedPayload that decide access. */
 export const transactionSchema = z.object({
@@ -20,7 +20,7 @@ export const transactionSchema = z.object({
   offerDiscountType: z.string().optional(),
   appAccountToken: z.string().optional(),
 });
-export type Transaction = z.infer<typeof transactionSchema>;
+type Transaction = z.infer<typeof transactionSchema>;
 
 /** The fields of a JWSRenewalInfoDecodedPayload that decide access. */
 export const renewalInfoSchema = z.object({ autoRenewStatus: z.number(), signedDate: z.number() });

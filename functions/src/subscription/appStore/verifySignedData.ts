@@ -9,8 +9,8 @@ import { z } from 'zod';
 import { AppError } from '@/domain/AppError';
 
 /** Apple's root also certifies developers' keys. Only the App Store's certificates carry these extensions. */
-export const APP_STORE_LEAF_OID = '1.2.840.113635.100.6.11.1';
-export const APP_STORE_INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
+const APP_STORE_LEAF_OID = '1.2.840.113635.100.6.11.1';
+const APP_STORE_INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
 
 const certificateSchema = z
   .string()
