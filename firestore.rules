@@ -164,8 +164,9 @@ service cloud.firestore {
     }
 
     match /users/{uid}/pushTokens/{deviceId} {
+      // announcedMonth, which records the monthly push, is the server's.
       function isValidPushToken(pushToken) {
-        return hasOnlyFields(['token', 'platform', 'updatedAt'])
+        return changesOnlyFields(['token', 'platform', 'updatedAt'])
           && isText(pushToken.token, 1024)
           && pushToken.token.matches('[A-Za-z0-9_:.-]+')
           && pushToken.platform in ['ios', 'android'];
