@@ -30,6 +30,7 @@ function printSummary(host: string): void {
 Moonread is running. Ctrl-C stops it.
 
   App                     http://${host}:${DEV_PORTS.app}
+  Back office             http://localhost:${DEV_PORTS.backOffice}
   Developer panel         F2 in the browser, or the developer menu on a phone
 
 Test logins, all with the password ${TEST_PASSWORD}:
@@ -51,12 +52,19 @@ runStack(async (stack) => {
     speechModelDirectory: await findSpeechModel(),
   });
 
-  const hostOption = isLanEnabled ? '--lan' : '--localhost';
-  const appServer = spawnExpo(['start', 'dev', hostOption, '--port', String(DEV_PORTS.app)]);
-  stack.addStop(() => stopChild(appServer));
-  stack.stopAfter(once(appServer, 'exit'));
+  const servers = [
+    spawnExpo(['start', 'dev', isLanEnabled ? '--lan' : '--localhost', '--port', String(DEV_PORTS.app)]),
+    // The terminal's keys and messages belong to the app's server.
+    spawnExpo(['start', 'dev/backOffice', '--localhost', '--port', String(DEV_PORTS.backOffice)], {
+      stdio: ['ignore', 'ignore', 'inherit'],
+    }),
+  ];
+  for (const server of servers) {
+    stack.addStop(() => stopChild(server));
+    stack.stopAfter(once(server, 'exit'));
+  }
 
   const host = isLanEnabled ? network.publicHost : 'localhost';
-  await waitOn({ resources: [`tcp:${host}:${DEV_PORTS.app}`] });
+  await waitOn({ resources: [`tcp:${host}:${DEV_PORTS.app}`, `tcp:localhost:${DEV_PORTS.backOffice}`] });
   printSummary(host);
 });

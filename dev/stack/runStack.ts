@@ -3,8 +3,8 @@ import type { Stop } from './childProcess';
 export interface Stack {
   /** Registers a part to stop when the stack does. Parts stop in reverse order. */
   addStop(stop: Stop): void;
-  /** Stops the whole stack once `exited` settles. */
-  stopAfter(exited: Promise<unknown>): void;
+  /** Stops the whole stack, with the part's exit code, once the part's `exit` event has come. */
+  stopAfter(exited: Promise<unknown[]>): void;
 }
 
 /** Runs `start`, then keeps its parts running until a signal, a failure or the exit of one of them. */
@@ -34,6 +34,6 @@ export function runStack(start: (stack: Stack) => Promise<void>): void {
       if (isStopping) void stop();
       else stops.push(stop);
     },
-    stopAfter: (exited) => void exited.then(() => stopAll(0), handleFailure),
+    stopAfter: (exited) => void exited.then(([exitCode]) => stopAll(Number(exitCode)), handleFailure),
   }).catch(handleFailure);
 }

@@ -23,7 +23,7 @@ export interface EmulatorOptions {
 export interface Emulators {
   /** Rejects with the CLI's output if it exits first. */
   ready: Promise<void>;
-  exited: Promise<unknown>;
+  exited: Promise<unknown[]>;
   stop: Stop;
 }
 

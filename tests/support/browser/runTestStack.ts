@@ -23,6 +23,11 @@ async function exportWebApp(stack: Stack, projectDirectory: string): Promise<voi
   if (exitCode !== 0) throw new Error(`The export of ${projectDirectory} exited with code ${exitCode}.`);
 }
 
+async function exportWebApps(stack: Stack): Promise<void> {
+  await exportWebApp(stack, 'dev');
+  if (!process.env.SKIP_BACK_OFFICE) await exportWebApp(stack, 'dev/backOffice');
+}
+
 async function serveWebApp(projectDirectory: string, port: number): Promise<void> {
   const root = path.resolve(projectDirectory, 'dist');
   const server = express()
@@ -38,13 +43,14 @@ runStack(async (stack) => {
   rmSync(TEST_MEDIA_DIRECTORY, { recursive: true, force: true });
 
   await Promise.all([
-    exportWebApp(stack, 'dev'),
+    exportWebApps(stack),
     startBackend(stack, {
       network: LOOPBACK_ACCESS,
       mediaDirectory: TEST_MEDIA_DIRECTORY,
       speechModelDirectory: process.env.SPEECH_MODEL_DIRECTORY && (await resolveSpeechModel()),
     }),
   ]);
+  await serveWebApp('dev/backOffice', DEV_PORTS.backOffice);
   // Playwright takes a response from the app to mean that the whole stack is ready.
   await serveWebApp('dev', DEV_PORTS.app);
   console.log(`The test stack is running at ${APP_URL}.`);
