@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 
 import { Notice, Screen, Stack } from '@/components/ui';
 import { useDictionary } from '@/hooks/useDictionary';
@@ -21,6 +22,7 @@ export function ContentEditor({ content, onClose }: { content: OpenedContent; on
   const editor = useContentEditor(content, onClose);
   const { findings, preview, runningAction } = editor;
   const bodyRef = useRef<HTMLDivElement>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const hasProblems = findings.problems.length > 0;
 
   useEffect(() => {
@@ -28,8 +30,13 @@ export function ContentEditor({ content, onClose }: { content: OpenedContent; on
     bodyRef.current?.querySelector('[role="alert"]')?.scrollIntoView({ block: 'center' });
   }, [runningAction, hasProblems]);
 
+  useEffect(() => {
+    if (preview) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [preview]);
+
   return (
     <Screen
+      scrollRef={scrollRef}
       title={item?.title ?? kind.label[language]}
       subtitle={preview ? strings.preview : strings.edit}
       width="wide"

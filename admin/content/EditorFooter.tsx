@@ -20,7 +20,7 @@ export function EditorFooter({ editor, item }: { editor: ContentEditorState; ite
 
   return (
     <Row wrap justify="flex-end">
-      <Stack gap="none" aria-live="polite" style={{ flexGrow: 1, flexBasis: 160 }}>
+      <Stack gap="none" aria-live="polite" style={{ flexGrow: 1, flexShrink: 1 }}>
         {problemCount > 0 && (
           <Text variant="secondary" font="bold" color="error">
             {strings.fixProblems(problemCount)}
@@ -34,17 +34,19 @@ export function EditorFooter({ editor, item }: { editor: ContentEditorState; ite
       {item && item.status !== 'withdrawn' && (
         <Button variant="text" size="small" {...getActionProps('withdraw')} />
       )}
-      {editor.preview ? (
-        <Button
-          variant="secondary"
-          icon="create-outline"
-          label={strings.edit}
-          onPress={editor.closePreview}
-        />
-      ) : (
-        <Button variant="secondary" icon="eye-outline" {...getActionProps('preview')} />
-      )}
-      <Button icon="cloud-upload-outline" {...getActionProps('publish')} />
+      <Row>
+        {editor.preview ? (
+          <Button
+            variant="secondary"
+            icon="create-outline"
+            label={strings.edit}
+            onPress={editor.closePreview}
+          />
+        ) : (
+          <Button variant="secondary" icon="eye-outline" {...getActionProps('preview')} />
+        )}
+        <Button icon="cloud-upload-outline" {...getActionProps('publish')} />
+      </Row>
     </Row>
   );
 }

@@ -33,6 +33,8 @@ export function useContentEditor(content: OpenedContent, onClose: () => void) {
   const { findings, showProblems, checkContent } = useContentCheck(form, content);
   const { publish, withdraw } = usePublishing(form, content, showProblems);
   const [preview, setPreview] = useState<BuiltContent | null>(null);
+  // Problems are shown in the form, so they close the preview.
+  if (preview && findings.problems.length > 0) setPreview(null);
   const [runningAction, setRunningAction] = useState<ActionName | null>(null);
   const [isFinished, setIsFinished] = useState(false);
 
@@ -72,7 +74,7 @@ export function useContentEditor(content: OpenedContent, onClose: () => void) {
     isUploading,
     draftStatus,
     findings,
-    preview: findings.problems.length === 0 ? preview : null,
+    preview,
     closePreview: () => setPreview(null),
     runningAction,
     runAction,

@@ -95,7 +95,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.sm,
+    paddingHorizontal: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.option,

@@ -1,4 +1,7 @@
-import { Chip, Row, SwitchRow } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, Icon, Row, SwitchRow } from '@/components/ui';
+import { spacing } from '@/constants/layout';
 import { getOptionLetter } from '@/domain/exams/exam';
 import { useDictionary } from '@/hooks/useDictionary';
 
@@ -15,22 +18,27 @@ export function SelectField({ name, options, ...labels }: FieldProps & { options
   const style = useControlStyle(error !== undefined);
   return (
     <FieldFrame {...labels} error={error}>
-      <select
-        aria-label={labels.label}
-        aria-invalid={error !== undefined}
-        style={style}
-        value={value in options ? value : ''}
-        onChange={(event) => setValue(event.target.value)}
-      >
-        <option value="" disabled>
-          {strings.choose}
-        </option>
-        {Object.entries(options).map(([optionValue, optionLabel]) => (
-          <option key={optionValue} value={optionValue}>
-            {optionLabel}
+      <View style={styles.selectFrame}>
+        <select
+          aria-label={labels.label}
+          aria-invalid={error !== undefined}
+          style={{ ...style, appearance: 'none', paddingRight: spacing.xxl }}
+          value={value in options ? value : ''}
+          onChange={(event) => setValue(event.target.value)}
+        >
+          <option value="" disabled>
+            {strings.choose}
           </option>
-        ))}
-      </select>
+          {Object.entries(options).map(([optionValue, optionLabel]) => (
+            <option key={optionValue} value={optionValue}>
+              {optionLabel}
+            </option>
+          ))}
+        </select>
+        <View style={styles.chevron}>
+          <Icon name="chevron-down" size={18} color="mutedText" />
+        </View>
+      </View>
     </FieldFrame>
   );
 }
@@ -86,3 +94,8 @@ export function AnswerPicker({ label, optionTexts, selectedIndexes, error, onPre
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  selectFrame: { justifyContent: 'center' },
+  chevron: { position: 'absolute', right: spacing.md, pointerEvents: 'none' },
+});

@@ -11,7 +11,7 @@ export function useControlStyle(isInvalid: boolean): CSSProperties {
     boxSizing: 'border-box',
     width: '100%',
     height: sizes.button,
-    paddingInline: spacing.md,
+    paddingInline: spacing.lg,
     border: isInvalid ? `2px solid ${colors.error}` : `1px solid ${colors.border}`,
     borderRadius: radii.option,
     outlineColor: colors.accent,

@@ -9,11 +9,16 @@ import { readContentDirectory } from '@/functions/src/content/directory/readCont
 
 function printItem(name: string, outcome: string, missingWords: string[]): void {
   console.log(`${outcome.padEnd(10)} ${name}`);
-  if (missingWords.length > 0) console.log(`${''.padEnd(10)} No meaning in the glossary: ${missingWords.join(', ')}`);
+  if (missingWords.length > 0)
+    console.log(`${''.padEnd(10)} No meaning in the glossary: ${missingWords.join(', ')}`);
 }
 
 /** Publishes `contentDirectory`, or only validates it if `isCheckOnly`, and prints each item's outcome. */
-export async function runPublishCommand(contentDirectory: string, isCheckOnly: boolean, dependencies: PublishingDependencies): Promise<void> {
+export async function runPublishCommand(
+  contentDirectory: string,
+  isCheckOnly: boolean,
+  dependencies: PublishingDependencies,
+): Promise<void> {
   // npm runs a script in the repository root, and INIT_CWD is where the command was typed.
   const directory = await readContentDirectory(path.resolve(process.env.INIT_CWD ?? '.', contentDirectory));
   if (isCheckOnly) {
@@ -22,7 +27,10 @@ export async function runPublishCommand(contentDirectory: string, isCheckOnly: b
     }
     return;
   }
-  for (const { kind, contentId, outcome, missingWords } of await publishContentDirectory(directory, dependencies)) {
+  for (const { kind, contentId, outcome, missingWords } of await publishContentDirectory(
+    directory,
+    dependencies,
+  )) {
     printItem(`${kind}/${contentId}`, outcome, missingWords);
   }
 }

@@ -2,6 +2,7 @@ import { useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Button, IconButton, Row } from '@/components/ui';
+import { spacing } from '@/constants/layout';
 import { getOptionLetter } from '@/domain/exams/exam';
 import { useDictionary } from '@/hooks/useDictionary';
 
@@ -41,7 +42,7 @@ export function OptionListField({ name, label, itemName, onRemove }: OptionListF
         const optionName = `${itemName} ${getOptionLetter(index)}`;
         return (
           <FieldScopeContext key={id} value={[...path, index]}>
-            <Row align="flex-end" role="group" aria-label={optionName}>
+            <Row align="flex-end" role="group" aria-label={optionName} style={{ marginBottom: spacing.sm }}>
               <View style={{ flex: 1 }}>
                 <FieldRow>
                   <StringField name="text" label={optionName} />
