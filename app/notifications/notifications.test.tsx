@@ -8,8 +8,7 @@ import { createTestServices } from '@/tests/support/createTestServices';
 import { createIssue } from '@/tests/support/magazineFixtures';
 import { renderApp, setAppState } from '@/tests/support/renderApp';
 
-const { notificationCenter } =
-  jest.requireMock<typeof import('@/__mocks__/expo-notifications')>('expo-notifications');
+const { notificationCenter }: typeof import('@/__mocks__/expo-notifications') = require('expo-notifications');
 
 const GRANTED = { granted: true, canAskAgain: true };
 const UNDETERMINED = { granted: false, canAskAgain: true };
