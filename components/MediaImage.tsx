@@ -13,7 +13,8 @@ export function MediaImage({ mediaKey, alt = '', ...imageProps }: MediaImageProp
   return (
     <Image
       source={uri ? { uri, cacheKey: mediaKey } : undefined}
-      alt={alt}
+      accessibilityLabel={alt}
+      accessible={alt !== ''}
       recyclingKey={mediaKey}
       cachePolicy="memory-disk"
       contentFit="cover"
