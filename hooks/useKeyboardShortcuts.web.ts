@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 export const HAS_KEYBOARD_SHORTCUTS = true;
 
@@ -15,17 +15,27 @@ function isMeantForAnotherControl(event: KeyboardEvent): boolean {
  */
 export function useKeyboardShortcuts(handlersByCode: Record<string, () => void>): void {
   const isFocused = useIsFocused();
+  const isFocusFromTab = useRef(false);
+
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    if (event.code === 'Tab') isFocusFromTab.current = true;
     const handler = handlersByCode[event.code];
-    if (!handler || isMeantForAnotherControl(event)) return;
+    // Space presses a control that was reached with Tab, but not one that was merely clicked last.
+    const isPress = event.code === 'Space' && isFocusFromTab.current;
+    if (!handler || isPress || isMeantForAnotherControl(event)) return;
+    if (!isFocusFromTab.current && event.target instanceof HTMLElement) event.target.blur();
     event.preventDefault();
-    handler();
+    event.stopPropagation();
+    if (!event.repeat) handler();
   });
 
   useEffect(() => {
     if (!isFocused) return;
-    const listener = (event: KeyboardEvent) => handleKeyDown(event);
-    document.addEventListener('keydown', listener);
-    return () => document.removeEventListener('keydown', listener);
+    const controller = new AbortController();
+    // A focused Pressable stops Space from bubbling, so the listeners capture.
+    const options = { capture: true, signal: controller.signal };
+    document.addEventListener('keydown', (event) => handleKeyDown(event), options);
+    document.addEventListener('pointerdown', () => (isFocusFromTab.current = false), options);
+    return () => controller.abort();
   }, [isFocused]);
 }
