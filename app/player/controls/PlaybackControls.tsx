@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Row, SegmentedControl } from '@/components/ui';
 import { playerDictionary } from '@/constants/i18n/player';
-import { spacing } from '@/constants/layout';
+import { sizes, spacing } from '@/constants/layout';
 import { useDictionary } from '@/hooks/useDictionary';
 import { usePreference } from '@/hooks/usePreference';
 
@@ -19,7 +19,7 @@ const SPEED_OPTIONS = ([0.5, 0.75, 1, 1.25, 1.5] as const).map((value) => ({
   label: formatSpeed(value),
 }));
 
-export function PlaybackControls() {
+export function PlaybackControls({ isSingleRow = false }: { isSingleRow?: boolean }) {
   const strings = useDictionary(playerDictionary);
   const { stepCue, togglePlay } = usePlayer().store.getState();
   const isRunning = usePlayback(selectIsRunning);
@@ -42,7 +42,7 @@ export function PlaybackControls() {
           />
         </View>
       )}
-      <SeekBar />
+      {!isSingleRow && <SeekBar />}
       <Row gap="none" justify="space-between">
         <SettingButton
           text={strings.subtitleModeAbbreviations[subtitleMode]}
@@ -57,7 +57,7 @@ export function PlaybackControls() {
         />
         <IconButton
           variant="filled"
-          size={60}
+          size={isSingleRow ? sizes.touchTarget : 60}
           icon={isRunning ? 'pause' : 'play'}
           label={isRunning ? strings.pause : strings.play}
           onPress={togglePlay}
@@ -68,6 +68,11 @@ export function PlaybackControls() {
           label={strings.nextSentence}
           onPress={() => stepCue(1)}
         />
+        {isSingleRow && (
+          <View style={styles.inlineSeekBar}>
+            <SeekBar />
+          </View>
+        )}
         <SettingButton
           text={formatSpeed(speed)}
           label={strings.speed(formatSpeed(speed))}
@@ -79,4 +84,7 @@ export function PlaybackControls() {
   );
 }
 
-const styles = StyleSheet.create({ speedOptions: { paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  speedOptions: { paddingTop: spacing.md },
+  inlineSeekBar: { flex: 1, paddingHorizontal: spacing.sm },
+});

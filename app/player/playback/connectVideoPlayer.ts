@@ -27,11 +27,7 @@ export function connectVideoPlayer(player: VideoPlayer, store: PlaybackStore): (
       // Android reports "idle" at the end of the video, which is no reason to show a spinner.
       if (status !== 'idle') store.setState({ status: status === 'readyToPlay' ? 'ready' : status });
     }),
-    player.addListener('playingChange', ({ isPlaying }) => {
-      // A stop while the video is ready is a pause from outside: the lock screen, headphones or a call.
-      const { shouldPlay, status } = store.getState();
-      store.setState({ isPlaying, shouldPlay: isPlaying || (shouldPlay && status !== 'ready') });
-    }),
+    player.addListener('playingChange', ({ isPlaying }) => store.getState().reportPlaying(isPlaying)),
     player.addListener('timeUpdate', ({ currentTime }) => {
       const { status, reportPosition } = store.getState();
       if (status === 'ready') reportPosition(currentTime);

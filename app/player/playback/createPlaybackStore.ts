@@ -29,6 +29,7 @@ export interface PlaybackState {
   toggleLoop: () => void;
   setSpeed: (speed: number) => void;
   reportPosition: (reportedSec: number) => void;
+  reportPlaying: (isPlaying: boolean) => void;
   reportEnd: () => void;
 }
 
@@ -114,12 +115,24 @@ export function createPlaybackStore(cues: PairedCue[], durationSec: number): Pla
     },
 
     reportPosition(reportedSec) {
-      const { loopIndex, playhead: previousPlayhead, seekTo } = get();
+      const { hasEnded, loopIndex, playhead: previousPlayhead, seekTo } = get();
       const playhead = advancePlayhead(previousPlayhead, reportedSec);
-      if (playhead === previousPlayhead) return;
+      if (hasEnded || playhead === previousPlayhead) return;
       set({ playhead });
       const restartSec = loopIndex === null ? null : getLoopRestartSec(cues, loopIndex, playhead.positionSec);
       if (restartSec !== null) seekTo(restartSec);
+    },
+
+    reportPlaying(isPlaying) {
+      // The lock screen, headphones and phone calls also start and stop the player.
+      const { player, shouldPlay, speed, status } = get();
+      if (isPlaying) {
+        set({ isPlaying, shouldPlay: true, hasEnded: false });
+        if (player && player.playbackRate !== speed) player.playbackRate = speed;
+      } else {
+        // Only a stop while the video is ready is a pause; any other is buffering or a failure.
+        set({ isPlaying, shouldPlay: shouldPlay && status !== 'ready' });
+      }
     },
 
     reportEnd() {

@@ -55,7 +55,8 @@ export function useVideoSource() {
   function getFailure(): PlaybackFailure | null {
     if (status === 'ready') return null;
     if (urlError) return getErrorCode(urlError) === 'offline' ? 'offline' : 'failed';
-    if (status === 'error' && !isOnline) return 'offline';
+    if (status === 'loading') return null;
+    if (!isOnline) return 'offline';
     return hasFailed ? 'failed' : null;
   }
 

@@ -11,10 +11,14 @@ import { usePlayback } from '../PlayerContext';
 
 /** The system's largest text would cover the picture; the transcript shows the same text at any size. */
 const MAX_FONT_SCALE = 1.3;
+/** About 13 points on an upright phone. */
+const FONT_SIZE_PER_WIDTH = 0.034;
+const MIN_FONT_SIZE = 12;
+const MAX_FONT_SIZE = 19;
 
 export function Captions() {
   const styles = useStyles();
-  const { isMedium } = useLayout();
+  const { width } = useLayout();
   const [mode] = usePreference('subtitleMode');
   const cue = usePlayback(({ cues, playhead }) => findVisibleCue(cues, playhead.positionSec));
   const english = mode === 'en' || mode === 'both' ? cue?.en : undefined;
@@ -22,8 +26,8 @@ export function Captions() {
   if (!english && !chinese) return null;
 
   const textProps = {
-    size: isMedium ? 20 : 14,
-    variant: 'label',
+    size: Math.min(Math.max(width * FONT_SIZE_PER_WIDTH, MIN_FONT_SIZE), MAX_FONT_SIZE),
+    variant: 'heading',
     font: 'regular',
     align: 'center',
     maxFontSizeMultiplier: MAX_FONT_SCALE,

@@ -35,7 +35,12 @@ export function EndCard() {
     const openNextLesson = () =>
       navigation.dispatch(StackActions.replace('Lesson', { lessonId: nextLesson.id }));
     return (
-      <StageMessage overline={strings.upNext} title={nextLesson.title} message={nextLesson.titleZh}>
+      <StageMessage
+        posterKey={nextLesson.thumbnailKey}
+        overline={strings.upNext}
+        title={nextLesson.title}
+        message={nextLesson.titleZh}
+      >
         {replayButton}
         <Button size="small" icon="play" label={strings.playNextLesson} onPress={openNextLesson} />
       </StageMessage>

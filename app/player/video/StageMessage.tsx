@@ -6,7 +6,12 @@ import { sizes, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useLayout } from '@/hooks/useLayout';
 
+import { usePlayer } from '../PlayerContext';
+import { Poster } from './Poster';
+
 interface StageMessageProps {
+  /** The thumbnail behind the message. Defaults to the current video's. */
+  posterKey?: string;
   overline?: string;
   title: string;
   message?: string;
@@ -15,38 +20,42 @@ interface StageMessageProps {
 }
 
 /** A message that covers the video. It scrolls if large text does not fit. */
-export function StageMessage({ overline, title, message, children }: StageMessageProps) {
+export function StageMessage({ posterKey, overline, title, message, children }: StageMessageProps) {
   const styles = useStyles();
   const { isMedium } = useLayout();
+  const { video } = usePlayer();
   useAnnouncement(title);
   return (
-    <ScrollView style={[StyleSheet.absoluteFill, styles.scrim]} contentContainerStyle={styles.content}>
-      <Stack role="status" gap="none" align="center" style={styles.text}>
-        {overline && (
-          <Text variant="caption" font="bold" color="onMediaSecondary">
-            {overline}
+    <>
+      <Poster mediaKey={posterKey ?? video.thumbnailKey} />
+      <ScrollView style={[StyleSheet.absoluteFill, styles.scrim]} contentContainerStyle={styles.content}>
+        <Stack role="status" gap="none" align="center" style={styles.text}>
+          {overline && (
+            <Text variant="caption" font="bold" color="onMediaSecondary">
+              {overline}
+            </Text>
+          )}
+          <Text
+            role="heading"
+            aria-level={2}
+            variant={isMedium ? 'title' : 'subheading'}
+            font="display"
+            color="onMedia"
+            align="center"
+          >
+            {title}
           </Text>
-        )}
-        <Text
-          role="heading"
-          aria-level={2}
-          variant={isMedium ? 'title' : 'subheading'}
-          font="display"
-          color="onMedia"
-          align="center"
-        >
-          {title}
-        </Text>
-        {message && (
-          <Text variant="secondary" color="onMedia" align="center">
-            {message}
-          </Text>
-        )}
-      </Stack>
-      <Row wrap justify="center">
-        {children}
-      </Row>
-    </ScrollView>
+          {message && (
+            <Text variant="secondary" color="onMedia" align="center">
+              {message}
+            </Text>
+          )}
+        </Stack>
+        <Row wrap justify="center">
+          {children}
+        </Row>
+      </ScrollView>
+    </>
   );
 }
 

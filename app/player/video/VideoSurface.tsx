@@ -4,12 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import { connectVideoPlayer, startTimeUpdates } from '../playback/connectVideoPlayer';
 import { usePlayer } from '../PlayerContext';
+import { Poster } from './Poster';
 
 /** Plays `url` from the position in the playback store. Give it a new key to load another URL. */
 export function VideoSurface({ url }: { url: string }) {
   const { video, store } = usePlayer();
   const [source] = useState({ uri: url, metadata: { title: video.title, artist: 'Moonread' } });
   const player = useVideoPlayer(source);
+  const [hasFrame, setHasFrame] = useState(false);
 
   // A layout effect is cleaned up before useVideoPlayer releases the player, which then throws when used.
   useLayoutEffect(() => startTimeUpdates(player), [player]);
@@ -17,16 +19,21 @@ export function VideoSurface({ url }: { url: string }) {
   useEffect(() => connectVideoPlayer(player, store), [player, store]);
 
   return (
-    <VideoView
-      player={player}
-      nativeControls={false}
-      contentFit="contain"
-      playsInline
-      allowsVideoFrameAnalysis={false}
-      // Android's default SurfaceView ignores rounded corners and screen transitions.
-      surfaceType="textureView"
-      style={styles.video}
-    />
+    <>
+      {' '}
+      <VideoView
+        player={player}
+        nativeControls={false}
+        contentFit="contain"
+        playsInline
+        allowsVideoFrameAnalysis={false}
+        // Android's default SurfaceView ignores rounded corners and screen transitions.
+        surfaceType="textureView"
+        onFirstFrameRender={() => setHasFrame(true)}
+        style={styles.video}
+      />
+      {!hasFrame && <Poster mediaKey={video.thumbnailKey} />}
+    </>
   );
 }
 
