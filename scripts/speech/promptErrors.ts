@@ -1,4 +1,3 @@
-import { phoneSchema } from '@/domain/speaking/phone';
 import { normalizeWord, type PromptWord } from '@/functions/src/speaking/engine/lexicon/parsePrompt';
 
 import type { Clip } from './corpus';
@@ -10,9 +9,6 @@ export interface ChangedPrompt {
   prompt: PromptWord[];
   wordIndex: number;
 }
-
-const VOWELS = phoneSchema.options.filter((phone) => /^[AEIOU]/.test(phone));
-const CONSONANTS = phoneSchema.options.filter((phone) => !VOWELS.includes(phone));
 
 export function isKnownWord(word: PromptWord): boolean {
   return word.pronunciations.length > 0;
@@ -44,19 +40,4 @@ export function substituteWord(clip: Clip, clips: readonly Clip[], random: Rando
 export function insertWord(clip: Clip, clips: readonly Clip[], random: Random): ChangedPrompt {
   const wordIndex = random.pickIndex(clip.prompt.length + 1);
   return { prompt: clip.prompt.toSpliced(wordIndex, 0, pickOtherWord(clip, clips, random)), wordIndex };
-}
-
-/** Simulates a speaker who said another vowel, or another consonant, in one position of `word`. */
-export function substitutePhone(word: PromptWord, random: Random): { word: PromptWord; phoneIndex: number } {
-  const pronunciation = random.pickItem(word.pronunciations);
-  const phoneIndex = random.pickIndex(pronunciation.length);
-  const acceptedPhones = word.pronunciations.map((variant) => variant[phoneIndex]?.phone);
-  const changedPronunciation = pronunciation.map(({ phone, stress }, index) => {
-    if (index !== phoneIndex) return { phone, stress };
-    const candidates = (stress === null ? CONSONANTS : VOWELS).filter(
-      (other) => !acceptedPhones.includes(other),
-    );
-    return { phone: random.pickItem(candidates), stress };
-  });
-  return { word: { ...word, pronunciations: [changedPronunciation] }, phoneIndex };
 }

@@ -8,13 +8,13 @@ import {
 import { isScorable } from '@/functions/src/speaking/engine/scoring/rateUtterance';
 
 import type { Clip } from '../corpus';
+import { PHONE_ERROR_KINDS, simulatePhoneError } from '../phoneErrors';
 import {
   type ChangedPrompt,
   findPerfectWordIndices,
   insertWord,
   isKnownWord,
   pickOtherClip,
-  substitutePhone,
   substituteWord,
 } from '../promptErrors';
 import type { Random } from '../random';
@@ -83,9 +83,11 @@ function labelWordError(clip: Clip, { prompt, wordIndex }: ChangedPrompt, rating
 function labelPhoneErrors(clip: Clip, random: Random): LabeledUtterance {
   const parity = random.pickIndex(2);
   const changedIndices = findPerfectWordIndices(clip).filter((index) => index % 2 === parity);
-  const changes = clip.prompt.map((word, index) =>
-    changedIndices.includes(index) ? substitutePhone(word, random) : { word, phoneIndex: null },
-  );
+  const changes = clip.prompt.map((word, index) => {
+    const kind = random.pickItem(PHONE_ERROR_KINDS);
+    const error = changedIndices.includes(index) ? simulatePhoneError(word, kind, random) : null;
+    return error ?? { word, phoneIndex: null };
+  });
   const phoneTargets = changes
     .filter(({ word }) => isKnownWord(word))
     .map(({ word, phoneIndex }) =>

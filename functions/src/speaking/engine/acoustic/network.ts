@@ -16,6 +16,8 @@ const BYPASS_SCALE = 0.75;
 /** The input frames that the convolutions consume before the first output frame and after the last. */
 const LEFT_CONTEXT = 24;
 const RIGHT_CONTEXT = 12;
+/** WASM memory never shrinks, so a long recording is evaluated in chunks. The result is the same. */
+const CHUNK_FRAME_COUNT = 300 * SUBSAMPLING_FACTOR;
 
 export type Network = ReturnType<typeof readNetwork>;
 type Block = ReturnType<typeof readBlock>;
@@ -48,21 +50,31 @@ export function readNetwork(reader: KaldiReader) {
 /** Returns [frame, pdf] posteriors, one frame for every SUBSAMPLING_FACTOR frames of `mfcc`. */
 export function computePdfPosteriors(network: Network, mfcc: tf.Tensor2D, ivector: number[]): tf.Tensor2D {
   return tf.tidy(() => {
-    const fullRateFrames = network.fullRateBlocks.reduce(applyBlock, applyInputLayer(network, mfcc, ivector));
+    const frameCount = mfcc.shape[0];
+    const input = createInput(network, mfcc, ivector);
+    const chunks = [];
+    for (let start = 0; start < frameCount; start += CHUNK_FRAME_COUNT) {
+      const inputFrameCount = LEFT_CONTEXT + Math.min(CHUNK_FRAME_COUNT, frameCount - start) + RIGHT_CONTEXT;
+      chunks.push(applyLayers(network, tf.slice(input, start, inputFrameCount)));
+    }
+    return tf.concat(chunks);
+  });
+}
+
+function createInput(network: Network, mfcc: tf.Tensor2D, ivector: number[]): tf.Tensor2D {
+  const paddedMfcc = padFrames(mfcc, LEFT_CONTEXT, RIGHT_CONTEXT);
+  const deltas = applyBatchNorm(appendDeltas(paddedMfcc), network.deltaNorm);
+  return tf.concat([deltas, tf.tile(tf.tensor2d([ivector]), [deltas.shape[0], 1])], 1);
+}
+
+function applyLayers(network: Network, input: tf.Tensor2D): tf.Tensor2D {
+  return tf.tidy(() => {
+    const hidden = applyBatchNorm(applyConvolution(input, network.input, 'relu'), network.inputNorm);
+    const fullRateFrames = network.fullRateBlocks.reduce(applyBlock, hidden);
     const keptIndices = tf.range(0, fullRateFrames.shape[0], SUBSAMPLING_FACTOR, 'int32');
     const frames = network.subsampledBlocks.reduce(applyBlock, tf.gather(fullRateFrames, keptIndices));
     return tf.softmax(applyHead(network, frames));
   });
-}
-
-function applyInputLayer(network: Network, mfcc: tf.Tensor2D, ivector: number[]): tf.Tensor2D {
-  const deltas = applyBatchNorm(
-    appendDeltas(padFrames(mfcc, LEFT_CONTEXT, RIGHT_CONTEXT)),
-    network.deltaNorm,
-  );
-  const ivectors = tf.tile(tf.tensor2d([ivector]), [deltas.shape[0], 1]);
-  const input = tf.concat([deltas, ivectors], 1);
-  return applyBatchNorm(applyConvolution(input, network.input, 'relu'), network.inputNorm);
 }
 
 function applyBlock(frames: tf.Tensor2D, { bottleneck, expansion, norm }: Block): tf.Tensor2D {

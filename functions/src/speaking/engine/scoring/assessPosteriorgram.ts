@@ -1,19 +1,23 @@
-import { type Assessment, PASSING_SCORE } from '@/domain/speaking/assessment';
+import type { Assessment } from '@/domain/speaking/assessment';
 
 import { type Alignment, alignPrompt } from '../alignment/alignPrompt';
 import type { PromptWord } from '../lexicon/parsePrompt';
 import type { Posteriorgram } from '../Posteriorgram';
 import type { AssessmentResult, ReplyResult } from '../SpeechEngine';
-import { computeFraction, computeMean, findMaxIndex } from '../statistics';
+import { computeFraction, findMaxIndex } from '../statistics';
 import { convertToScore, SENTENCE_RATING_RANGE } from './calibration';
 import { countSpeechFrames, type MeasuredUtterance, measureUtterance } from './measurements';
+import { measureMinimalPairs } from './minimalPairs';
 import { isScorable, type RatedUtterance, rateUtterance } from './rateUtterance';
 import type { ScoringModel } from './ScoringModel';
 import { createUnscoredWordAssessment, createWordAssessment } from './wordAssessment';
+import { applyWordModeRules } from './wordMode';
 
 /** The shortest words last about 150 ms; silence and noise yield fewer speech frames than that. */
 const MIN_SPEECH_FRAME_COUNT = 5;
-const MIN_MATCH_RATING = 0.45;
+const MIN_SENTENCE_MATCH_RATING = 0.45;
+/** Lower, because one wrong phone is much of a word, and the learner should be told which it was. */
+const MIN_WORD_MATCH_RATING = 0.2;
 
 export function hasSpeech(posteriorgram: Posteriorgram): boolean {
   return countSpeechFrames(posteriorgram) >= MIN_SPEECH_FRAME_COUNT;
@@ -24,7 +28,7 @@ export function scoreSentence(
   prompt: readonly PromptWord[],
   model: ScoringModel,
 ): AssessmentResult {
-  return scoreAlignment(posteriorgram, alignPrompt(posteriorgram, prompt), model);
+  return scoreAlignment(posteriorgram, alignPrompt(posteriorgram, prompt), model, MIN_SENTENCE_MATCH_RATING);
 }
 
 /** Scores the reply whose alignment is the most probable. */
@@ -35,42 +39,37 @@ export function scoreReply(
 ): ReplyResult {
   const alignments = replies.map((reply) => alignPrompt(posteriorgram, reply));
   const replyIndex = findMaxIndex(alignments.map((alignment) => alignment.logScore));
-  const result = scoreAlignment(posteriorgram, alignments[replyIndex] as Alignment, model);
+  const result = scoreAlignment(
+    posteriorgram,
+    alignments[replyIndex] as Alignment,
+    model,
+    MIN_SENTENCE_MATCH_RATING,
+  );
   return result.status === 'scored' ? { ...result, replyIndex } : result;
 }
 
-/** Caps each word's score at that of its worst phone, because one wrong phone can make another word. */
 export function scoreWord(
   posteriorgram: Posteriorgram,
   prompt: readonly PromptWord[],
   model: ScoringModel,
 ): AssessmentResult {
-  const result = scoreSentence(posteriorgram, prompt, model);
+  const alignment = alignPrompt(posteriorgram, prompt);
+  const result = scoreAlignment(posteriorgram, alignment, model, MIN_WORD_MATCH_RATING);
   if (result.status === 'rejected') return result;
-
-  const words = result.assessment.words.map((word) => {
-    if (word.score === null) return word;
-    const score = Math.min(word.score, ...word.phones.map((phone) => phone.score));
-    const status = word.status === 'correct' && score < PASSING_SCORE ? 'mispronounced' : word.status;
-    return { ...word, score, status };
-  });
-  const scores = words.flatMap((word) => word.score ?? []);
-  const accuracy = Math.round(computeMean(scores));
-  return {
-    status: 'scored',
-    assessment: { ...result.assessment, score: Math.min(...scores), accuracy, words },
-  };
+  const minimalPairs = measureMinimalPairs(posteriorgram, prompt, alignment);
+  return { ...result, assessment: applyWordModeRules(result.assessment, minimalPairs) };
 }
 
 function scoreAlignment(
   posteriorgram: Posteriorgram,
   alignment: Alignment,
   model: ScoringModel,
+  minMatchRating: number,
 ): AssessmentResult {
   if (!hasSpeech(posteriorgram)) return { status: 'rejected', reason: 'noSpeech' };
   const utterance = measureUtterance(posteriorgram, alignment);
   const ratings = rateUtterance(utterance, model);
-  if (ratings.match < MIN_MATCH_RATING) return { status: 'rejected', reason: 'mismatch' };
+  if (ratings.match < minMatchRating) return { status: 'rejected', reason: 'mismatch' };
   return { status: 'scored', assessment: createAssessment(utterance, ratings) };
 }
 

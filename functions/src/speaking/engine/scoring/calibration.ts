@@ -3,8 +3,10 @@ type RatingRange = readonly [number, number];
 
 /** The experts rarely rate a sentence above 9 of 10, so clear native speech is predicted just under 0.9. */
 export const SENTENCE_RATING_RANGE: RatingRange = [0.08, 0.9];
+/** With this range, about 6% of the words that the experts rate perfect score below the pass mark. */
 export const WORD_RATING_RANGE: RatingRange = [0.15, 1];
-export const PHONE_RATING_RANGE: RatingRange = [0, 1];
+/** Training includes simulated errors, so even a clear phone is seldom predicted much above 0.9. */
+export const PHONE_RATING_RANGE: RatingRange = [0, 0.9];
 
 /** Maps a rating linearly to an integer score from 0 to 100. */
 export function convertToScore(rating: number, [minRating, maxRating]: RatingRange): number {

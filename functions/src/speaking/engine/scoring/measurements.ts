@@ -8,9 +8,13 @@ import {
 } from '../Posteriorgram';
 import { computeMean, computeSum, createRange } from '../statistics';
 
+/** Speech within this many frames of a word's edge is heard as part of the word. */
+const EDGE_FRAME_COUNT = 5;
+
 export interface MeasuredPhone extends AlignedPhone {
   frameCount: number;
   meanLogPosterior: number;
+  minLogPosterior: number;
   maxLogPosterior: number;
   entryLogPosterior: number;
   /** The mean log posterior of each frame's best unit: how distinct the sound is, right or wrong. */
@@ -23,8 +27,10 @@ export interface MeasuredWord extends AlignedWord {
   phones: MeasuredPhone[];
   /** The frames between the previous spoken word and this one; 0 for the first. */
   precedingGapFrameCount: number;
-  /** The speech frames in the gaps on both sides of the word. */
-  adjacentInsertionFrameCount: number;
+  /** The speech frames that directly precede the word and belong to no word. */
+  leadingInsertionFrameCount: number;
+  /** The speech frames that directly follow the word and belong to no word. */
+  trailingInsertionFrameCount: number;
 }
 
 /** What the posteriors say about an alignment, independent of any trained weight. */
@@ -86,9 +92,16 @@ function measureWord(
     ...word,
     phones: word.phones.map((phone) => measurePhone(posteriorgram, phone)),
     precedingGapFrameCount: word.startFrame - (previousEnd ?? word.startFrame),
-    adjacentInsertionFrameCount:
-      countSpeechFrames(posteriorgram, previousEnd, word.startFrame) +
-      countSpeechFrames(posteriorgram, word.endFrame, nextStart),
+    leadingInsertionFrameCount: countSpeechFrames(
+      posteriorgram,
+      Math.max(previousEnd ?? 0, word.startFrame - EDGE_FRAME_COUNT),
+      word.startFrame,
+    ),
+    trailingInsertionFrameCount: countSpeechFrames(
+      posteriorgram,
+      word.endFrame,
+      Math.min(nextStart ?? posteriorgram.frameCount, word.endFrame + EDGE_FRAME_COUNT),
+    ),
   };
 }
 
@@ -103,6 +116,7 @@ function measurePhone(posteriorgram: Posteriorgram, phone: AlignedPhone): Measur
     ...phone,
     frameCount: frames.length,
     meanLogPosterior: computeMean(logPosteriors),
+    minLogPosterior: Math.min(...logPosteriors),
     maxLogPosterior: Math.max(...logPosteriors),
     entryLogPosterior: isOmitted
       ? LOG_POSTERIOR_FLOOR

@@ -19,9 +19,11 @@ export function extractPhoneFeatures(
   return word.phones.map((phone, index) => {
     const profile = profiles[phone.phone] as PhoneProfile;
     const unit = getPhoneUnit(phone.phone);
+    const [isFirst, isLast] = [index === 0, index === word.phones.length - 1];
     return {
       confusionRating: predictLinear(profile.confusion, getConfusionInput(phone)),
       meanLogPosterior: phone.meanLogPosterior,
+      minLogPosterior: phone.minLogPosterior,
       maxLogPosterior: phone.maxLogPosterior,
       entryLogPosterior: phone.entryLogPosterior,
       logPosteriorDeviation: phone.meanLogPosterior - profile.meanLogPosterior,
@@ -34,8 +36,10 @@ export function extractPhoneFeatures(
       durationDeviation: Math.log1p(phone.frameCount) - profile.meanLogFrameCount,
       isVowel: Number(phone.stress !== null),
       isUnstressed: Number(phone.stress === 0),
-      isFirst: Number(index === 0),
-      isLast: Number(index === word.phones.length - 1),
+      isFirst: Number(isFirst),
+      isLast: Number(isLast),
+      insertionFrameCount:
+        (isFirst ? word.leadingInsertionFrameCount : 0) + (isLast ? word.trailingInsertionFrameCount : 0),
       previousLogPosterior: word.phones[index - 1]?.meanLogPosterior ?? wordLogPosterior,
       nextLogPosterior: word.phones[index + 1]?.meanLogPosterior ?? wordLogPosterior,
       wordLogPosterior,

@@ -40,7 +40,7 @@ export function extractWordFeatures(words: readonly WordWithPhoneRatings[]): Fea
     singleFrameFraction: computeFraction(phones, (phone) => phone.frameCount <= 1),
     logPrecedingGap: Math.log1p(word.precedingGapFrameCount),
     logFollowingGap: Math.log1p(words[index + 1]?.precedingGapFrameCount ?? 0),
-    logInsertionFrameCount: Math.log1p(word.adjacentInsertionFrameCount),
+    logInsertionFrameCount: Math.log1p(word.leadingInsertionFrameCount + word.trailingInsertionFrameCount),
     previousRating: meanRatings[index - 1] ?? utteranceRating,
     nextRating: meanRatings[index + 1] ?? utteranceRating,
     ...utteranceFeatures,

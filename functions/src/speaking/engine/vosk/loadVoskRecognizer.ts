@@ -1,15 +1,13 @@
 import { computePosteriorgram, loadAcousticModel } from '../acoustic/acousticModel';
 import { memoizeLoader } from '../memoizeLoader';
 import type { Recognizer } from '../Recognizer';
+import { loadOpenRecognition } from './openRecognition';
 import scoringModel from './scoringModel.json';
 
 export async function loadVoskRecognizer(modelDirectory: string): Promise<Recognizer> {
   const acousticModel = await loadAcousticModel(modelDirectory);
   // Only free talk needs the native library and its decoding graph.
-  const getOpenRecognition = memoizeLoader(async () => {
-    const { loadOpenRecognition } = await import('./openRecognition');
-    return loadOpenRecognition(modelDirectory);
-  });
+  const getOpenRecognition = memoizeLoader(() => loadOpenRecognition(modelDirectory));
   return {
     scoringModel,
     computePosteriorgram: ({ samples }) => computePosteriorgram(acousticModel, samples),
