@@ -46,7 +46,9 @@ function CsvImportSheet<Item>({
   const { showError } = useToast();
   const [encoding, setEncoding] = useState<CsvEncoding>('big5');
   const [file, setFile] = useState<{ name: string; bytes: Uint8Array } | null>(null);
-  const { items, problems } = file ? parseCsv(file.bytes, encoding, format) : { items: [], problems: [] };
+  const { items, problems, ignoredHeaders } = file
+    ? parseCsv(file.bytes, encoding, format)
+    : { items: [], problems: [], ignoredHeaders: [] };
   const headers = format.columns.map(({ header }) => header[language]);
   const hiddenRowCount = items.length + problems.length - SHOWN_ROW_COUNT;
 
@@ -101,6 +103,9 @@ function CsvImportSheet<Item>({
       {problems.slice(0, SHOWN_ROW_COUNT).map((problem) => (
         <Notice key={problem.en} tone="error" message={problem[language]} />
       ))}
+      {ignoredHeaders.length > 0 && (
+        <Notice tone="gold" icon="warning" message={strings.csvIgnored(ignoredHeaders)} />
+      )}
       {items.length > 0 && (
         <Card>
           {items.slice(0, SHOWN_ROW_COUNT).map((item, index) => (

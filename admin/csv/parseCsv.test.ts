@@ -45,6 +45,12 @@ describe('word lists', () => {
     expect(parseText(text, wordListCsvFormat).items).toMatchObject([LANTERN]);
   });
 
+  it('names the columns that it does not read', () => {
+    expect(parseText('單字,詞性,中文,造句\nlantern,n.,燈籠,x', wordListCsvFormat).ignoredHeaders).toEqual([
+      '造句',
+    ]);
+  });
+
   it('keeps commas and quotation marks inside a cell', () => {
     const { items } = parseText(
       '單字,詞性,中文,例句\nlantern,n.,燈籠,"""Look, a lantern!"""',

@@ -27,6 +27,8 @@ export interface CsvResult<Item> {
   /** Empty if there is any problem. */
   items: Item[];
   problems: LocalizedText[];
+  /** The headers of columns that the format does not read. */
+  ignoredHeaders: string[];
 }
 
 export function parseCsv<Item>(
@@ -34,7 +36,7 @@ export function parseCsv<Item>(
   encoding: CsvEncoding,
   format: CsvFormat<Item>,
 ): CsvResult<Item> {
-  const refuse = (problem: LocalizedText) => ({ items: [], problems: [problem] });
+  const refuse = (problem: LocalizedText) => ({ items: [], problems: [problem], ignoredHeaders: [] });
   if (bytes.length > MAX_CSV_BYTES)
     return refuse({ 'zh-TW': '檔案不能超過 2 MB。', en: 'The file exceeds 2 MB.' });
   const text = legacyHookDecode(bytes, encoding);
@@ -108,7 +110,9 @@ function parseRows<Item>(
 
   if (items.length + problems.length === 0)
     problems.push({ 'zh-TW': '標題列下面沒有資料。', en: 'No row follows the header row.' });
-  return { items: problems.length > 0 ? [] : items, problems };
+  const readIndexes = new Set(columnIndexes.values());
+  const ignoredHeaders = headerRow.filter((header, index) => header.trim() !== '' && !readIndexes.has(index));
+  return { items: problems.length > 0 ? [] : items, problems, ignoredHeaders };
 }
 
 /** Returns `text` without case, character width, spaces or punctuation. */

@@ -7,7 +7,6 @@ import { magazineDictionary } from '@/constants/i18n/magazine';
 import { DAY_MS } from '@/domain/time/duration';
 import { publishDueContent } from '@/functions/src/content/publishDueContent';
 import {
-  BACK_OFFICE_URL,
   chooseFile,
   createTextFile,
   DESKTOP,
@@ -16,6 +15,7 @@ import {
   uploadFile,
 } from '@/tests/support/browser/backOffice';
 import { expect, test } from '@/tests/support/browser/fixtures';
+import { BACK_OFFICE_URL } from '@/tests/support/browser/testStack';
 
 test.use(DESKTOP);
 

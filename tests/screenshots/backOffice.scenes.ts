@@ -4,16 +4,10 @@ import { magazineFormDictionary } from '@/admin/i18n/magazine';
 import { paperFormDictionary } from '@/admin/i18n/paper';
 import { shellDictionary } from '@/admin/i18n/shell';
 import { reportsDictionary } from '@/constants/i18n/reports';
-import {
-  BACK_OFFICE_URL,
-  chooseFile,
-  createTextFile,
-  DESKTOP,
-  getButton,
-  getGroup,
-} from '@/tests/support/browser/backOffice';
+import { chooseFile, createTextFile, DESKTOP, getButton, getGroup } from '@/tests/support/browser/backOffice';
 import { capture } from '@/tests/support/browser/capture';
 import { expect, test } from '@/tests/support/browser/fixtures';
+import { BACK_OFFICE_URL } from '@/tests/support/browser/testStack';
 
 test('report a mistake', async ({ page, signIn, language }) => {
   await signIn({ subscription: 'value' });

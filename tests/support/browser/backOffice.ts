@@ -1,10 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { formDictionary } from '@/admin/i18n/form';
-import { DEV_PORTS, LOOPBACK_HOST } from '@/dev/stack/addresses';
 import type { Language } from '@/domain/language';
-
-export const BACK_OFFICE_URL = `http://${LOOPBACK_HOST}:${DEV_PORTS.backOffice}`;
 
 export const DESKTOP = { viewport: { width: 1280, height: 900 }, hasTouch: false };
 
