@@ -19,7 +19,7 @@ export function findPerfectWordIndices({ prompt, words }: Clip): number[] {
 }
 
 /** Picks a word of the corpus that `clip` does not contain. */
-export function pickOtherWord(clip: Clip, clips: readonly Clip[], random: Random): PromptWord {
+function pickOtherWord(clip: Clip, clips: readonly Clip[], random: Random): PromptWord {
   const word = random.pickItem(random.pickItem(clips).prompt);
   const isInClip = clip.prompt.some(({ text }) => normalizeWord(text) === normalizeWord(word.text));
   return isKnownWord(word) && !isInClip ? word : pickOtherWord(clip, clips, random);

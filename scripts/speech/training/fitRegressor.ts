@@ -7,7 +7,7 @@ import {
 import { fitLinearModel } from './fitLinearModel';
 import { type BoostingOptions, fitTrees } from './fitTrees';
 
-export interface Example {
+interface Example {
   features: Features;
   target: number;
 }

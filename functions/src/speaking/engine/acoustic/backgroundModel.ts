@@ -6,7 +6,7 @@ import type { KaldiReader } from './KaldiReader';
 const SPLICE_CONTEXT = 3;
 
 /** The universal background model: a diagonal Gaussian mixture over LDA-projected MFCCs. */
-export type BackgroundModel = {
+type BackgroundModel = {
   /** [spliced coefficient, dimension] */
   ldaWeights: tf.Tensor2D;
   ldaBias: tf.Tensor1D;

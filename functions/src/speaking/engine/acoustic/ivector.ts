@@ -9,7 +9,7 @@ const FRAME_WEIGHT = 0.1;
 const MAX_OBSERVATION_COUNT = 100;
 
 /** Models a speaker's Gaussian means as M·w, where w is the i-vector and S is a Gaussian's covariance. */
-export type IvectorExtractor = {
+type IvectorExtractor = {
   /** S⁻¹M, as [Gaussian and feature dimension, i-vector dimension]. */
   linearTerms: tf.Tensor2D;
   /** MᵀS⁻¹M, as [Gaussian, i-vector dimension squared]. */

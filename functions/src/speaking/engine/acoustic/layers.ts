@@ -3,9 +3,9 @@ import * as tf from '@tensorflow/tfjs-core';
 import type { KaldiReader } from './KaldiReader';
 
 /** A linear map over `width` consecutive frames. `filter` is [1, width, input size, output size]. */
-export type Convolution = { filter: tf.Tensor4D; bias: tf.Tensor1D | undefined };
+type Convolution = { filter: tf.Tensor4D; bias: tf.Tensor1D | undefined };
 
-export type BatchNorm = { scale: tf.Tensor1D; offset: tf.Tensor1D };
+type BatchNorm = { scale: tf.Tensor1D; offset: tf.Tensor1D };
 
 function seekComponent(reader: KaldiReader, name: string): KaldiReader {
   return reader.seek(`<ComponentName> ${name}`);

@@ -19,7 +19,7 @@ const RIGHT_CONTEXT = 12;
 /** WASM memory never shrinks, so a long recording is evaluated in chunks. The result is the same. */
 const CHUNK_FRAME_COUNT = 300 * SUBSAMPLING_FACTOR;
 
-export type Network = ReturnType<typeof readNetwork>;
+type Network = ReturnType<typeof readNetwork>;
 type Block = ReturnType<typeof readBlock>;
 
 function readBlock(reader: KaldiReader, blockNumber: number) {

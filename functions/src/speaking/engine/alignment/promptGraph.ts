@@ -21,7 +21,7 @@ export interface WordNodes extends NodeSpan {
   phoneSpans: NodeSpan[][];
 }
 
-export interface PromptGraph {
+interface PromptGraph {
   nodes: GraphNode[];
   words: WordNodes[];
 }

@@ -10,7 +10,7 @@ export interface GraphNode {
   incomingArcs: Arc[];
 }
 
-export interface Path {
+interface Path {
   logScore: number;
   /** The index of the node that consumes each frame. */
   nodeIndices: number[];
