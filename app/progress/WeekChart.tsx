@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useDictionary } from '@/hooks/useDictionary';
 
 const MAX_BAR_HEIGHT = 84;
-const MIN_BAR_HEIGHT = 6;
+const MIN_BAR_HEIGHT = 12;
 /** A short session in an otherwise empty week should not fill the chart. */
 const MIN_SCALE_MINUTES = 15;
 
@@ -19,7 +19,7 @@ export function WeekChart({ weekMinutes, todayIndex }: { weekMinutes: number[]; 
   const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...weekMinutes);
 
   return (
-    <Row align="flex-end" style={styles.chart}>
+    <Row align="flex-end">
       {weekdays.map((weekday, dayIndex) => {
         const minutes = weekMinutes[dayIndex] ?? 0;
         const isToday = dayIndex === todayIndex;
@@ -33,11 +33,11 @@ export function WeekChart({ weekMinutes, todayIndex }: { weekMinutes: number[]; 
             style={styles.day}
           >
             <Text variant="caption" color="mutedText">
-              {minutes > 0 ? minutes : ''}
+              {minutes > 0 ? minutes : ' '}
             </Text>
-            <View
-              style={[styles.bar, { height }, minutes > 0 && (isToday ? styles.today : styles.studied)]}
-            />
+            <View style={styles.track}>
+              {minutes > 0 && <View style={[styles.bar, { height }, isToday && styles.today]} />}
+            </View>
             <Text
               variant="caption"
               numberOfLines={1}
@@ -54,9 +54,15 @@ export function WeekChart({ weekMinutes, todayIndex }: { weekMinutes: number[]; 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chart: { minHeight: MAX_BAR_HEIGHT + 2 * spacing.xl },
   day: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  bar: { width: '100%', maxWidth: 48, borderRadius: radii.small, backgroundColor: colors.surface },
-  studied: { backgroundColor: colors.accent },
+  track: {
+    width: '100%',
+    maxWidth: 48,
+    height: MAX_BAR_HEIGHT,
+    justifyContent: 'flex-end',
+    borderRadius: radii.small,
+    backgroundColor: colors.neutralTint,
+  },
+  bar: { borderRadius: radii.small, backgroundColor: colors.accent },
   today: { backgroundColor: colors.goldFill },
 }));

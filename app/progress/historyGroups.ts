@@ -15,4 +15,5 @@ export interface HistoryGroup {
 /** The segments of the history, in order. */
 export const HISTORY_GROUPS: [HistoryGroup, ...HistoryGroup[]] = [
   { name: 'lessons', sources: [lessonHistory] },
+  { name: 'tests', sources: [testAttemptHistory] },
 ];
