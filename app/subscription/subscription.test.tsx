@@ -22,7 +22,15 @@ function openSubscription(options: TestServicesOptions = { subscription: null },
   return renderApp(`/subscription${query}`, createTestServices(options));
 }
 
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
+// Only the date is moved. Timers stay real, because faking them makes each test several times slower.
+const getRealTime = Date.now;
+beforeEach(() => {
+  const offsetMs = NOW - getRealTime();
+  Date.now = () => getRealTime() + offsetMs;
+});
+afterEach(() => {
+  Date.now = getRealTime;
+});
 
 describe('paywall', () => {
   it('compares both plans', async () => {
@@ -176,11 +184,11 @@ it('changes the plan after a confirmation', async () => {
 });
 
 it('shows the expiry on Home when access ends with the app open', async () => {
-  const subscription = createSubscription({ status: 'canceled', periodEndsAt: NOW + 90_000 });
-  await renderApp('/', createTestServices({ subscription }));
-  await findButton(/Canceled/);
+  const { services } = await renderApp('/', createTestServices());
+  await findButton(/Smart plan/);
 
-  await act(() => jest.advanceTimersByTimeAsync(90_000));
+  const subscription = createSubscription({ status: 'canceled', periodEndsAt: Date.now() + 500 });
+  await act(async () => services.database.set(SUBSCRIPTION_PATH, subscription));
 
   expect(await findButton(/Your subscription has expired/)).toBeOnTheScreen();
 });

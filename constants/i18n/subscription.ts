@@ -39,7 +39,7 @@ export const subscriptionDictionary = defineDictionary({
     trialTerms: (price: string, date: string) => `${date}首次扣款 ${price}，之後每月自動續訂。`,
     purchaseTerms: (price: string) => `今天首次扣款 ${price}，之後每月自動續訂。`,
     cancellationTerms: '如要取消，請在續訂 24 小時前至商店設定。',
-    waitingForStore: '正在等候商店回應⋯',
+    waitingForStore: '正在等候商店回應…',
     subscribeOnPhone: '請在手機上的 Moonread App 訂閱，之後就能在這裡使用所有內容。',
     otherAccount: '這筆購買屬於另一個 Moonread 帳號，請改用該帳號登入。',
     restore: '恢復購買',

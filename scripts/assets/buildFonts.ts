@@ -21,7 +21,9 @@ function getCommonBig5Characters(): string {
 }
 
 const latin = getCharacterRange(0x20, 0x17f) + getCharacterRange(0x2010, 0x2027);
-const chinese = `${latin}${getCommonBig5Characters()}・−✓`;
+/** Everyday characters outside the common range. A system font draws any other. */
+const additionalCharacters = '・−⋯✓［］饋糬摀蠵伎';
+const chinese = `${latin}${getCommonBig5Characters()}${additionalCharacters}`;
 const phonetic = `${latin}${getCharacterRange(0x250, 0x36f)}θ`;
 
 /** Each name is the font's PostScript name, which iOS uses; Android uses the file name. */
