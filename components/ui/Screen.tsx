@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   RefreshControl,
   ScrollView,
   type StyleProp,
@@ -70,6 +71,8 @@ export function Screen({
         {body === 'scroll' && (
           <ScrollView
             ref={scrollRef}
+            // A browser scrolls by keyboard only what can take focus.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             style={isFooterInline && styles.contentHeight}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
