@@ -1,15 +1,8 @@
-import { createSocialAuthenticator } from './auth/createSocialAuthenticator';
-import { createCoreServices } from './firebase/createCoreServices';
-import { createFirebaseClients } from './firebase/createFirebaseClients';
-import { readConfiguration } from './readConfiguration';
+import { createProductionCoreServices } from './createProductionCoreServices';
 import type { Services } from './Services';
 import { createSubscriptionService } from './subscription/createSubscriptionService';
 
 export function createProductionServices(): Services {
-  const { firebaseOptions, googleClientIds } = readConfiguration();
-  const coreServices = createCoreServices(
-    createFirebaseClients(firebaseOptions),
-    createSocialAuthenticator(googleClientIds),
-  );
+  const coreServices = createProductionCoreServices();
   return { ...coreServices, subscriptionService: createSubscriptionService(coreServices.functions) };
 }

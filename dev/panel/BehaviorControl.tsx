@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { SectionHeader, SegmentedControl, Stack } from '@/components/ui';
-
+import { ActionGroup } from './ActionGroup';
 import {
   getServiceBehavior,
   SERVICE_BEHAVIORS,
@@ -9,22 +8,17 @@ import {
   type ServiceBehaviors,
 } from './serviceBehaviors';
 
-const OPTIONS = SERVICE_BEHAVIORS.map((behavior) => ({ value: behavior, label: behavior }));
-
 export function BehaviorControl({ title, service }: { title: string; service: keyof ServiceBehaviors }) {
   const [behavior, setBehavior] = useState(getServiceBehavior(service));
   return (
-    <Stack gap="xs">
-      <SectionHeader title={title} />
-      <SegmentedControl
-        label={title}
-        options={OPTIONS}
-        value={behavior}
-        onChange={(selectedBehavior) => {
-          setServiceBehavior(service, selectedBehavior);
-          setBehavior(selectedBehavior);
-        }}
-      />
-    </Stack>
+    <ActionGroup
+      title={title}
+      values={SERVICE_BEHAVIORS}
+      selectedValue={behavior}
+      onSelect={(selectedBehavior) => {
+        setServiceBehavior(service, selectedBehavior);
+        setBehavior(selectedBehavior);
+      }}
+    />
   );
 }

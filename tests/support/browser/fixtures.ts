@@ -84,6 +84,9 @@ export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
       await storeSession(context, account);
       return context.newPage();
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const context of contexts) {
+      await context.unrouteAll({ behavior: 'ignoreErrors' });
+      await context.close();
+    }
   },
 });

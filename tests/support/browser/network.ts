@@ -26,8 +26,8 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
   const context = page.context();
   // Chromium takes a page that Playwright served for a public one, and would block its loopback requests.
   await context.grantPermissions(['local-network-access']);
+  // The route stays after reconnecting, because removing it would fail the requests that it is serving.
   if (isOffline) await context.route(`${APP_URL}/**`, serveFromNode);
-  else await context.unroute(`${APP_URL}/**`, serveFromNode);
   await context.setOffline(isOffline);
   await context.addInitScript(overrideOnlineState, !isOffline);
   await page.evaluate(overrideOnlineState, !isOffline);
