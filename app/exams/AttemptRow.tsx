@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Badge, ListRow } from '@/components/ui';
@@ -9,6 +8,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 
 import { formatScore, getScoreRatio, getScoreTone } from './scoreDisplay';
+import { useShowAttempt } from './useShowAttempt';
 
 interface AttemptRowProps {
   record: Attempt;
@@ -18,7 +18,7 @@ interface AttemptRowProps {
 }
 
 export function AttemptRow({ record: attempt, action, isPaperTitleHidden }: AttemptRowProps) {
-  const navigation = useNavigation();
+  const showAttempt = useShowAttempt();
   const strings = useDictionary(examsDictionary);
   const { formatRelativeDate, formatTime } = useFormatters();
   const now = useNow();
@@ -38,7 +38,7 @@ export function AttemptRow({ record: attempt, action, isPaperTitleHidden }: Atte
         )
       }
       action={action}
-      onPress={() => navigation.navigate(isOpen ? 'MockTest' : 'ExamResults', { attemptId: attempt.id })}
+      onPress={() => showAttempt(attempt)}
     />
   );
 }

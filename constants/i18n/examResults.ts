@@ -43,7 +43,6 @@ export const examResultsDictionary = defineDictionary({
     grading: 'AI 家教正在批改翻譯與作文…',
     ungradedNotice: '翻譯與作文還沒批改，目前的成績不含這些題目。批改會使用 1 次今日額度。',
     grade: '開始批改',
-    corrected: '修改後',
     formatBand: (band: number, maxBand: number) => `${band}／${maxBand} 級`,
     feedbackTitle: 'AI 家教的回饋',
     notEnglish: '這份答案裡沒有可以批改的英文。',
@@ -97,7 +96,6 @@ export const examResultsDictionary = defineDictionary({
     ungradedNotice:
       'Your writing is not graded yet, so the score leaves it out. Grading uses one of today’s AI requests.',
     grade: 'Grade now',
-    corrected: 'Corrected',
     formatBand: (band, maxBand) => `Band ${band} of ${maxBand}`,
     feedbackTitle: 'Feedback from the AI tutor',
     notEnglish: 'This answer has no English to grade.',

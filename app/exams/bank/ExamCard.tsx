@@ -21,7 +21,8 @@ import { examsDictionary } from '@/constants/i18n/exams';
 import { radii, spacing } from '@/constants/layout';
 import type { Attempt } from '@/domain/exams/attempt';
 import type { Exam } from '@/domain/exams/exam';
-import { countPaperItems, type ExamPaper } from '@/domain/exams/paper';
+import { countPaperItems, type ExamPaper, getPaperPath } from '@/domain/exams/paper';
+import { useSeedDocument } from '@/hooks/data/useSeedDocument';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
@@ -42,12 +43,18 @@ function PaperRow({
   const navigation = useNavigation();
   const strings = useDictionary(examsDictionary);
   const bestAttempt = useBestAttempt(paper.id);
+  const seedDocument = useSeedDocument();
+
+  function openPaper(): void {
+    seedDocument(getPaperPath(paper.id), paper);
+    navigation.navigate('ExamPaper', { paperId: paper.id });
+  }
 
   return (
     <Touchable
       style={styles.paper}
       accessibilityHint={isLocked ? strings.locked : undefined}
-      onPress={() => navigation.navigate('ExamPaper', { paperId: paper.id })}
+      onPress={openPaper}
     >
       <Stack gap="xs" flex={1}>
         <Text variant="label">{paper.title}</Text>

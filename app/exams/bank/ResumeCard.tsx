@@ -12,6 +12,7 @@ import { useDictionary } from '@/hooks/useDictionary';
 import { useDeadlineSubmission } from '../data/useDeadlineSubmission';
 import { useSubmitAttempt } from '../data/useSubmitAttempt';
 import { TimerPill } from '../mockTest/TimerPill';
+import { useShowAttempt } from '../useShowAttempt';
 
 /** An attempt in progress. It submits the attempt when its time runs out, or has already. */
 export function ResumeCard({ attempt }: { attempt: Attempt }) {
@@ -20,6 +21,7 @@ export function ResumeCard({ attempt }: { attempt: Attempt }) {
   const strings = useDictionary(examsDictionary);
   const { untimed } = useDictionary(mockTestDictionary);
   const { showToast } = useToast();
+  const showAttempt = useShowAttempt();
   const isFocused = useIsFocused();
   const [isTimeUp, setIsTimeUp] = useState(false);
   const answeredCount = countAnsweredItems(attempt);
@@ -50,7 +52,7 @@ export function ResumeCard({ attempt }: { attempt: Attempt }) {
         size="small"
         label={strings.resume}
         isLoading={submission.isPending}
-        onPress={() => navigation.navigate('MockTest', { attemptId })}
+        onPress={() => showAttempt(attempt)}
       />
     </Card>
   );

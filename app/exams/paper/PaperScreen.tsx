@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useNavigation } from '@react-navigation/native';
 
 import { Button, ListCard, ListRow, Notice, Screen, SectionHeader } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
@@ -13,6 +12,7 @@ import { useFinishedAttempts, useOpenAttempts } from '../data/attemptQueries';
 import { useExamContent, usePaper } from '../data/paperQueries';
 import { useDeleteAttempt } from '../data/useDeleteAttempt';
 import { ResourceFallbackScreen } from '../fallbacks';
+import { useShowAttempt } from '../useShowAttempt';
 import { PaperRules, PaperSummary } from './PaperOverview';
 import { useStartAttempt } from './useStartAttempt';
 
@@ -43,7 +43,7 @@ function AttemptHistory({ paperId }: { paperId: string }) {
 }
 
 function LoadedPaper({ paper }: { paper: ExamPaper }) {
-  const navigation = useNavigation();
+  const showAttempt = useShowAttempt();
   const strings = useDictionary(examsDictionary);
   const { seePlans } = useDictionary(commonDictionary);
   const isOnline = useIsOnline();
@@ -56,10 +56,7 @@ function LoadedPaper({ paper }: { paper: ExamPaper }) {
 
   const footer = openAttempt ? (
     <>
-      <Button
-        label={strings.resume}
-        onPress={() => navigation.navigate('MockTest', { attemptId: openAttempt.id })}
-      />
+      <Button label={strings.resume} onPress={() => showAttempt(openAttempt)} />
       <Button
         variant="text"
         size="small"

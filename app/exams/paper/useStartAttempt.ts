@@ -12,6 +12,7 @@ import { useSession } from '@/hooks/useSession';
 import { cacheDocument } from '@/services/cache/cacheUpdates';
 
 import { useDeleteAttempt } from '../data/useDeleteAttempt';
+import { useShowAttempt } from '../useShowAttempt';
 
 /** `startingIndex` is the section being started, null for the mock test, and undefined when idle. */
 export function useStartAttempt(paperId: string, openAttempt: Attempt | undefined, isLocked: boolean) {
@@ -21,6 +22,7 @@ export function useStartAttempt(paperId: string, openAttempt: Attempt | undefine
   const { user, writeQueue } = useSession();
   const queryClient = useQueryClient();
   const { showError, showToast } = useToast();
+  const showAttempt = useShowAttempt();
   const deleteAttempt = useDeleteAttempt();
 
   const { mutate, isPending, variables } = useMutation({
@@ -37,13 +39,12 @@ export function useStartAttempt(paperId: string, openAttempt: Attempt | undefine
   async function startAttempt(sectionIndex: number | null): Promise<void> {
     if (isPending) return;
     if (isLocked) return navigation.navigate('Subscription', { feature: 'exam' });
-    if (openAttempt?.sectionIndex === sectionIndex)
-      return navigation.navigate('MockTest', { attemptId: openAttempt.id });
+    if (openAttempt?.sectionIndex === sectionIndex) return showAttempt(openAttempt);
     if (openAttempt && !(await deleteAttempt(openAttempt))) return;
     mutate(sectionIndex, {
       onSuccess(attempt) {
         if (attempt.sectionIndex !== sectionIndex) showToast(strings.resumedOther);
-        navigation.navigate('MockTest', { attemptId: attempt.id });
+        showAttempt(attempt);
       },
     });
   }

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { columnWidths, spacing } from '@/constants/layout';
 import type { Answers } from '@/domain/exams/answer';
 import type { Question } from '@/domain/exams/question';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useLayout } from '@/hooks/useLayout';
 
 import { ListeningClip } from './ListeningClip';
@@ -30,7 +31,10 @@ export function QuestionLayout({
 }: QuestionLayoutProps) {
   const { group, item } = question;
   const { isWide } = useLayout();
-  const hasMaterial = group.passage !== '' || group.imageKey !== null;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const answerPaneRef = useRef<ScrollView>(null);
+  // Above a phone's keyboard there is room only for the question and its field.
+  const hasMaterial = (group.passage !== '' || group.imageKey !== null) && (isWide || !isKeyboardVisible);
   const hasTwoPanes = isWide && hasMaterial;
 
   return (
@@ -45,6 +49,9 @@ export function QuestionLayout({
         )}
         <ScrollView
           key={item.id}
+          ref={answerPaneRef}
+          tabIndex={0}
+          onLayout={() => isKeyboardVisible && answerPaneRef.current?.scrollToEnd()}
           style={styles.answerPane}
           contentContainerStyle={styles.answerContent}
           keyboardShouldPersistTaps="handled"

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/components/ui';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
@@ -8,6 +7,8 @@ import type { ItemType } from '@/domain/exams/exam';
 import { countWords } from '@/domain/writing/countWords';
 import { MAX_TRANSLATION_LENGTH, MIN_ESSAY_WORD_COUNT } from '@/domain/writing/writingLimits';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useLayout } from '@/hooks/useLayout';
 
 interface TypedAnswerFieldProps {
   itemType: ItemType;
@@ -20,6 +21,9 @@ export function TypedAnswerField({ itemType, initialText, onChangeText }: TypedA
   const strings = useDictionary(mockTestDictionary);
   const [text, setText] = useState(initialText);
   const isEssay = itemType === 'essay';
+  const { height } = useLayout();
+  // With a fixed height the field scrolls itself, which keeps the caret above the keyboard.
+  const essayHeight = height * (useIsKeyboardVisible() ? 0.2 : 0.34);
   const maxLength = isEssay ? MAX_ANSWER_LENGTH : MAX_TRANSLATION_LENGTH;
 
   return (
@@ -37,12 +41,7 @@ export function TypedAnswerField({ itemType, initialText, onChangeText }: TypedA
       spellCheck={false}
       hint={isEssay ? strings.formatWordCount(countWords(text), MIN_ESSAY_WORD_COUNT) : undefined}
       error={text.length > maxLength ? strings.formatTooLong(maxLength) : undefined}
-      style={isEssay && styles.essay}
+      style={isEssay && { height: essayHeight }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // With a fixed height the field scrolls itself, which keeps the caret above the keyboard.
-  essay: { height: 240 },
-});

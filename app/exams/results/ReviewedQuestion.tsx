@@ -15,6 +15,7 @@ import { QuestionStem } from '../question/QuestionStem';
 import { roundForDisplay } from '../scoreDisplay';
 import { OUTCOME_APPEARANCES } from './outcomeAppearance';
 import { ReviewNote } from './ReviewNote';
+import { WritingFeedback } from './WritingFeedback';
 
 interface ReviewedQuestionProps {
   attempt: Attempt;
@@ -32,6 +33,7 @@ export function ReviewedQuestion({ attempt, answerKey, question, onSelectItem }:
   const outcome = getItemOutcome(item, attempt.itemPoints);
   const appearance = OUTCOME_APPEARANCES[outcome];
   const lateAnswer = formatAnswer(item, group, attempt.lateAnswers[item.id]);
+  const writingGrade = attempt.writingGrades[item.id];
   const isChoice = isChoiceType(item.type);
   // The passage reads correctly in the review: its blanks show the keyed answers.
   const keyedAnswers = Object.fromEntries(
@@ -70,6 +72,7 @@ export function ReviewedQuestion({ attempt, answerKey, question, onSelectItem }:
             tone={appearance.tone}
             text={getTypedText(answer)}
           />
+          {writingGrade && <WritingFeedback grade={writingGrade} text={getTypedText(answer)} />}
           <ReviewNote
             icon="checkmark-circle"
             tone="success"
