@@ -7,10 +7,10 @@ import type { Exam } from '@/domain/exams/exam';
 
 const EMBLEMS: Record<Exam, { illustration: IllustrationName; color: CoverColor }> = {
   gsat: { illustration: 'graduation-cap', color: 'amber' },
-  unified: { illustration: 'hammer-and-wrench', color: 'teal' },
+  unified: { illustration: 'hammer-and-wrench', color: 'purple' },
   junior_entrance: { illustration: 'backpack', color: 'indigo' },
-  hs_listening: { illustration: 'headphone', color: 'purple' },
-  toeic: { illustration: 'briefcase', color: 'teal' },
+  hs_listening: { illustration: 'headphone', color: 'teal' },
+  toeic: { illustration: 'briefcase', color: 'amber' },
   gept: { illustration: 'sports-medal', color: 'indigo' },
   other: { illustration: 'stopwatch', color: 'red' },
 };

@@ -4,7 +4,7 @@ import { defineDictionary, formatCount } from './defineDictionary';
 export const examsDictionary = defineDictionary({
   'zh-TW': {
     title: '題庫',
-    subtitle: '照正式題型練習，每一題都有中文詳解',
+    subtitle: '正式題型，題題有詳解',
     exams: {
       gsat: { name: '學測', description: '大學學科能力測驗' },
       unified: { name: '統測', description: '四技二專統一入學測驗' },
@@ -14,7 +14,7 @@ export const examsDictionary = defineDictionary({
       gept: { name: '全民英檢', description: 'GEPT 初試：聽力與閱讀' },
       other: { name: '其他', description: '小測驗與其他考試' },
     },
-    lockedNotice: '訂閱後即可作答所有試卷並查看詳解。',
+    lockedNotice: '訂閱即可作答所有試卷。',
     locked: '需要訂閱',
     noPapers: '試卷準備中，敬請期待。',
     short: '精簡版',
@@ -37,8 +37,8 @@ export const examsDictionary = defineDictionary({
       flag: '可以跳題、標記，交卷前都能修改答案。沒作答的題目算錯。',
       saving: '答案會自動儲存，斷線或換裝置都能接著寫。',
       listening: '聽力題有播放次數限制，建議先戴上耳機。',
-      writing: '翻譯與作文由 AI 家教批改，使用 1 次今日額度。',
-      short: '這是精簡版：題型與正式考試相同，題數較少。',
+      writing: '寫作由 AI 家教批改，使用 1 次額度。',
+      short: '精簡版的題型同正式考試，題數較少。',
     },
     practiceTitle: '分項練習（不計時）',
     practice: '練習',

@@ -10,7 +10,9 @@ export function filterQuestions(attempt: Attempt, questions: Question[], filter:
     case 'all':
       return questions;
     case 'wrong':
-      return questions.filter(({ item }) => isMistake(item, attempt.itemPoints));
+      return questions.filter(
+        ({ item }) => isMistake(item, attempt.itemPoints) || attempt.itemPoints[item.id] === 0,
+      );
     case 'flagged':
       return questions.filter(({ item }) => attempt.flags.includes(item.id));
   }

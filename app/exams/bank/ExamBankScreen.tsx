@@ -72,7 +72,8 @@ export function ExamBankScreen() {
       {openAttempts.map((attempt) => (
         <ResumeCard key={attempt.id} attempt={attempt} />
       ))}
-      <Row gap="md" align="flex-start">
+      {/* Until there are rows to focus, this lets a keyboard scroll the page. */}
+      <Row gap="md" align="flex-start" tabIndex={firstPapers.data ? undefined : 0}>
         {columns.map((exams, columnIndex) => (
           <Stack key={columnIndex} flex={1}>
             {exams.map((exam, index) => (

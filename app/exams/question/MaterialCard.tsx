@@ -1,10 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { MediaImage } from '@/components/MediaImage';
 import { Button, Card, Divider } from '@/components/ui';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
-import { radii, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import type { Answers } from '@/domain/exams/answer';
 import { getBlankPosition } from '@/domain/exams/passage';
 import type { Question } from '@/domain/exams/question';
@@ -12,19 +11,24 @@ import { useDictionary } from '@/hooks/useDictionary';
 import { useLayout } from '@/hooks/useLayout';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
+import { ExamPicture } from './ExamPicture';
 import { Passage } from './Passage';
 
 interface MaterialCardProps {
   question: Question;
   answers: Answers;
   onSelectItem: (itemId: string) => void;
+  isCompact?: boolean;
 }
 
+/** A picture's width as a share of the window's height, at which all of it fits above the options. */
+const PHONE_PICTURE_RATIO = 0.33;
+
 /** A group's picture and passage. It scrolls to the current blank, and on a phone it can be expanded. */
-export function MaterialCard({ question, answers, onSelectItem }: MaterialCardProps) {
+export function MaterialCard({ question, answers, onSelectItem, isCompact }: MaterialCardProps) {
   const { group, item } = question;
   const strings = useDictionary(mockTestDictionary);
-  const { isWide } = useLayout();
+  const { isWide, height } = useLayout();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -39,24 +43,25 @@ export function MaterialCard({ question, answers, onSelectItem }: MaterialCardPr
     scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }, [blankPosition, isClipped, contentHeight, viewportHeight, isMotionReduced]);
 
-  const phoneStyle = isExpanded ? styles.expanded : styles.collapsed;
+  const collapsedStyle = isCompact && group.imageKey === null ? styles.compact : styles.collapsed;
+  const phoneStyle = isExpanded ? styles.expanded : collapsedStyle;
   return (
     <Card style={[styles.card, isWide ? styles.pane : phoneStyle]}>
       <ScrollView
         ref={scrollRef}
+        role="region"
         tabIndex={0}
         aria-label={strings.passage}
         persistentScrollbar
         contentContainerStyle={[styles.content, isWide && styles.paneContent]}
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}
       >
         {group.imageKey !== null && (
-          <MediaImage
-            mediaKey={group.imageKey}
+          <ExamPicture
+            imageKey={group.imageKey}
             alt={strings.picture}
-            contentFit="contain"
-            style={[styles.picture, !isWide && styles.phonePicture]}
+            style={[styles.picture, !isWide && { maxWidth: height * PHONE_PICTURE_RATIO }]}
           />
         )}
         {group.passage !== '' && (
@@ -81,11 +86,11 @@ export function MaterialCard({ question, answers, onSelectItem }: MaterialCardPr
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
+  compact: { maxHeight: '34%' },
   collapsed: { maxHeight: '50%' },
   expanded: { maxHeight: '88%' },
   pane: { flex: 1.2, alignSelf: 'flex-start', maxHeight: '100%' },
   content: { gap: spacing.md, padding: spacing.lg },
   paneContent: { padding: spacing.xl },
-  picture: { width: '100%', aspectRatio: 3 / 2, alignSelf: 'center', borderRadius: radii.small },
-  phonePicture: { maxWidth: 300 },
+  picture: { alignSelf: 'center' },
 });

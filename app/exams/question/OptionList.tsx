@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MediaImage } from '@/components/MediaImage';
 import { OptionCard, Text } from '@/components/ui';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
-import { radii, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import { type Answers, getSelectedIndexes } from '@/domain/exams/answer';
 import { getOptionLetter } from '@/domain/exams/exam';
 import type { ExamOption } from '@/domain/exams/paper';
 import { getItemOptions, type Question } from '@/domain/exams/question';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useLayout } from '@/hooks/useLayout';
+
+import { ExamPicture } from './ExamPicture';
 
 interface OptionListProps {
   question: Question;
@@ -28,8 +29,10 @@ export function OptionList({ question: { item, group }, answers, onToggle, answe
   const options = getItemOptions(item, group);
   const selectedIndexes = getSelectedIndexes(answers[item.id]);
   const isBank = options === group.optionBank;
-  const isCompact =
+  const hasPictures = options.some((option) => option.imageKey !== null);
+  const isCompactBank =
     isBank && !isNarrow && !answerIndexes && options.every(({ text }) => text.length <= MAX_COMPACT_LENGTH);
+  const hasTwoColumns = hasPictures || isCompactBank;
 
   function getLabel({ text, imageKey }: ExamOption): string {
     return text || (imageKey === null ? strings.spokenOption : strings.pictureOption);
@@ -41,8 +44,7 @@ export function OptionList({ question: { item, group }, answers, onToggle, answe
   }
 
   function renderTrailing({ imageKey }: ExamOption, optionIndex: number) {
-    if (imageKey !== null)
-      return <MediaImage mediaKey={imageKey} contentFit="contain" style={styles.picture} />;
+    if (imageKey !== null) return <ExamPicture imageKey={imageKey} />;
     if (!isBank || answerIndexes) return null;
     const otherItem = group.items.find((other) => other !== item && answers[other.id] === optionIndex);
     return (
@@ -62,7 +64,7 @@ export function OptionList({ question: { item, group }, answers, onToggle, answe
   return (
     <View
       role={item.type === 'single' ? 'radiogroup' : 'group'}
-      style={[styles.list, isCompact && styles.grid]}
+      style={[styles.list, hasTwoColumns && styles.grid]}
     >
       {options.map((option, optionIndex) => (
         <OptionCard
@@ -74,7 +76,7 @@ export function OptionList({ question: { item, group }, answers, onToggle, answe
           result={getResult(optionIndex)}
           trailing={renderTrailing(option, optionIndex)}
           onPress={onToggle && (() => onToggle(optionIndex))}
-          style={isCompact && styles.cell}
+          style={[hasTwoColumns && styles.cell, hasPictures && styles.pictureCell]}
         />
       ))}
     </View>
@@ -91,5 +93,6 @@ const styles = StyleSheet.create({
     columnGap: 0,
   },
   cell: { width: '49%', minHeight: 46, gap: spacing.sm, padding: spacing.sm },
-  picture: { width: '55%', maxWidth: 210, aspectRatio: 3 / 2, borderRadius: radii.small },
+  // The picture is as wide as the card, so it wraps under the option's letter.
+  pictureCell: { flexWrap: 'wrap' },
 });

@@ -34,7 +34,7 @@ export function Passage({ question: { group, item: currentItem }, answers, onSel
         aria-label={`${strings.formatBlank(item.number)} ${answerText}`.trim()}
         font="bold"
         size={15}
-        color={isCurrent ? 'accent' : 'mutedText'}
+        color={isCurrent ? 'onAccent' : 'mutedText'}
         style={[styles.blank, isCurrent && styles.currentBlank]}
         onPress={() => onSelectItem(item.id)}
       >
@@ -54,5 +54,5 @@ export function Passage({ question: { group, item: currentItem }, answers, onSel
 
 const useStyles = createThemedStyles(({ colors }) => ({
   blank: { backgroundColor: colors.neutralTint, borderRadius: radii.small },
-  currentBlank: { backgroundColor: colors.accentTint },
+  currentBlank: { backgroundColor: colors.accent },
 }));

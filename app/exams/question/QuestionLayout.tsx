@@ -18,6 +18,8 @@ interface QuestionLayoutProps {
   onSelectItem: (itemId: string) => void;
   /** Without it, the clip can be replayed freely. */
   playAllowance?: PlayAllowance;
+  /** Gives the passage less of a phone's height, to leave room for an explanation. */
+  isCompact?: boolean;
   children: ReactNode;
 }
 
@@ -27,6 +29,7 @@ export function QuestionLayout({
   answers,
   onSelectItem,
   playAllowance,
+  isCompact,
   children,
 }: QuestionLayoutProps) {
   const { group, item } = question;
@@ -45,7 +48,13 @@ export function QuestionLayout({
       )}
       <View style={[styles.layout, hasTwoPanes && styles.twoPanes]}>
         {hasMaterial && (
-          <MaterialCard key={group.id} question={question} answers={answers} onSelectItem={onSelectItem} />
+          <MaterialCard
+            key={group.id}
+            question={question}
+            answers={answers}
+            onSelectItem={onSelectItem}
+            isCompact={isCompact}
+          />
         )}
         <ScrollView
           key={item.id}

@@ -5,7 +5,6 @@ import { examResultsDictionary } from '@/constants/i18n/examResults';
 import type { Attempt } from '@/domain/exams/attempt';
 import { createMistakeCards } from '@/domain/exams/mistakeCards';
 import type { Question } from '@/domain/exams/question';
-import { filterQuestions } from '@/domain/exams/reviewFilter';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useReviewCards } from '@/hooks/useReviewCards';
 
@@ -24,14 +23,14 @@ function MainAction({ attempt, questions }: { attempt: Attempt; questions: Quest
   const strings = useDictionary(examResultsDictionary);
   const { addCards } = useReviewCards();
   const attemptId = attempt.id;
+  const mistakeCards = createMistakeCards(attempt, questions);
 
   function practiseMistakes(): void {
-    addCards(createMistakeCards(attempt, questions));
+    addCards(mistakeCards);
     navigation.navigate('ExamReview', { attemptId, filter: 'wrong' });
   }
 
-  if (filterQuestions(attempt, questions, 'wrong').length > 0)
-    return <Button label={strings.practiseMistakes} onPress={practiseMistakes} />;
+  if (mistakeCards.length > 0) return <Button label={strings.practiseMistakes} onPress={practiseMistakes} />;
   return (
     <Button label={strings.reviewAll} onPress={() => navigation.navigate('ExamReview', { attemptId })} />
   );

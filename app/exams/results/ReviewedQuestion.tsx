@@ -57,7 +57,7 @@ export function ReviewedQuestion({ attempt, answerKey, question, onSelectItem }:
     </>
   );
   return (
-    <QuestionLayout question={question} answers={keyedAnswers} onSelectItem={onSelectItem}>
+    <QuestionLayout question={question} answers={keyedAnswers} onSelectItem={onSelectItem} isCompact>
       <QuestionStem question={question} badges={badges} />
       {lateAnswer !== '' && (
         <Notice tone="gold" icon="cloud-offline" message={strings.formatLateAnswer(lateAnswer)} />

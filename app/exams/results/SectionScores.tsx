@@ -8,7 +8,7 @@ import { useDictionary } from '@/hooks/useDictionary';
 
 import { getScoreRatio, getScoreTone, roundForDisplay } from '../scoreDisplay';
 
-function SectionRow({ name, score }: { name: string; score: SectionScore }) {
+function SectionRow({ name, score, hasPoints }: { name: string; score: SectionScore; hasPoints: boolean }) {
   const strings = useDictionary(examResultsDictionary);
   const ratio = getScoreRatio(score);
   // Written work earns a share of its points and is not right or wrong.
@@ -28,18 +28,23 @@ function SectionRow({ name, score }: { name: string; score: SectionScore }) {
       <Text variant="secondary" font="bold" align="right" style={styles.count}>
         {count}
       </Text>
-      <Text variant="caption" color="mutedText" align="right" style={styles.points}>
-        {points}
-      </Text>
+      {hasPoints && (
+        <Text variant="caption" color="mutedText" align="right" style={styles.points}>
+          {points}
+        </Text>
+      )}
     </Row>
   );
 }
 
 export function SectionScores({ attempt }: { attempt: Attempt }) {
+  const scores = listSectionScores(attempt);
+  // When every item is worth one point, the points would repeat the counts.
+  const hasPoints = scores.some(({ skill, total, maxPoints }) => skill === 'writing' || maxPoints !== total);
   return (
     <Card role="list" style={styles.card}>
-      {listSectionScores(attempt).map(({ name, ...score }) => (
-        <SectionRow key={name} name={name} score={score} />
+      {scores.map(({ name, ...score }) => (
+        <SectionRow key={name} name={name} score={score} hasPoints={hasPoints} />
       ))}
     </Card>
   );

@@ -22,7 +22,7 @@ export const geptShort: SamplePaper = {
     {
       ...listening,
       name: '看圖辨義',
-      instructions: '看圖並聽問題與四個選項，選出最適當的答案。只播放一次。',
+      instructions: '看圖並聽問題與四個選項，選出最適當的答案。',
       groups: [
         createSpokenGroup({
           picture: {
@@ -49,7 +49,7 @@ export const geptShort: SamplePaper = {
     {
       ...listening,
       name: '問答',
-      instructions: '選出最適當的回應。每題只播放一次。',
+      instructions: '選出最適當的回應。',
       groups: [
         {
           script: ['W: How did your driving test go?'],
@@ -68,7 +68,7 @@ export const geptShort: SamplePaper = {
           ],
         },
         {
-          script: ['M: I can’t believe how much this jacket costs.'],
+          script: ["M: I can't believe how much this jacket costs."],
           items: [
             createChoice(
               '',
@@ -88,12 +88,12 @@ export const geptShort: SamplePaper = {
     {
       ...listening,
       name: '簡短對話',
-      instructions: '聽完對話後，選出最適當的答案。每題只播放一次。',
+      instructions: '聽完對話後，選出最適當的答案。',
       groups: [
         {
           script: [
             'M: How is your new apartment?',
-            'W: The rent is reasonable, and I can walk to work. I just wish the people upstairs wouldn’t practice the piano at midnight.',
+            "W: The rent is reasonable, and I can walk to work. I just wish the people upstairs wouldn't practice the piano at midnight.",
             'M: You should talk to your landlord.',
           ],
           items: [
@@ -109,7 +109,7 @@ export const geptShort: SamplePaper = {
           script: [
             'W: Does it hurt when I press here?',
             'M: Yes, a lot. I twisted it playing soccer yesterday.',
-            'W: I don’t think it’s broken, but let’s take an X-ray to be sure.',
+            "W: I don't think it's broken, but let's take an X-ray to be sure.",
           ],
           items: [
             createChoice(
@@ -125,13 +125,13 @@ export const geptShort: SamplePaper = {
     {
       ...listening,
       name: '簡短談話',
-      instructions: '聽完談話後，回答兩個問題。只播放一次。',
+      instructions: '聽完談話後，回答兩個問題。',
       groups: [
         {
           script: [
             'M: Welcome to the Ocean Museum. Our tour will take about an hour and will end at the gift shop.',
             'M: You are welcome to take pictures, but please turn off your flash, because sudden light frightens the fish.',
-            'M: We usually begin with the sharks. However, the penguins are about to be fed, and you won’t want to miss that. So please follow me.',
+            "M: We usually begin with the sharks. However, the penguins are about to be fed, and you won't want to miss that. So please follow me.",
           ],
           items: [
             createChoice(
@@ -187,7 +187,7 @@ export const geptShort: SamplePaper = {
       groups: [
         {
           passage:
-            'Many people feel sleepy after lunch, and a short nap can help. Experts suggest {{1}} it to about twenty minutes. If you sleep longer, you may fall into a deep sleep and wake up feeling even more {{2}} than before. Timing matters, too. A nap taken late in the afternoon can {{3}}, so it is best to rest before three o’clock.',
+            "Many people feel sleepy after lunch, and a short nap can help. Experts suggest {{1}} it to about twenty minutes. If you sleep longer, you may fall into a deep sleep and wake up feeling even more {{2}} than before. Timing matters, too. A nap taken late in the afternoon can {{3}}, so it is best to rest before three o'clock.",
           items: [
             createBlank(
               ['limit', 'to limit', 'limiting', 'limited'],
@@ -221,7 +221,7 @@ export const geptShort: SamplePaper = {
         {
           passage: joinParagraphs(
             'Dear Ms. Chen,',
-            'Thank you for signing up for Saturday’s beach cleanup. We will meet at the visitor center at 7:30 a.m., an hour earlier than first announced, because the afternoon is expected to be extremely hot.',
+            "Thank you for signing up for Saturday's beach cleanup. We will meet at the visitor center at 7:30 a.m., an hour earlier than first announced, because the afternoon is expected to be extremely hot.",
             'Gloves and trash bags will be provided. Since our goal is to reduce plastic waste, we will not hand out bottled water, but there will be a station where you can get a refill. Please wear shoes that cover your toes, as there may be broken glass in the sand.',
             'Blue Coast Volunteers',
           ),

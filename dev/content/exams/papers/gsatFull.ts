@@ -53,7 +53,7 @@ export const gsatFull: SamplePaper = {
       itemPoints: 20,
       groups: createStandaloneGroups({
         type: 'essay',
-        stem: '許多學校開始限制學生在校使用手機。請寫一篇英文作文，文分兩段：第一段描述手機對你和同學的校園生活有什麼影響；第二段說明你是否贊成這類規定，以及你的理由。\n\nShould schools limit students’ use of phones? Describe how smartphones affect your classes and classmates, and give your opinion of such a rule.',
+        stem: "許多學校開始限制學生在校使用手機。請寫一篇英文作文，文分兩段：第一段描述手機對你和同學的校園生活有什麼影響；第二段說明你是否贊成這類規定，以及你的理由。\n\nShould schools limit students' use of phones? Describe how smartphones affect your classes and classmates, and give your opinion of such a rule.",
         acceptedAnswers: [
           joinParagraphs(
             'Smartphones have become part of everyday life at my school. They are useful when we need to look up a word or share notes for a group project. However, they also steal our attention. Last semester, I often checked my messages under the desk, and I usually discovered afterward that I had missed the most important part of the lesson. Even during breaks, many of my classmates play games alone instead of talking to one another.',

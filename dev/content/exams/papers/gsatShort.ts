@@ -239,8 +239,8 @@ export const gsatShort: SamplePaper = {
         stem: '請寫一篇英文作文，文分兩段：第一段描述你犯過的一次錯誤或失敗的經驗；第二段說明你從中學到什麼。\n\nDescribe a mistake or a failure that you experienced, and explain what lesson you learned and how it changed you.',
         acceptedAnswers: [
           joinParagraphs(
-            'Last spring, I was chosen to lead a group project for our science class. I believed that I could finish it faster by myself, so I ignored my teammates’ ideas and left most of the work until the final week. Then I caught a bad cold. Nobody else understood my plan, and our presentation was a complete failure. When I saw my friends’ disappointed faces, I felt so embarrassed that I could hardly apologize.',
-            'That painful experience taught me two lessons. First, careful preparation matters more than confidence, so I now make a schedule and practice long before any exam or contest. Second, I realized that asking for help is not a weakness. In our next project, I listened to everyone’s advice and shared the work, and we won first prize. Although I still regret my mistake, it has made me a more responsible person.',
+            "Last spring, I was chosen to lead a group project for our science class. I believed that I could finish it faster by myself, so I ignored my teammates' ideas and left most of the work until the final week. Then I caught a bad cold. Nobody else understood my plan, and our presentation was a complete failure. When I saw my friends' disappointed faces, I felt so embarrassed that I could hardly apologize.",
+            "That painful experience taught me two lessons. First, careful preparation matters more than confidence, so I now make a schedule and practice long before any exam or contest. Second, I realized that asking for help is not a weakness. In our next project, I listened to everyone's advice and shared the work, and we won first prize. Although I still regret my mistake, it has made me a more responsible person.",
           ),
         ],
         explanation:

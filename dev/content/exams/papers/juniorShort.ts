@@ -96,7 +96,7 @@ export const juniorShort: SamplePaper = {
         },
         {
           passage:
-            'Last month, Kevin found a wallet on the bus. There was a lot of money in it, and he thought of the new bike he {{1}} for so long. Then he saw a photo of an old woman and a little boy inside. "She must be worried," he thought. {{2}} he took the wallet to the police station. The next day, the woman called to thank him. The money was for her grandson’s doctor. Kevin still has no new bike, but he {{3}}.',
+            'Last month, Kevin found a wallet on the bus. There was a lot of money in it, and he thought of the new bike he {{1}} for so long. Then he saw a photo of an old woman and a little boy inside. "She must be worried," he thought. {{2}} he took the wallet to the police station. The next day, the woman called to thank him. The money was for her grandson\'s doctor. Kevin still has no new bike, but he {{3}}.',
           items: [
             createBlank(
               ['wants', 'had wanted', 'will want', 'is wanting'],
@@ -120,7 +120,7 @@ export const juniorShort: SamplePaper = {
     },
     {
       name: '辨識句意',
-      instructions: '依聽到的句子，選出符合描述的圖片。每題可播放兩次。',
+      instructions: '依聽到的句子，選出符合描述的圖片。',
       skill: 'listening',
       itemPoints: 1,
       playLimit: 2,
@@ -159,7 +159,7 @@ export const juniorShort: SamplePaper = {
     },
     {
       name: '基本問答',
-      instructions: '依聽到的內容，選出最適合的回應。每題可播放兩次。',
+      instructions: '依聽到的內容，選出最適合的回應。',
       skill: 'listening',
       itemPoints: 1,
       playLimit: 2,
@@ -180,7 +180,7 @@ export const juniorShort: SamplePaper = {
           items: [
             createChoice(
               '',
-              ['I am looking for my keys.', 'You’re welcome.', 'I didn’t sleep well.'],
+              ['I am looking for my keys.', "You're welcome.", "I didn't sleep well."],
               'C',
               '對方問你為什麼看起來很累，回答「我沒睡好」。(A) 只是重複了 look 這個字。',
             ),
@@ -190,7 +190,7 @@ export const juniorShort: SamplePaper = {
     },
     {
       name: '言談理解',
-      instructions: '依聽到的對話與問題，選出最適合的答案。每題可播放兩次。',
+      instructions: '依聽到的對話與問題，選出最適合的答案。',
       skill: 'listening',
       itemPoints: 1,
       playLimit: 2,
@@ -213,8 +213,8 @@ export const juniorShort: SamplePaper = {
         },
         {
           script: [
-            'W: Let’s play basketball after school.',
-            'M: I’d love to, but I have to take my dog to the doctor. How about tomorrow?',
+            "W: Let's play basketball after school.",
+            "M: I'd love to, but I have to take my dog to the doctor. How about tomorrow?",
             'W: Sure.',
             'M: Question. What will the boy do after school today?',
           ],

@@ -12,7 +12,7 @@ export const listeningShort: SamplePaper = {
   sections: [
     {
       name: '圖片聽解',
-      instructions: '依聽到的內容作答。標示「多選」的題目有兩個答案。每題只播放一次。',
+      instructions: '依聽到的內容作答。標示「多選」的題目有兩個答案。',
       skill: 'listening',
       itemPoints: 2.5,
       playLimit: 1,
@@ -58,13 +58,13 @@ export const listeningShort: SamplePaper = {
     },
     {
       name: '對答',
-      instructions: '選出最適當的回應。每題只播放一次。',
+      instructions: '選出最適當的回應。',
       skill: 'listening',
       itemPoints: 2.5,
       playLimit: 1,
       groups: [
         {
-          script: ['M: Would you mind if I opened the window? It’s getting stuffy in here.'],
+          script: ["M: Would you mind if I opened the window? It's getting stuffy in here."],
           items: [
             createChoice(
               '',
@@ -80,7 +80,7 @@ export const listeningShort: SamplePaper = {
           ],
         },
         {
-          script: ['W: I should have started this report a week ago. Now it’s due tomorrow.'],
+          script: ["W: I should have started this report a week ago. Now it's due tomorrow."],
           items: [
             createChoice(
               '',
@@ -99,16 +99,16 @@ export const listeningShort: SamplePaper = {
     },
     {
       name: '簡短對話',
-      instructions: '聽完對話後，選出最適當的答案。每題只播放一次。',
+      instructions: '聽完對話後，選出最適當的答案。',
       skill: 'listening',
       itemPoints: 2.5,
       playLimit: 1,
       groups: [
         {
           script: [
-            'W: Two tickets for the seven o’clock show, please.',
-            'M: I’m afraid only the front row is left. There are plenty of good seats at nine thirty, though.',
-            'W: That would end after the last bus. We’ll just have to put up with sore necks.',
+            "W: Two tickets for the seven o'clock show, please.",
+            "M: I'm afraid only the front row is left. There are plenty of good seats at nine thirty, though.",
+            "W: That would end after the last bus. We'll just have to put up with sore necks.",
           ],
           items: [
             createChoice(
@@ -127,7 +127,7 @@ export const listeningShort: SamplePaper = {
         {
           script: [
             'M: I heard you quit the school band. I thought you loved playing the drums.',
-            'W: I still do, and I miss everyone. But they moved practice to Saturdays, and that is when I help out at my parents’ shop.',
+            "W: I still do, and I miss everyone. But they moved practice to Saturdays, and that is when I help out at my parents' shop.",
           ],
           items: [
             createChoice(
@@ -147,7 +147,7 @@ export const listeningShort: SamplePaper = {
     },
     {
       name: '短文聽解',
-      instructions: '聽完短文後，回答兩個問題。只播放一次。',
+      instructions: '聽完短文後，回答兩個問題。',
       skill: 'listening',
       itemPoints: 2.5,
       playLimit: 1,
@@ -187,14 +187,14 @@ export const listeningShort: SamplePaper = {
     },
     {
       name: '長篇聽解',
-      instructions: '聽完講解後，回答三個問題。只播放一次。',
+      instructions: '聽完講解後，回答三個問題。',
       skill: 'listening',
       itemPoints: 2.5,
       playLimit: 1,
       groups: [
         {
           script: [
-            'M: Today, let’s talk about why food tastes so dull on airplanes. Many passengers blame the cooks, but the real problem is the cabin.',
+            "M: Today, let's talk about why food tastes so dull on airplanes. Many passengers blame the cooks, but the real problem is the cabin.",
             'M: First, the air up there is drier than in many deserts. It dries out your nose, and since much of what we call taste is actually smell, flavors fade.',
             'M: Second, there is the noise. Studies show that the constant roar of the engines makes sweet and salty foods taste weaker.',
             'M: Interestingly, the rich, savory flavor found in tomatoes and mushrooms is not weakened. That may be why people who never drink tomato juice on the ground often order it in the sky.',

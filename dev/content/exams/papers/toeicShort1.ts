@@ -58,7 +58,7 @@ export const toeicShort1: SamplePaper = {
         prompt: 'W: Should we order more paper today, or wait until Monday?',
         options: [
           'I read it in the paper.',
-          'We’re down to the last box.',
+          "We're down to the last box.",
           'They are in alphabetical order.',
         ],
         answerLetters: 'B',
@@ -68,7 +68,7 @@ export const toeicShort1: SamplePaper = {
     conversation: {
       script: [
         'W: Hello, this is Dana Reed from Summit Dental. We ordered five hundred brochures from you, and they arrived today, but our phone number is wrong.',
-        'M: I’m very sorry. Let me check. Yes, your file was correct, so the mistake is ours. We can print them again by Friday.',
+        "M: I'm very sorry. Let me check. Yes, your file was correct, so the mistake is ours. We can print them again by Friday.",
         'W: The problem is that we need them for a health fair on Thursday morning.',
         'M: In that case, I will move your order to the front of the line and bring them over myself tomorrow.',
       ],

@@ -50,13 +50,13 @@ export const toeicShort2: SamplePaper = {
         explanation: 'Where 問地點，回答「找找最上層的抽屜」。其他兩項只是重複 extra 和 name。',
       }),
       createSpokenGroup({
-        prompt: 'W: You’ve met our new sales director, haven’t you?',
+        prompt: "W: You've met our new sales director, haven't you?",
         options: ['It is on sale now.', 'Go straight and turn left.', 'No, I was away last week.'],
         answerLetters: 'C',
         explanation: '對方確認你是否見過新主管，回答「沒有，我上週不在」。sale 與 sales 只是發音相近。',
       }),
       createSpokenGroup({
-        prompt: 'M: The projector in this room isn’t working.',
+        prompt: "M: The projector in this room isn't working.",
         options: ['The project went well.', 'The room next door is free.', 'I usually walk to work.'],
         answerLetters: 'B',
         explanation: '聽到問題時，提出解決辦法是自然的回應：「隔壁會議室沒人用」。',
@@ -156,7 +156,7 @@ export const toeicShort2: SamplePaper = {
     textCompletion: {
       passage: joinParagraphs(
         'Dear Ms. Tanaka,',
-        'Your subscription to Market Monthly will {{1}} on April 30. If you renew before that date, you will pay last year’s rate. {{2}}, you will receive free access to our online library. {{3}} Simply click the link below and confirm your address. We look forward to {{4}} you for another year.',
+        "Your subscription to Market Monthly will {{1}} on April 30. If you renew before that date, you will pay last year's rate. {{2}}, you will receive free access to our online library. {{3}} Simply click the link below and confirm your address. We look forward to {{4}} you for another year.",
       ),
       items: [
         createBlank(
@@ -188,15 +188,15 @@ export const toeicShort2: SamplePaper = {
     },
     passage: {
       passage: joinLines(
-        'Omar (9:02): I’m at the trade show, but the box of catalogs isn’t at our booth.',
+        "Omar (9:02): I'm at the trade show, but the box of catalogs isn't at our booth.",
         'Julie (9:04): The courier says it was signed for at 8:15 by someone at the loading dock.',
-        'Omar (9:05): That’s on the other side of the hall, and the doors open at 9:30. I can’t leave the equipment here with no one watching it.',
-        'Julie (9:06): I’m just parking now.',
-        'Omar (9:07): Perfect. You’ll need our booth number, C14, to claim it.',
+        "Omar (9:05): That's on the other side of the hall, and the doors open at 9:30. I can't leave the equipment here with no one watching it.",
+        "Julie (9:06): I'm just parking now.",
+        "Omar (9:07): Perfect. You'll need our booth number, C14, to claim it.",
       ),
       items: [
         createChoice(
-          'What is Omar’s problem?',
+          "What is Omar's problem?",
           [
             'He has lost his booth number.',
             'Some materials are not at his booth.',
@@ -207,7 +207,7 @@ export const toeicShort2: SamplePaper = {
           '型錄沒有送到攤位；catalogs 在選項中換成了 materials。',
         ),
         createChoice(
-          'At 9:06, what does Julie most likely mean when she writes, "I’m just parking now"?',
+          'At 9:06, what does Julie most likely mean when she writes, "I\'m just parking now"?',
           [
             'She cannot talk at the moment.',
             'She needs directions to the hall.',

@@ -205,7 +205,7 @@ export const unifiedShort: SamplePaper = {
               '後面列出價格高、強風不能飛，都是「缺點」。',
             ),
             createChoice(
-              'Who are most likely Yu-ting’s customers?',
+              "Who are most likely Yu-ting's customers?",
               [
                 'Students who want a license.',
                 'Companies that build drones.',
