@@ -1,19 +1,16 @@
 import type { EbookIssue, EbookPage, WordListEntry } from '@/domain/content/ebookIssue';
 import type { DocumentFields } from '@/domain/content/publication';
-import { findMissingWords } from '@/domain/glossary/findMissingWords';
-import type { GlossaryEntry } from '@/domain/glossary/glossaryEntry';
-import { createGlossaryIndex } from '@/domain/glossary/glossaryIndex';
 import type { ArticleSource, IssueSource } from '@/domain/publishing/issueSource';
 
 import type { BuildContext } from '../ContentKind';
 import { buildArticle } from './buildArticle';
-import { buildExample, buildGlossaryEntry, selectUsedEntries } from './buildGlossary';
+import { buildExample, buildGlossaryEntry, type Glossary } from './buildGlossary';
 import { summarizeLesson } from './buildLessonDocuments';
 
 /** The e-book is each lesson's article and quiz, then the articles that have no video. */
 export function buildEbook(
   issue: IssueSource,
-  glossary: GlossaryEntry[],
+  glossary: Glossary,
   context: BuildContext,
 ): DocumentFields<EbookIssue> {
   const { level, month, title, titleZh, coverKey } = issue;
@@ -30,7 +27,6 @@ export function buildEbook(
     ...issue.extraArticles.flatMap((article, index) => buildPages(article, `extra_${index + 1}`, null)),
   ];
   const texts = pages.flatMap((page) => (page.type === 'article' ? page.paragraphs.map(({ en }) => en) : []));
-  context.reportMissingWords(findMissingWords(texts, createGlossaryIndex(glossary)));
 
   return {
     issueId,
@@ -41,7 +37,7 @@ export function buildEbook(
     coverKey,
     pages,
     wordList: issue.wordList.map(buildWordListEntry),
-    glossary: selectUsedEntries(glossary, texts),
+    glossary: glossary.selectEntries(texts),
   };
 }
 

@@ -1,10 +1,12 @@
 import type { BilingualText } from '@/domain/content/publication';
+import { findMissingWords } from '@/domain/glossary/findMissingWords';
 import type { GlossaryEntry } from '@/domain/glossary/glossaryEntry';
 import { createGlossaryIndex } from '@/domain/glossary/glossaryIndex';
 import { segmentText } from '@/domain/glossary/segmentText';
 import type { GlossaryEntrySource } from '@/domain/publishing/sourceFields';
 
 import { getKkPhonetics } from '../../phonetics/getKkPhonetics';
+import type { BuildContext } from '../ContentKind';
 
 export function buildGlossaryEntry(source: GlossaryEntrySource, audioKey: string | null): GlossaryEntry {
   const { term, partOfSpeech, zh, forms } = source;
@@ -13,11 +15,23 @@ export function buildGlossaryEntry(source: GlossaryEntrySource, audioKey: string
   return { term, kk, partOfSpeech, zh, forms, audioKey };
 }
 
-/** Returns the entries of `glossary` that a tap on some word of `texts` shows. */
-export function selectUsedEntries(glossary: GlossaryEntry[], texts: string[]): GlossaryEntry[] {
-  const index = createGlossaryIndex(glossary);
-  const usedEntries = new Set(texts.flatMap((text) => segmentText(text, index).map(({ entry }) => entry)));
-  return glossary.filter((entry) => usedEntries.has(entry));
+export interface Glossary {
+  /** Returns the entries that a tap on some word of `texts` shows, and reports the words that have none. */
+  selectEntries(texts: string[]): GlossaryEntry[];
+}
+
+/** Indexes `entries` once for all the documents of an item. */
+export function createGlossary(entries: GlossaryEntry[], context: BuildContext): Glossary {
+  const index = createGlossaryIndex(entries);
+  return {
+    selectEntries(texts) {
+      context.reportMissingWords(findMissingWords(texts, index));
+      const usedEntries = new Set(
+        texts.flatMap((text) => segmentText(text, index).map(({ entry }) => entry)),
+      );
+      return entries.filter((entry) => usedEntries.has(entry));
+    },
+  };
 }
 
 export function buildExample(source: { exampleEn: string; exampleZh: string }): BilingualText | null {

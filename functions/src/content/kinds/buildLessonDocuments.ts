@@ -1,8 +1,5 @@
 import type { Lesson, LessonContent, LessonSummary, Playback } from '@/domain/content/lesson';
 import type { DocumentFields } from '@/domain/content/publication';
-import { findMissingWords } from '@/domain/glossary/findMissingWords';
-import type { GlossaryEntry } from '@/domain/glossary/glossaryEntry';
-import { createGlossaryIndex } from '@/domain/glossary/glossaryIndex';
 import type { ContentDocument } from '@/domain/publishing/contentItem';
 import type { IssueSource, LessonSource } from '@/domain/publishing/issueSource';
 import type { PairedCue } from '@/domain/subtitles/cue';
@@ -10,7 +7,7 @@ import type { PairedCue } from '@/domain/subtitles/cue';
 import type { BuildContext } from '../ContentKind';
 import { buildArticle } from './buildArticle';
 import { buildExplanations } from './buildExplanations';
-import { selectUsedEntries } from './buildGlossary';
+import type { Glossary } from './buildGlossary';
 import { measurePreview } from './measurePreview';
 import { readCues } from './readCues';
 
@@ -23,11 +20,10 @@ export function summarizeLesson(lesson: LessonSource, issue: IssueSource, issueI
 /** Builds the public and the paid document of each lesson of `issue`. */
 export async function buildLessonDocuments(
   issue: IssueSource,
-  glossary: GlossaryEntry[],
+  glossary: Glossary,
   context: BuildContext,
 ): Promise<ContentDocument[]> {
   const issueId = context.contentId;
-  const glossaryIndex = createGlossaryIndex(glossary);
 
   async function buildLesson(source: LessonSource, index: number): Promise<ContentDocument[]> {
     const { id, ...summary } = summarizeLesson(source, issue, issueId);
@@ -35,7 +31,6 @@ export async function buildLessonDocuments(
     const cues = await readCues(source, ['lessons', index], context);
     const article = buildArticle(source);
     const texts = [...cues, ...article].map((text) => text.en);
-    context.reportMissingWords(findMissingWords(texts, glossaryIndex));
 
     const nextSource = issue.lessons[index + 1];
     const lesson: DocumentFields<Lesson> = {
@@ -48,7 +43,7 @@ export async function buildLessonDocuments(
       ...header,
       videoKey: source.videoKey,
       cues,
-      glossary: selectUsedEntries(glossary, texts),
+      glossary: glossary.selectEntries(texts),
       article,
       explanations: buildExplanations(source, cues),
       nextLesson: nextSource ? summarizeLesson(nextSource, issue, issueId) : null,
@@ -65,17 +60,14 @@ export async function buildLessonDocuments(
 async function buildPreview(
   videoKey: string,
   lessonCues: PairedCue[],
-  glossary: GlossaryEntry[],
+  glossary: Glossary,
   context: BuildContext,
 ): Promise<Playback> {
   const durationSec = await measurePreview(videoKey, context);
   const cues = lessonCues
     .filter((cue) => cue.startSec < durationSec)
     .map((cue) => ({ ...cue, endSec: Math.min(cue.endSec, durationSec) }));
-  const usedEntries = selectUsedEntries(
-    glossary,
-    cues.map((cue) => cue.en),
-  );
+  const usedEntries = glossary.selectEntries(cues.map((cue) => cue.en));
   // Word recordings are paid content, so the device speaks a preview's words.
   return {
     videoKey,

@@ -5,7 +5,7 @@ import { getTaipeiMonthStart } from '@/domain/time/taipeiTime';
 
 import { defineContentKind } from '../ContentKind';
 import { buildEbook } from './buildEbook';
-import { buildGlossaryEntry } from './buildGlossary';
+import { buildGlossaryEntry, createGlossary } from './buildGlossary';
 import { buildLessonDocuments, summarizeLesson } from './buildLessonDocuments';
 
 export const issueKind = defineContentKind({
@@ -19,10 +19,13 @@ export const issueKind = defineContentKind({
   async build(source, context) {
     const issueId = context.contentId;
     const { level, month, title, titleZh, coverKey, textbookPdfKey, flashcardPdfKey } = source;
-    const glossary = [
-      ...source.wordList.map((word) => buildGlossaryEntry(word, word.audioKey)),
-      ...source.glossary.map((entry) => buildGlossaryEntry(entry, null)),
-    ];
+    const glossary = createGlossary(
+      [
+        ...source.wordList.map((word) => buildGlossaryEntry(word, word.audioKey)),
+        ...source.glossary.map((entry) => buildGlossaryEntry(entry, null)),
+      ],
+      context,
+    );
     const issue: DocumentFields<Issue> = {
       level,
       month,

@@ -1,13 +1,11 @@
 import { createSearchTokens } from '@/domain/content/searchTokens';
 import type { ThemeVideo, ThemeVideoContent } from '@/domain/content/themeVideo';
 import type { DocumentFields } from '@/domain/content/publication';
-import { findMissingWords } from '@/domain/glossary/findMissingWords';
-import { createGlossaryIndex } from '@/domain/glossary/glossaryIndex';
 import { themeVideoSourceSchema } from '@/domain/publishing/themeVideoSource';
 
 import { defineContentKind } from '../ContentKind';
 import { buildExplanations } from './buildExplanations';
-import { buildGlossaryEntry, selectUsedEntries } from './buildGlossary';
+import { buildGlossaryEntry, createGlossary } from './buildGlossary';
 import { readCues } from './readCues';
 
 export const themeVideoKind = defineContentKind({
@@ -21,8 +19,10 @@ export const themeVideoKind = defineContentKind({
     const header = { category, year, level, title, titleZh, durationSec, thumbnailKey };
     const cues = await readCues(source, [], context);
     const texts = cues.map((cue) => cue.en);
-    const glossary = source.glossary.map((entry) => buildGlossaryEntry(entry, null));
-    context.reportMissingWords(findMissingWords(texts, createGlossaryIndex(glossary)));
+    const glossary = createGlossary(
+      source.glossary.map((entry) => buildGlossaryEntry(entry, null)),
+      context,
+    );
 
     const video: DocumentFields<ThemeVideo> = {
       ...header,
@@ -32,7 +32,7 @@ export const themeVideoKind = defineContentKind({
       ...header,
       videoKey,
       cues,
-      glossary: selectUsedEntries(glossary, texts),
+      glossary: glossary.selectEntries(texts),
       explanations: buildExplanations(source, cues),
     };
     return [
