@@ -3,7 +3,6 @@ import path from 'node:path';
 
 import { context } from 'esbuild';
 
-import { FUNCTIONS_REGION } from '@/domain/Callable';
 import { SECOND_MS } from '@/domain/time/duration';
 import { publishDueContent } from '@/functions/src/content/publishDueContent';
 import { getBundleOptions } from '@/scripts/functions/bundleOptions';
@@ -12,14 +11,13 @@ import { seedTestLogins } from '../accounts/createAccount';
 import { seedContent } from '../content/seedContent';
 import { createFakeObjectStorage } from '../storage/fakeObjectStorage';
 import { startMediaServer } from '../storage/startMediaServer';
-import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST } from './addresses';
+import { DEV_PORTS, DEV_PROJECT_ID } from './addresses';
 import { connectAdminSdk } from './connectAdminSdk';
+import { MAX_CONCURRENT_CALLS, warmUpFunction } from './functionProcesses';
 import type { NetworkAccess } from './networkAccess';
 import type { Stack } from './runStack';
 import { startEmulators } from './startEmulators';
 
-/** The emulator starts a process per function and concurrent request. This limits the latter. */
-const MAX_CONCURRENT_CALLS = 6;
 /** The app calls these as it starts, so their processes are started ahead of it. */
 const STARTUP_FUNCTION_NAMES = ['createUserProfile', 'getServerTime', 'getMediaUrl'];
 const PUBLICATION_INTERVAL_MS = 30 * SECOND_MS;
@@ -40,11 +38,6 @@ async function buildFunctions(stack: Stack): Promise<void> {
   stack.addStop(() => build.dispose());
   await build.rebuild();
   await build.watch();
-}
-
-async function warmUpFunction(name: string): Promise<void> {
-  const url = `http://${LOOPBACK_HOST}:${DEV_PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
-  await fetch(url, { method: 'OPTIONS' });
 }
 
 /** Starts the emulators and the media server, then publishes the sample content and the test logins. */
@@ -85,7 +78,7 @@ export async function startBackend(stack: Stack, options: BackendOptions): Promi
   await Promise.all([
     seedContent({ firestore, objectStorage: createFakeObjectStorage(media), now: Date.now() }),
     seedTestLogins({ auth, firestore, getNow: Date.now }),
-    ...STARTUP_FUNCTION_NAMES.map(warmUpFunction),
+    ...STARTUP_FUNCTION_NAMES.map((name) => warmUpFunction(name)),
   ]);
 
   // The emulator runs no schedules.

@@ -204,6 +204,14 @@ describe('a receipt', () => {
   });
 });
 
+it("keeps the longer of an account's two subscriptions that arrive at once", async () => {
+  const longer = createPurchase('smart', `longer:${user.uid}`);
+
+  await Promise.all([submit(longer), submit(createPurchase('canceled', `shorter:${user.uid}`))]);
+
+  expect(await readSubscription()).toMatchObject({ providerRef: longer.providerRef });
+});
+
 it('gives an account the same store token each time', async () => {
   expect(await getAccountToken(user)).toBe(await getAccountToken(user));
 });

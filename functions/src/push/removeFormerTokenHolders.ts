@@ -5,11 +5,7 @@ import type { Firestore } from 'firebase-admin/firestore';
  * this deletes every registration but the latest, so the device stops receiving the former user's pushes.
  */
 export async function removeFormerTokenHolders(firestore: Firestore, token: string): Promise<void> {
-  await firestore.runTransaction(async (transaction) => {
-    const { docs } = await transaction.get(
-      firestore.collectionGroup('pushTokens').where('token', '==', token),
-    );
-    docs.sort((left, right) => right.get('updatedAt').toMillis() - left.get('updatedAt').toMillis());
-    for (const { ref } of docs.slice(1)) transaction.delete(ref);
-  });
+  const { docs } = await firestore.collectionGroup('pushTokens').where('token', '==', token).get();
+  docs.sort((left, right) => right.get('updatedAt').toMillis() - left.get('updatedAt').toMillis());
+  await Promise.all(docs.slice(1).map(({ ref }) => ref.delete()));
 }

@@ -77,15 +77,18 @@ export async function recordPurchase(
       throw new AppError('purchaseRefused', `User ${userId} has already used the trial.`);
     }
 
+    // Reading the subscription serializes this user's transactions. The query stays outside the
+    // transaction, where its range lock would make other users' purchases wait.
+    const { ref: subscriptionReference } = await transaction.get(firestore.doc(getSubscriptionPath(userId)));
     const newestPurchase = selectNewerPurchase(stored, purchase);
-    const otherPurchases = (await transaction.get(queryPurchases(firestore, userId))).docs
+    const otherPurchases = (await queryPurchases(firestore, userId).get()).docs
       .filter((snapshot) => snapshot.id !== purchaseReference.id)
       .map((snapshot) => parseDocument(snapshot, purchaseSchema));
     const currentPurchase = selectCurrentPurchase([...otherPurchases, newestPurchase]) ?? newestPurchase;
     const subscription = buildSubscription(userId, currentPurchase);
 
     transaction.set(purchaseReference, serializeDocument({ ...newestPurchase, userId }));
-    transaction.set(firestore.doc(getSubscriptionPath(userId)), serializeDocument(subscription));
+    transaction.set(subscriptionReference, serializeDocument(subscription));
     if (isTrial) transaction.update(profile.ref, { trialUsed: true });
     return subscription;
   });
