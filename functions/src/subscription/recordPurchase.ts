@@ -69,17 +69,17 @@ export async function recordPurchase(
       throw new AppError('conflict', `The purchase belongs to an account other than ${callerUid}.`);
     }
 
-    const profile = await transaction.get(firestore.doc(getProfilePath(userId)));
-    if (!profile.exists) throw new AppError('notFound', `User ${userId} has no profile.`);
+    // Reading the subscription serializes this user's transactions. The query of the user's purchases stays
+    // outside the transaction, where its range lock would make other users' purchases wait.
+    const subscriptionReference = firestore.doc(getSubscriptionPath(userId));
+    const [profile] = await transaction.getAll(firestore.doc(getProfilePath(userId)), subscriptionReference);
+    if (!profile?.exists) throw new AppError('notFound', `User ${userId} has no profile.`);
     const isTrial = purchase.trialEndsAt !== null;
     const isNewSubscription = stored?.userId !== userId && purchase.replacedProviderRef === null;
     if (isTrial && isNewSubscription && profile.get('trialUsed')) {
       throw new AppError('purchaseRefused', `User ${userId} has already used the trial.`);
     }
 
-    // Reading the subscription serializes this user's transactions. The query stays outside the
-    // transaction, where its range lock would make other users' purchases wait.
-    const { ref: subscriptionReference } = await transaction.get(firestore.doc(getSubscriptionPath(userId)));
     const newestPurchase = selectNewerPurchase(stored, purchase);
     const otherPurchases = (await queryPurchases(firestore, userId).get()).docs
       .filter((snapshot) => snapshot.id !== purchaseReference.id)
