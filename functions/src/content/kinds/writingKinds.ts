@@ -1,3 +1,30 @@
-import type { ContentKind } from '../ContentKind';
+import { essayPromptSourceSchema, translationPromptSourceSchema } from '@/domain/writing/writingPrompts';
 
-export const writingKinds: ContentKind[] = [];
+import { defineContentKind, type ContentKind } from '../ContentKind';
+import { buildGlossaryEntry } from './buildGlossary';
+
+const translationPromptKind = defineContentKind({
+  name: 'translationPrompts',
+  ownerCollection: 'tutorPrompts',
+  sourceSchema: translationPromptSourceSchema,
+  getTitle: ({ sourceZh }) => sourceZh,
+  build: async ({ references, tips, ...prompt }, { contentId }) => [
+    { path: `tutorPrompts/${contentId}`, data: { ...prompt, kind: 'translation' } },
+    {
+      path: `answerKeys/${contentId}`,
+      data: { references, tips: tips.map((tip) => buildGlossaryEntry(tip, null)) },
+    },
+  ],
+});
+
+const essayPromptKind = defineContentKind({
+  name: 'essayPrompts',
+  ownerCollection: 'tutorPrompts',
+  sourceSchema: essayPromptSourceSchema,
+  getTitle: ({ title, titleZh }) => `${title}｜${titleZh}`,
+  build: async (prompt, { contentId }) => [
+    { path: `tutorPrompts/${contentId}`, data: { ...prompt, kind: 'essay' } },
+  ],
+});
+
+export const writingKinds: ContentKind[] = [translationPromptKind, essayPromptKind];
