@@ -3,11 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { authScreens, onboardingScreens } from '@/app/auth/authScreens';
 import { downloadScreens } from '@/app/downloads/downloadScreens';
+import { ebookScreens } from '@/app/ebook/ebookScreens';
 import { examScreens, examTabs } from '@/app/exams/examScreens';
+import { gameScreens } from '@/app/games/gameScreens';
 import { homeTabs } from '@/app/home/homeScreens';
 import { magazineScreens, magazineTabs } from '@/app/magazine/magazineScreens';
 import { playerScreens } from '@/app/player/playerScreens';
 import { progressScreens } from '@/app/progress/progressScreens';
+import { reviewScreens } from '@/app/review/reviewScreens';
 import { ProfileLoadingScreen } from '@/app/session/ProfileLoadingScreen';
 import {
   useIsLevelMissing,
@@ -16,8 +19,10 @@ import {
   useIsSignedOut,
 } from '@/app/session/useSessionPhase';
 import { legalScreens, settingsScreens } from '@/app/settings/settingsScreens';
+import { speakingScreens } from '@/app/speaking/speakingScreens';
 import { subscriptionScreens } from '@/app/subscription/subscriptionScreens';
 import { themeScreens, themeTabs } from '@/app/themes/themeScreens';
+import { tutorScreens, tutorTabs } from '@/app/tutor/tutorScreens';
 import { ErrorBoundary } from '@/components/ui';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -25,7 +30,7 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
-  screens: { ...homeTabs, ...magazineTabs, ...themeTabs, ...examTabs },
+  screens: { ...homeTabs, ...magazineTabs, ...themeTabs, ...examTabs, ...tutorTabs },
 }).with(function ResponsiveTabs({ Navigator }) {
   const { isWide } = useLayout();
   return <Navigator screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }} />;
@@ -53,6 +58,11 @@ export const RootStack = createNativeStackNavigator({
         ...playerScreens,
         ...themeScreens,
         ...examScreens,
+        ...ebookScreens,
+        ...gameScreens,
+        ...reviewScreens,
+        ...tutorScreens,
+        ...speakingScreens,
         ...subscriptionScreens,
         ...downloadScreens,
         ...progressScreens,

@@ -1,0 +1,2 @@
+export const tutorTabs = {};
+export const tutorScreens = {};
