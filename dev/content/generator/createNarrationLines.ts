@@ -5,7 +5,7 @@ import type { Shot } from './createStoryboard';
 import { loadRespellings } from './loadSources';
 
 const PACE_BY_LEVEL: Record<Level, { speed: number; pauseAfterSec: number }> = {
-  beginner: { speed: 0.76, pauseAfterSec: 1.3 },
+  beginner: { speed: 0.76, pauseAfterSec: 1.7 },
   intermediate: { speed: 0.82, pauseAfterSec: 1 },
   upper: { speed: 0.9, pauseAfterSec: 0.8 },
 };

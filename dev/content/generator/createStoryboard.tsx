@@ -12,8 +12,6 @@ export interface Shot {
   sentences: (Sentence & { isRepeated?: boolean })[];
 }
 
-const MAX_REPEATED_WORD_COUNT = 5;
-
 const REPEAT_INSTRUCTION: Sentence = {
   en: 'Now listen and repeat the key words.',
   zh: '現在請聽重點單字，並跟著念。',
@@ -45,7 +43,7 @@ function createScriptShots({ script, color }: VideoSource): Shot[] {
 }
 
 function createWordShots({ color }: VideoSource, words: WordSource[]): Shot[] {
-  return words.slice(0, MAX_REPEATED_WORD_COUNT).map((word, index) => ({
+  return words.map((word, index) => ({
     frames: [<WordScene key={0} word={word} color={color} />],
     sentences: [
       ...(index === 0 ? [REPEAT_INSTRUCTION] : []),

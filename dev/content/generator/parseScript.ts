@@ -16,7 +16,7 @@ export interface Sentence {
 export interface Scene {
   layout: z.infer<typeof layoutSchema>;
   caption: string;
-  /** Fluent Emoji names. */
+  /** Names of Fluent Emoji or of files in sources/pictures. */
   pictures: string[];
   sentences: Sentence[];
 }

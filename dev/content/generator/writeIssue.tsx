@@ -65,7 +65,13 @@ async function writePrintFiles(issue: IssueSource, renderer: Renderer) {
   };
   const directory = getIssueDirectory(issue);
   const title = `Moonread: ${issue.title.en}`;
-  const textbook = { element: <Textbook issue={issue} />, styleSheetName: 'textbook', title };
+  const embeddedPictures = [issue, ...issue.lessons].map((artwork) => artwork.pictures);
+  const textbook = {
+    element: <Textbook issue={issue} />,
+    styleSheetName: 'textbook',
+    title,
+    embeddedPictures,
+  };
   const flashcards = { element: <Flashcards issue={issue} />, styleSheetName: 'flashcards', title };
   await writeImage(<Cover issue={issue} />, path.join(directory, files.coverFile), renderer);
   await writePdf(textbook, path.join(directory, files.textbookPdfFile), renderer);

@@ -18,15 +18,17 @@ interface PrintDocument {
   element: ReactElement;
   styleSheetName: string;
   title: string;
+  /** The pictures in the generated images that `element` embeds, which its markup does not name. */
+  embeddedPictures?: string[][];
 }
 
 export function writePdf(
-  { element, styleSheetName, title }: PrintDocument,
+  { element, styleSheetName, title, embeddedPictures }: PrintDocument,
   outputPath: string,
   renderer: Renderer,
 ): Promise<void> {
   const markup = createMarkup(element, [styleSheetName]);
-  return generateIfChanged(outputPath, { markup, title }, async () =>
+  return generateIfChanged(outputPath, { markup, title, embeddedPictures }, async () =>
     writeFile(outputPath, await renderer.renderPdf(markup, title)),
   );
 }

@@ -16,6 +16,9 @@ Taipei 101: Taipei one oh one
 1980s: nineteen eighties
 Formosan: for mow sun
 I close: I cloze
-ached: aked
+ached: ache t
 graduate: grad jew ate
 import: im port
+emails: e mails
+Emails: e mails
+Alishan: Ah lee shawn

@@ -5,7 +5,7 @@ import type { SceneProps } from './TextScenes';
 
 /** Pictures that are drawn above the ground. */
 const AIRBORNE_PATTERN =
-  /^(sun|cloud.*|.*-moon|.*star|red-paper-lantern|fireworks|butterfly|musical-notes|speech-balloon|.*heart|cyclone|wind-face|snowflake|bubbles|.*fish|leaf-.*|airplane|bird|eagle|honeybee|sparkles|warning)$/;
+  /^(sun|cloud.*|.*-moon|.*star|red-paper-lantern|fireworks|.*butterfly|musical-notes|speech-balloon|.*heart|cyclone|wind-face|snowflake|bubbles|.*fish|leaf-.*|airplane|bird|eagle|honeybee|sparkles|warning)$/;
 
 export function LandscapeScene({ caption, pictures, backdrop }: SceneProps & { backdrop: BackdropName }) {
   return (

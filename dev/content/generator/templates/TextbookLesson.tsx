@@ -7,6 +7,9 @@ import { formatMeaning, formatPhonetics } from './labels';
 
 const EXPLANATION_LABELS = { vocab: '單字', phrase: '片語', grammar: '文法' };
 
+/** An article longer than this is set in smaller type, to fit its page. */
+const LONG_ARTICLE_CHARACTER_COUNT = 1050;
+
 interface LessonPageProps {
   lesson: LessonSource;
   lessonNumber: number;
@@ -24,6 +27,8 @@ function HighlightedText({ text, lesson }: { text: string; lesson: LessonSource 
 }
 
 export function ReadingPage({ lesson, lessonNumber, imageUrl }: LessonPageProps & { imageUrl: string }) {
+  const paragraphs = createArticle(lesson).map(({ en }) => en);
+  const isLong = paragraphs.join('').length > LONG_ARTICLE_CHARACTER_COUNT;
   return (
     <section className={`page ${lesson.color}`}>
       <header className="opener">
@@ -35,8 +40,8 @@ export function ReadingPage({ lesson, lessonNumber, imageUrl }: LessonPageProps 
         <img src={imageUrl} alt="" />
       </header>
       <div className="reading">
-        <article lang="en">
-          {createArticle(lesson).map(({ en }) => (
+        <article lang="en" style={isLong ? { fontSize: '12pt' } : undefined}>
+          {paragraphs.map((en) => (
             <p key={en}>
               <HighlightedText text={en} lesson={lesson} />
             </p>

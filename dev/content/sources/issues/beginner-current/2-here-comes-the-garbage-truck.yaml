@@ -1,8 +1,8 @@
 title: Here Comes the Garbage Truck | 垃圾車來了
-color: amber
-pictures: delivery-truck musical-notes
+color: red
+pictures: delivery-truck recycling-symbol
 script: |
-  # night | Music in the street | houses musical-notes alarm-clock
+  # city | Music in the street | houses musical-notes alarm-clock
   At seven every evening, I hear music in my street. | 每天晚上七點，我都會聽到街上傳來音樂。
   # talk | Is it ice cream? | woman-light soft-ice-cream
   Visitors often think it is an ice cream truck. | 遊客常以為那是冰淇淋車。

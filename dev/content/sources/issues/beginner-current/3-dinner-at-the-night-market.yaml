@@ -1,15 +1,15 @@
 title: Dinner at the Night Market | 夜市吃晚餐
 color: purple
-pictures: oden red-paper-lantern
+pictures: fried-tofu red-paper-lantern
 script: |
   # night | Friday night | man-light red-paper-lantern girl-light
   On Friday nights, my family doesn't cook. | 星期五晚上，我們家不開伙。
   We walk to the night market near our home. | 我們走路去家附近的夜市。
-  # night | Lights and smells | oden red-paper-lantern poultry-leg
+  # night | Lights and smells | fried-tofu red-paper-lantern poultry-leg
   The street is bright, noisy, and full of people. | 街上又亮又吵，到處都是人。
   Every stall sells something different. | 每個攤位賣的東西都不一樣。
 
-  # talk | It smells bad but tastes great! | man-light chopsticks
+  # talk | It smells bad but tastes great! | man-light fried-tofu
   Dad always looks for stinky tofu first. | 爸爸總是先去找臭豆腐。
   > "It smells bad, but it tastes great," he says. | 「聞起來很臭，吃起來卻很棒。」他說。
   # list | For Mom, For my brother, For me | ear-of-corn poultry-leg roasted-sweet-potato
@@ -29,7 +29,7 @@ script: |
   But we can always eat one more bowl of mango ice! | 但我們永遠吃得下再一碗芒果冰！
 words:
   - stall | noun | 攤位 | convenience-store
-  - snack | noun | 點心；小吃 | oden
+  - snack | noun | 點心；小吃 | french-fries
   - prize | noun | 獎品 | teddy-bear
   - noisy | adjective | 吵鬧的 | megaphone
   - balloon | noun | 氣球 | balloon

@@ -12,7 +12,7 @@ script: |
   First, drop to your hands and knees. | 首先，趴下，讓雙手和膝蓋著地。
   Next, get under a strong table and cover your head. | 接著，躲到堅固的桌子底下，護住頭部。
   Then hold on to the table until the shaking stops. | 然後抓穩桌子，直到搖晃停止。
-  # list | Windows, Tall shelves, Elevators | window books elevator
+  # list | Avoid windows, Avoid shelves, No elevators | window books elevator
   Stay away from windows and tall shelves. | 遠離窗戶和高的架子。
   Don't run outside, and never use the elevator. | 不要往外跑，也絕對不要搭電梯。
 

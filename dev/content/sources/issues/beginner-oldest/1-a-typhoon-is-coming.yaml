@@ -1,8 +1,8 @@
 title: A Typhoon Is Coming | 颱風要來了
-color: indigo
+color: amber
 pictures: umbrella-with-rain-drops cyclone
 script: |
-  # sea | A strange, pink sky | cloud cyclone wind-face
+  # sea | The wind picks up | cloud cyclone wind-face
   The sky is pink this evening, and the wind is getting stronger. | 今天傍晚天空是粉紅色的，風也越來越強。
   # room | The evening news | television cyclone
   The news says that a typhoon is going to arrive tomorrow. | 新聞說颱風明天就要來了。
@@ -19,7 +19,7 @@ script: |
   In the evening, the lights suddenly go out. | 到了晚上，燈突然熄了。
   # talk | Who wants to play? | man-light flashlight
   > "Don't worry," says Dad. "Who wants to play cards?" | 「別擔心。」爸爸說：「誰想玩牌？」
-  # room | Games in the dark | girl-light joker boy-light
+  # night | Games in the dark | girl-light flashlight boy-light
   We play and laugh in the dark for hours. | 我們在黑暗中玩了好幾個小時，笑個不停。
 
   # city | After the storm | broom rainbow fallen-leaf

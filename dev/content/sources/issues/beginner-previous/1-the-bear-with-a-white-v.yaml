@@ -1,10 +1,10 @@
 title: The Bear with a White V | 胸前有 V 的熊
-color: teal
-pictures: paw-prints evergreen-tree
+color: amber
+pictures: black-bear evergreen-tree
 script: |
-  # hills | High in the mountains | evergreen-tree paw-prints mountain
+  # hills | High in the mountains | evergreen-tree black-bear mountain
   A special animal lives high in the mountains of Taiwan. | 有一種特別的動物住在台灣的高山上。
-  # number | V / The Formosan black bear | paw-prints sparkles
+  # focus | The Formosan black bear | black-bear paw-prints
   It is the Formosan black bear, the only kind of wild bear on the island. | 牠是台灣黑熊，島上唯一的一種野生熊。
   It has thick black fur and a white V on its chest. | 牠有濃密的黑毛，胸前有一個白色的 V。
 
@@ -13,10 +13,10 @@ script: |
   They can also run faster than you! | 牠們還跑得比你快！
   # list | Fruit, Nuts, Honey | blueberries chestnut honey-pot
   They mostly eat plants, fruit, and nuts, and they love honey. | 牠們主要吃植物、果實和堅果，也很愛蜂蜜。
-  # night | No long winter sleep | evergreen-tree snowflake paw-prints
+  # hills | No long winter sleep | evergreen-tree black-bear snowflake
   They don't sleep all winter, because they can still find food. | 牠們不冬眠，因為冬天還是找得到食物。
 
-  # focus | Bears in danger | warning paw-prints
+  # focus | Bears in danger | black-bear warning
   Sadly, there are not many of them, and they are in danger. | 可惜牠們的數量不多，而且處境危險。
   Some lose their homes, and some get hurt in traps. | 有些失去家園，有些被陷阱弄傷。
 
@@ -25,7 +25,7 @@ script: |
   # list | Take food home, Wear a bell | takeout-box bell
   Take all your food and trash home with you. | 把所有的食物和垃圾帶回家。
   Wear a small bell, so the bears can hear you and walk away. | 掛一個小鈴鐺，讓熊聽到你的聲音後走開。
-  # focus | Keep them wild | green-heart paw-prints seedling
+  # focus | Keep them wild | black-bear seedling green-heart
   Together, we can protect them and their home. | 我們可以一起保護牠們和牠們的家。
 words:
   - forest | noun | 森林 | evergreen-tree
@@ -33,7 +33,7 @@ words:
   - honey | noun | 蜂蜜 | honey-pot
   - protect | verb | 保護 | shield
   - mountain | noun | 山 | mountain
-  - wild | adjective | 野生的 | paw-prints
+  - wild | adjective | 野生的 | black-bear
   - nut | noun | 堅果 | chestnut
   - bell | noun | 鈴鐺 | bell
 explanations:

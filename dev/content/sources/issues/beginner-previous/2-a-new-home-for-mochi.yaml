@@ -1,5 +1,5 @@
 title: A New Home for Mochi | 麻糬的新家
-color: amber
+color: teal
 pictures: dog-face bone
 script: |
   # city | A visit to the shelter | woman-light house dog

@@ -17,7 +17,7 @@ script: |
   # talk | You're almost there! | farmer-light banana
   Just then, a farmer stopped his truck, handed us some bananas, and encouraged us to continue. | 就在這時，一位農夫停下貨車，遞給我們幾根香蕉，鼓勵我們繼續騎。
 
-  # sea | The Pacific at last | palm-tree person-biking-light sun
+  # sea | The Pacific at last | desert-island water-wave sun
   An hour later, we were flying downhill toward the deep blue Pacific. | 一小時後，我們朝著湛藍的太平洋飛馳下山。
   # steps | Ride, Take the train, Ride again | bicycle train bicycle
   For safety, we took a train past the narrow tunnels north of Hualien. | 為了安全，花蓮以北隧道狹窄的路段，我們改搭火車。

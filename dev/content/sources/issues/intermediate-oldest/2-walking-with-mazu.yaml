@@ -1,6 +1,6 @@
 title: Walking with Mazu | 跟著媽祖走
-color: red
-pictures: firecracker running-shoe
+color: indigo
+pictures: drum red-paper-lantern
 script: |
   # sea | Goddess of the sea | sailboat water-wave red-paper-lantern
   For centuries, sailors and fishermen have prayed to Mazu, the goddess of the sea. | 幾百年來，船員和漁民都向海上女神媽祖祈求平安。

@@ -1,28 +1,28 @@
 title: A Highway for Butterflies | 國道讓蝶道
-color: purple
-pictures: butterfly blossom
+color: amber
+pictures: purple-butterfly blossom
 script: |
-  # hills | Winter in the south | butterfly deciduous-tree butterfly
+  # hills | Winter in the south | purple-butterfly deciduous-tree purple-butterfly
   Each autumn, huge numbers of purple crow butterflies head south to escape the cold. | 每年秋天，大量的紫斑蝶會往南飛，躲避寒冷。
   They spend the winter in warm valleys, where they hang from the trees like leaves. | 牠們在溫暖的山谷過冬，像葉子一樣掛在樹上。
-  # focus | Wings that change color | butterfly sun sparkles
+  # focus | Wings that change color | purple-butterfly sun sparkles
   Their wings look brown at first, but they shine bright purple in the sun. | 牠們的翅膀乍看是褐色的，在陽光下卻閃著亮紫色。
 
   # steps | Spring comes, Fly north, Lay eggs | cherry-blossom compass leaf-fluttering-in-wind
   When spring arrives, the insects migrate north to lay their eggs. | 春天一到，這些昆蟲便往北遷徙產卵。
-  # city | Danger on the way | delivery-truck butterfly automobile
+  # city | Danger on the way | delivery-truck purple-butterfly automobile
   Unfortunately, their route crosses a busy highway in Yunlin County. | 不幸的是，牠們的路線會穿越雲林縣一條繁忙的高速公路。
   In the past, thousands of them were killed by passing cars and trucks. | 過去，有成千上萬隻被來往的汽車和卡車撞死。
 
-  # number | 2007 / A plan to help | light-bulb butterfly
+  # number | 2007 / A plan to help | light-bulb purple-butterfly
   In 2007, researchers and engineers came up with an unusual solution. | 2007 年，研究人員和工程師想出了一個特別的解決辦法。
   # list | Tall nets, One lane closed | goal-net construction
   They put up tall nets that force the butterflies to fly above the traffic. | 他們架起高高的防護網，迫使蝴蝶從車流上方飛過。
   On the busiest days, one lane is even closed to give them more space. | 在蝶量最多的日子，甚至會封閉一個車道，給牠們更多空間。
-  # focus | Far fewer deaths | chart-decreasing butterfly check-mark-button
+  # focus | Far fewer deaths | chart-decreasing purple-butterfly check-mark-button
   Thanks to these efforts, the number of deaths has dropped sharply. | 多虧這些努力，死亡的數量已大幅下降。
 
-  # hills | Sharing the road | automobile butterfly sunflower
+  # hills | Sharing the road | automobile purple-butterfly sunflower
   Drivers may lose a few minutes, but most of them don't seem to mind. | 駕駛也許會多花幾分鐘，但多數人似乎並不介意。
   They understand that they are not the only ones on a long trip. | 他們明白，正在長途旅行的不只是自己。
 words:

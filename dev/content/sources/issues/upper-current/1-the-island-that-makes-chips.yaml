@@ -1,10 +1,10 @@
 title: The Island That Makes Chips | 晶片之島
-color: indigo
-pictures: laptop microscope
+color: amber
+pictures: microchip laptop
 script: |
   # list | Phones, Cars, Data centers | mobile-phone automobile desktop-computer
   Whether you are checking your phone or starting a car, you probably depend on a chip made in Taiwan. | 不論是滑手機還是發動汽車，你很可能都仰賴著台灣製造的晶片。
-  # focus | Small island, huge share | globe-showing-asia-australia chart-increasing gear
+  # focus | Small island, huge share | globe-showing-asia-australia microchip chart-increasing
   Despite its size, the island manufactures the vast majority of the world's most advanced semiconductors. | 這座島雖然不大，卻製造了全球絕大多數最先進的半導體。
 
   # number | 1976 / Learning from abroad | airplane-departure books
@@ -13,7 +13,7 @@ script: |
   A decade later, a new company adopted a bold strategy: it would only produce chips designed by others. | 十年後，一家新公司採取了大膽的策略：只生產別人設計的晶片。
   Since it never competed with its clients, they trusted it with their most valuable secrets. | 由於它從不和客戶競爭，客戶便放心把最珍貴的機密交給它。
 
-  # room | Cleaner than a hospital | lab-coat microscope goggles
+  # room | Cleaner than a hospital | lab-coat microchip microscope
   The work demands extraordinary precision, as a single particle of dust can ruin a circuit. | 這項工作要求極高的精密度，因為一粒灰塵就能毀掉一個電路。
   # city | A network of suppliers | factory delivery-truck office-building
   Not only are the factories spotless, but they are also surrounded by hundreds of specialized suppliers. | 這些工廠不僅一塵不染，周圍還聚集了數百家專業供應商。
@@ -27,7 +27,7 @@ script: |
   The next breakthrough may be making chips that are not just smaller, but more sustainable. | 下一個突破，也許是做出不只更小、而且更永續的晶片。
 words:
   - manufacture | verb | 製造 | factory
-  - strategy | noun | 策略 | chess-pawn
+  - strategy | noun | 策略 | puzzle-piece
   - precision | noun | 精密；精準 | bullseye
   - drought | noun | 乾旱 | desert
   - sustainable | adjective | 永續的 | seedling

@@ -1,8 +1,8 @@
 title: The Ball That Steadies a Tower | 穩住高樓的大金球
-color: amber
-pictures: office-building yellow-circle
+color: indigo
+pictures: taipei-101 yellow-circle
 script: |
-  # number | 508 m / Taipei 101 | office-building cloud
+  # number | 508 m / Taipei 101 | taipei-101 cloud
   When it was completed in 2004, Taipei 101 was the tallest skyscraper on the planet. | 台北 101 在 2004 年完工時，是全球最高的摩天大樓。
   # list | Typhoons, Earthquakes | cyclone shaking-face
   Building it in a region prone to both typhoons and earthquakes struck some people as reckless. | 在颱風和地震頻繁的地區蓋這棟樓，有些人覺得太過魯莽。
@@ -15,7 +15,7 @@ script: |
   # number | 660 tons / of solid steel | yellow-circle chains
   Their answer was a gigantic steel sphere, suspended from thick cables near the top of the tower. | 他們的解答是一顆巨大的鋼球，用粗鋼纜懸吊在靠近塔頂的地方。
   Known as a damper, it weighs roughly as much as a hundred and thirty elephants. | 這顆球稱為阻尼器，重量大約相當於一百三十頭大象。
-  # steps | Wind pushes, The ball lags, The tower calms | wind-face yellow-circle office-building
+  # steps | Wind pushes, The ball lags, The tower calms | wind-face yellow-circle taipei-101
   Whenever a gust pushes the tower one way, the ball lags behind and pulls in the opposite direction. | 每當強風把大樓推向一邊，鋼球就會慢半拍，往反方向拉。
   The cylinders beneath it absorb the energy, reducing the motion by up to forty percent. | 球下方的油壓缸會吸收能量，使晃動最多減少百分之四十。
 
@@ -25,7 +25,7 @@ script: |
   Most towers conceal such equipment, but this one painted it gold and put it on display. | 多數大樓會把這類設備藏起來，這棟樓卻把它漆成金色公開展示。
   It reminds visitors that stability sometimes depends on the freedom to move. | 它提醒著遊客：穩定有時候來自能夠移動的自由。
 words:
-  - skyscraper | noun | 摩天大樓 | cityscape
+  - skyscraper | noun | 摩天大樓 | taipei-101
   - flexible | adjective | 有彈性的 | person-cartwheeling-light
   - absorb | verb | 吸收 | sponge
   - stability | noun | 穩定 | balance-scale

@@ -1,5 +1,5 @@
 title: A Familiar Voice | 電話那頭真的是他嗎？
-color: red
+color: teal
 pictures: telephone-receiver detective-light
 script: |
   # night | A call at midnight | house mobile-phone crescent-moon

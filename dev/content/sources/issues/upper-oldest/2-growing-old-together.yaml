@@ -1,5 +1,5 @@
 title: Growing Old Together | 一起變老
-color: amber
+color: teal
 pictures: old-woman-light house-with-garden
 script: |
   # number | 1 in 5 / is 65 or older | old-man-light bar-chart

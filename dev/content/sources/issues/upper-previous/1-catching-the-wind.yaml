@@ -1,11 +1,12 @@
 title: Catching the Wind | 追風發電
 color: teal
-pictures: wind-face high-voltage
+pictures: wind-turbine high-voltage
 script: |
   # sea | The Taiwan Strait | wind-face sailboat water-wave
   For generations, sailors dreaded the Taiwan Strait, where winter winds are squeezed between two mountainous coasts. | 世世代代的船員都畏懼台灣海峽，冬季的風在兩側多山的海岸之間受到擠壓。
-  # steps | Strong wind, Turning blades, Clean power | wind-face gear light-bulb
+  # steps | Strong wind, Turning blades, Clean power | wind-face wind-turbine light-bulb
   What once made the crossing so dangerous is now regarded as a precious natural resource. | 昔日讓渡海如此危險的東西，如今被視為珍貴的天然資源。
+  # sea | Offshore wind farms | wind-turbine wind-turbine wind-turbine
   Hundreds of turbines stand off the western shore, generating electricity for homes and factories. | 數百座風機矗立在西部外海，為家庭和工廠發電。
 
   # number | Over 90% / of energy is imported | ship oil-drum
@@ -16,7 +17,7 @@ script: |
   # list | Windy winters, Calm summers | wind-face sun
   Nevertheless, the wind tends to be weakest in summer, precisely when demand reaches its peak. | 然而風力往往在夏天最弱，偏偏那正是用電的高峰。
   Solar panels and giant batteries will have to make up for the shortage. | 這個缺口得靠太陽能板和大型電池來彌補。
-  # sea | Sharing the sea | motor-boat fish dolphin
+  # sea | Sharing the sea | motor-boat wind-turbine dolphin
   Meanwhile, fishing communities are demanding compensation for the loss of their traditional grounds. | 同時，漁村也要求補償他們失去的傳統漁場。
   Biologists worry that construction noise may disturb the endangered white dolphins living nearby. | 生物學家擔心，施工噪音可能干擾棲息在附近的瀕危白海豚。
 

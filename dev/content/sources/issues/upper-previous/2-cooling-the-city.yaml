@@ -2,7 +2,7 @@ title: Cooling the City | 幫城市降溫
 color: red
 pictures: thermometer deciduous-tree
 script: |
-  # city | A sleepless summer night | office-building thermometer hot-face
+  # night | A sleepless summer night | taipei-101 thermometer hot-face
   Long after sunset on a July evening, downtown Taipei can still feel like the inside of an oven. | 七月的夜晚，太陽下山許久之後，台北市中心仍可能熱得像烤箱。
   # list | Countryside, City | deciduous-tree cityscape
   Urban areas are often several degrees warmer than the countryside, a phenomenon called the heat island effect. | 都市地區往往比鄉間高出好幾度，這種現象稱為熱島效應。

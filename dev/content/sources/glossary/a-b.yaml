@@ -1,0 +1,159 @@
+- a few | phrase | 幾個；一些
+- a little | phrase | 有一點
+- a lot of | phrase | 很多
+- abnormally | adverb | 異常地
+- abroad | adverb | 在國外
+- accept | verb | 接受
+- accident | noun | 意外；車禍
+- according to | phrase | 根據
+- accuracy | noun | 準確度
+- ache | verb | 痠痛
+- act | verb | 行動
+- actually | adverb | 其實
+- adapt | verb | 適應
+- add | verb | 加入；增加
+- adopt | verb | 採取
+- adult | noun | 成年人
+- advanced | adjective | 先進的
+- afford | verb | 負擔得起
+- affordable | adjective | 負擔得起的
+- afraid | adjective | 害怕的
+- afternoon | noun | 下午
+- afterward | adverb | 之後
+- aged | adjective | 年齡為……的
+- ago | adverb | ……以前
+- agree on | phrase | 約定；對……達成共識
+- ahead | adverb | 在前面；搶先
+- air | noun | 空氣；空中
+- air conditioner | noun | 冷氣機
+- airport | noun | 機場
+- aisle | noun | 走道
+- algae | noun | 藻類
+- algorithm | noun | 演算法
+- Alishan | name | 阿里山 | ˈɑliˈʃɑn
+- all day long | phrase | 一整天
+- all the way | phrase | 一路
+- allow | verb | 讓；允許
+- almost | adverb | 幾乎；差點
+- alone | adverb | 獨自
+- along the way | phrase | 沿路上
+- already | adverb | 已經
+- America | name | 美國
+- Amis | name | 阿美語；阿美族 | ɑˈmis
+- amount | noun | 數量
+- Amy | name | 艾咪（人名）
+- analyze | verb | 分析
+- ancient | adjective | 古老的
+- animal | noun | 動物
+- announce | verb | 宣布
+- anonymous | adjective | 不知名的
+- answer | noun | 解答；回覆
+- app | noun | 應用程式
+- appeal | noun | 魅力
+- appear | verb | 出現
+- appearance | noun | 外觀
+- apple | noun | 蘋果
+- apprentice | noun | 學徒
+- area | noun | 地區
+- argue | verb | 爭論
+- arrive | verb | 抵達；到來
+- artificial intelligence | noun | 人工智慧
+- artist | noun | 藝術家；工匠
+- as a result | phrase | 因此
+- as soon as | phrase | 一……就……
+- as well | phrase | 也
+- as well as | phrase | 以及；而且
+- ask | verb | 問；請求
+- ask for | phrase | 祈求；要求
+- asleep | adjective | 睡著的
+- asphalt | noun | 柏油
+- assistant | noun | 助理
+- assume | verb | 以為
+- at all | phrase | 完全（不）
+- at first | phrase | 起初
+- at once | phrase | 同時
+- attach | verb | 附上
+- attention | noun | 注意力
+- attraction | noun | 景點
+- audience | noun | 聽眾；觀眾
+- authorities | noun | 主管機關
+- autumn | noun | 秋天
+- avoid | verb | 避開
+- away | adverb | 離開
+- back | adverb | 回來；回去
+- bacteria | noun | 細菌
+- bad | adjective | 不好的
+- bag | noun | 袋子；包包
+- balcony | noun | 陽台
+- ball | noun | 球
+- bamboo | noun | 竹子
+- ban | verb | 禁止
+- banana | noun | 香蕉
+- barbecue | noun | 烤肉
+- bark | verb | （狗）吠叫
+- basic | adjective | 基本的
+- basin | noun | 盆地
+- battery | noun | 電池
+- beach | noun | 海灘
+- bear | noun | 熊
+- beautiful | adjective | 美麗的
+- become | verb | 變成
+- bed | noun | 床
+- bedroom | noun | 臥室
+- bee | noun | 蜜蜂
+- before long | phrase | 不久
+- begin | verb | 開始
+- beginner | noun | 新手
+- believe | verb | 相信；認為
+- beloved | adjective | 深受喜愛的
+- Ben | name | 班（人名）
+- beneath | preposition | 在……下方
+- benefit | noun | 好處
+- best | adjective | 最好的
+- better | adjective | 更好的
+- big | adjective | 大的
+- bike | noun | 腳踏車
+- bill | noun | 鳥嘴
+- biologist | noun | 生物學家
+- bird | noun | 鳥
+- birth | noun | 出生
+- bite | noun | 一口
+- black | adjective | 黑色的
+- black-faced spoonbill | noun | 黑面琵鷺 | ˈblækˌfest ˈspunˌbɪl
+- blue | adjective | 藍色的
+- blue cheese | noun | 藍紋起司
+- board | verb | 登上（車、船）
+- boarding pass | noun | 登機證
+- boat | noun | 船
+- bold | adjective | 大膽的
+- book | noun | 書
+- borrow | verb | 借入
+- bowl | noun | 碗
+- box | noun | 盒子
+- boy | noun | 男孩
+- brain | noun | 大腦
+- brave | adjective | 勇敢的
+- break | verb | 打破；戒除
+- breakfast | noun | 早餐
+- breakthrough | noun | 突破
+- breed | verb | 培育
+- brief | adjective | 簡短的
+- bright | adjective | 明亮的
+- bring | verb | 帶來
+- bring in | phrase | 搬進來
+- British | adjective | 英國的
+- broadly | adverb | 大致上
+- brother | noun | 哥哥；弟弟
+- brown | adjective | 棕色的
+- bubble | noun | 氣泡
+- bubble tea | noun | 珍珠奶茶
+- build | verb | 建造
+- building | noun | 建築物
+- burden | noun | 負擔
+- burn up | phrase | 燒光
+- bus | noun | 公車
+- business | noun | 業者；企業
+- busy | adjective | 忙碌的；繁忙的
+- butterfly | noun | 蝴蝶
+- buy | verb | 買
+- buyer | noun | 買家

@@ -1,0 +1,232 @@
+- early | adverb | 早；提早
+- earthquake | noun | 地震
+- ease | verb | 減輕
+- east | adverb | 往東
+- East Asia | name | 東亞
+- easy | adjective | 容易的
+- eat | verb | 吃
+- educated | adjective | 受過良好教育的
+- effect | noun | 效應；效果
+- effective | adjective | 有效的
+- effort | noun | 努力
+- egg | noun | 蛋；卵
+- egg pancake | noun | 蛋餅
+- elder | noun | 長者
+- elderly | noun | 長者（the elderly）
+- electricity | noun | 電力
+- elephant | noun | 大象
+- eliminate | verb | 消除；取消
+- else | adverb | 其他；別的
+- email | noun | 電子郵件
+- embarrassment | noun | 難為情
+- emergency | noun | 緊急狀況
+- emission | noun | 排放（物）
+- employer | noun | 雇主
+- enduring | adjective | 歷久不衰的
+- energy | noun | 能量；能源
+- engineer | noun | 工程師
+- English | name | 英文
+- enjoy | verb | 欣賞；享受
+- enormous | adjective | 龐大的
+- entire | adjective | 整個的
+- entry | noun | 進入
+- equally | adverb | 平均地
+- equipment | noun | 設備
+- error | noun | 錯誤
+- especially | adverb | 尤其
+- estimate | noun | 估計
+- even if | phrase | 即使
+- evening | noun | 傍晚；晚上
+- event | noun | 活動
+- eventually | adverb | 最終
+- everyday | adjective | 日常的
+- everywhere | adverb | 到處
+- exactly | adverb | 確切地
+- exchange | verb | 交換
+- excuse me | phrase | 不好意思；請問
+- exhausted | adjective | 筋疲力盡的
+- exist | verb | 存在
+- expect | verb | 預期；期待
+- expel | verb | 排出
+- experience | noun | 經驗
+- experiment | noun | 實驗
+- expert | noun | 專家
+- explore | verb | 探索
+- exporter | noun | 出口商
+- extra | adjective | 額外的
+- extraordinary | adjective | 非凡的；極高的
+- face | noun | 臉
+- factory | noun | 工廠
+- fail | verb | 未能
+- failure | noun | 失敗
+- fair | adjective | 公平的
+- faith | noun | 信心；信任
+- fall | verb | 下降
+- fall apart | phrase | 破掉；散開
+- fall silent | phrase | 安靜下來
+- familiar | adjective | 熟悉的
+- family | noun | 家人；家庭
+- famous | adjective | 有名的
+- farm | noun | 農田；農場
+- farmer | noun | 農夫
+- fast | adjective | 快的；快速地
+- father | noun | 父親
+- favorite | adjective | 最喜歡的
+- fear | verb | 擔心；害怕
+- fee | noun | 費用
+- feel | verb | 感覺
+- feel like | phrase | 感覺像
+- fertilizer | noun | 肥料
+- festival | noun | 節日
+- field | noun | 田地
+- fierce | adjective | 猛烈的
+- fifth | adjective | 第五的
+- fight | verb | 打鬥
+- file | noun | 檔案
+- fill | verb | 填滿
+- final | adjective | 最後的
+- find | verb | 找到；發現
+- finger | noun | 手指
+- finish | verb | 吃完；完成
+- firm | noun | 公司
+- fish | noun | 魚
+- fisherman | noun | 漁民
+- fishing | noun | 捕魚；漁業
+- flat | adjective | 平坦的
+- flaw | noun | 瑕疵
+- flight | noun | 班機
+- float | verb | 飄浮
+- floor | noun | 地板
+- flower | noun | 花
+- fly | verb | 飛
+- foggy | adjective | 起霧的
+- follow | verb | 跟隨
+- follower | noun | 信眾；追隨者
+- food | noun | 食物
+- foot | noun | 腳
+- for example | phrase | 例如
+- for now | phrase | 就目前而言
+- force | verb | 迫使
+- foreign | adjective | 外國的
+- forest | noun | 森林
+- forget | verb | 忘記
+- Formosan black bear | noun | 台灣黑熊 | fɔrˈmosən blæk bɛr
+- fortunately | adverb | 幸好
+- fraction | noun | 一小部分
+- France | name | 法國
+- free | adjective | 免費的
+- free of | phrase | 沒有……的
+- freedom | noun | 自由
+- fresh | adjective | 新鮮的
+- Friday | name | 星期五
+- fried | adjective | 油炸的
+- fried chicken | noun | 炸雞；雞排
+- friend | noun | 朋友
+- from side to side | phrase | 左右來回
+- fruit | noun | 水果；果實
+- full | adjective | 吃飽的
+- fur | noun | （動物的）毛
+- future | noun | 未來
+- game | noun | 遊戲
+- gap | noun | 空隙
+- garbage truck | noun | 垃圾車
+- gas | noun | 瓦斯
+- gate | noun | 登機門
+- gather | verb | 聚集
+- generation | noun | 世代
+- get | verb | 得到
+- get hurt | phrase | 受傷
+- get on | phrase | 上（車）
+- get ready | phrase | 做好準備
+- get to | phrase | 到達
+- get up | phrase | 起床
+- get used to | phrase | 習慣於
+- giant | adjective | 巨大的
+- gift | noun | 禮物
+- gigantic | adjective | 巨大的
+- girl | noun | 女孩
+- give | verb | 給
+- given that | phrase | 既然；考量到
+- global | adjective | 全球的
+- glove puppet | noun | 布袋戲偶
+- glowing | adjective | 發光的
+- go | verb | 去
+- go hiking | phrase | 去健行
+- go into | phrase | 投入
+- go to bed | phrase | 上床睡覺
+- go up | phrase | 上升
+- go without | phrase | 在沒有……的情況下度過
+- goddess | noun | 女神
+- going to | phrase | 將要
+- gold | noun | 金色
+- golden | adjective | 金色的
+- good | adjective | 好的
+- good morning | phrase | 早安
+- goodbye | interjection | 再見
+- grade | noun | 成績
+- gradually | adverb | 逐漸地
+- grandma | noun | 阿嬤；奶奶；外婆
+- grandmother | noun | 祖母；外婆
+- grandpa | noun | 阿公；爺爺；外公
+- great | adjective | 很棒的
+- green | adjective | 綠色的
+- green turtle | noun | 綠蠵龜
+- grocery store | noun | 雜貨店
+- ground | noun | 地面
+- group | noun | 團體
+- grow | verb | 成長；增加
+- guarantee | verb | 保證
+- guest | noun | 客人
+- guide | noun | 導遊；教練
+- gust | noun | 一陣強風
+- habit | noun | 習慣
+- half | noun | 一半
+- halfway | adverb | 到一半
+- hand | noun | 手
+- hand over | phrase | 交出
+- handle | verb | 處理
+- handsome | adjective | 帥的
+- hang | verb | 懸掛
+- happy | adjective | 開心的
+- hard | adverb | 猛烈地
+- harm | verb | 傷害
+- harvest | noun | 收成
+- hat | noun | 帽子
+- have to | phrase | 必須
+- Hawaiian | name | 夏威夷語
+- head | noun | 頭
+- health | noun | 健康
+- hear | verb | 聽到
+- heart | noun | 心臟
+- heat | noun | 熱；高溫
+- heat island effect | noun | 熱島效應
+- heavy | adjective | 重的
+- hectic | adjective | 忙亂的
+- hello | interjection | 你好
+- help | verb | 幫助
+- hero | noun | 英雄
+- hide | verb | 躲藏
+- high | adverb | 在高處
+- high-speed rail | noun | 高速鐵路
+- hill | noun | 山丘
+- hit | verb | 打中；撞到
+- hold | verb | 抓住
+- hold on | phrase | 抓穩
+- holiday | noun | 假期
+- home | noun | 家；回家
+- homeland | noun | 家鄉；發源地
+- honey | noun | 蜂蜜
+- hope | verb | 希望
+- hospital | noun | 醫院
+- hot | adjective | 熱的
+- hotel | noun | 旅館
+- hotline | noun | 專線
+- hour | noun | 小時
+- house | noun | 房子
+- household | noun | 家庭
+- housing | noun | 住處
+- however | adverb | 然而
+- Hualien | name | 花蓮 | ˈhwɑˈljɛn
+- huge | adjective | 龐大的
+- human | adjective | 人的
+- humble | adjective | 不起眼的

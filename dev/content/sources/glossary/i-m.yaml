@@ -1,0 +1,171 @@
+- ice | noun | 冰
+- ice cream | noun | 冰淇淋
+- idea | noun | 想法
+- imagine | verb | 想像
+- immediately | adverb | 立刻
+- imperfect | adjective | 不完美的
+- important | adjective | 重要的
+- in response | phrase | 為此；作為回應
+- in the past | phrase | 過去
+- indigenous | adjective | 原住民的
+- Indonesian | name | 印尼語
+- indoors | adverb | 在室內
+- industry | noun | 產業
+- inevitable | adjective | 無可避免的
+- injure | verb | 弄傷
+- insect | noun | 昆蟲
+- insist | verb | 堅持
+- inspire | verb | 激發
+- instead of | phrase | 而不是
+- instruction | noun | 指示
+- intend | verb | 打算
+- intern | noun | 實習生
+- international | adjective | 國際的
+- interrupt | verb | 打斷
+- involve | verb | 牽涉；少不了
+- ironically | adverb | 諷刺的是
+- irrigation | noun | 灌溉
+- island | noun | 島
+- jade | noun | 玉
+- jam | noun | 果醬
+- jar | noun | 罐子；缸
+- job | noun | 工作
+- join | verb | 加入
+- joke | verb | 說笑
+- journey | noun | 旅程
+- judge | noun | 法官
+- judgment | noun | 判斷
+- juice | noun | 汁液；果汁
+- July | name | 七月
+- jump | verb | 跳
+- just right | phrase | 剛剛好
+- Kaohsiung | name | 高雄 | ˈgaʊˈʃʊŋ
+- keep | verb | 保持
+- keep one's distance | phrase | 保持距離
+- key word | noun | 重點單字
+- kill | verb | 殺死
+- kilometer | noun | 公里
+- kind | noun | 種類
+- kindness | noun | 善意
+- kitchen | noun | 廚房
+- knee | noun | 膝蓋
+- know | verb | 知道
+- known as | phrase | 被稱為
+- Kyoto | name | 京都
+- labor | noun | 勞力
+- lag | verb | 落後
+- landscape | noun | 地景；土地
+- lane | noun | 車道
+- language | noun | 語言
+- Lantern Festival | name | 元宵節
+- large | adjective | 大的
+- last | adjective | 最後的；上一個
+- late | adjective | 晚的；遲到的
+- later | adverb | 之後
+- law | noun | 法律
+- lay | verb | 產（卵）
+- learn | verb | 學習
+- leave | verb | 離開
+- leaves | noun | 葉子（leaf 的複數）
+- lend | verb | 借出
+- Leo | name | 里歐（人名）
+- less than | phrase | 不到
+- let | verb | 讓
+- lick | verb | 舔
+- lie in | phrase | 在於
+- life | noun | 生命；生活
+- life expectancy | noun | 平均壽命
+- lift | verb | 舉起
+- light | noun | 燈；光
+- like | verb | 喜歡
+- limitation | noun | 限制
+- Lin | name | 林（姓氏）
+- line | noun | 線；路線
+- line up | phrase | 排隊
+- linguist | noun | 語言學家
+- link | verb | 連結
+- liquid | noun | 液體
+- listen | verb | 聽
+- little | adjective | 小的
+- little brother | noun | 弟弟
+- live | verb | 住；生活
+- local | adjective | 當地的
+- located | adjective | 位於
+- loneliness | noun | 孤獨
+- long | adjective | 長的；久的
+- look | verb | 看起來
+- look at | phrase | 看
+- look like | phrase | 看起來像
+- look up | phrase | 抬頭看
+- lose | verb | 失去
+- loss | noun | 喪失
+- loud | adjective | 大聲的
+- love | verb | 喜愛
+- low | adjective | 低的
+- lucky | adjective | 幸運的
+- Lunar New Year's Eve | name | 除夕
+- lunch | noun | 午餐
+- lunch box | noun | 便當
+- machine | noun | 機器
+- magic | noun | 魔力
+- main | adjective | 主要的
+- majority | noun | 大多數
+- make | verb | 做；製造
+- make sure | phrase | 確定
+- manager | noun | 主管
+- mango | noun | 芒果
+- manufacturer | noun | 製造商
+- marine | adjective | 海洋的
+- market | noun | 市場
+- master | noun | 師傅；大師
+- masterpiece | noun | 傑作
+- matter | verb | 重要
+- mature | adjective | 長成的；成熟的
+- Mazu | name | 媽祖 | ˈmɑˈdzu
+- meal | noun | 一餐；餐點
+- mean | verb | 意味著
+- meaning | noun | 含意
+- meanwhile | adverb | 同時
+- measure | verb | 衡量
+- meat | noun | 肉
+- medical | adjective | 醫療的
+- meet | verb | 遇見
+- meeting | noun | 會議
+- memory | noun | 記憶
+- merely | adverb | 僅僅
+- message | noun | 訊息
+- meter | noun | 公尺
+- Mia | name | 米亞（人名）
+- midnight | noun | 半夜
+- migrate | verb | 遷徙
+- milk | noun | 牛奶
+- milk tea | noun | 奶茶
+- mind | verb | 介意
+- minor | adjective | 小的；輕微的
+- minute | noun | 分鐘
+- mistake | verb | 誤認
+- Mochi | name | 麻糬（小狗的名字） | ˈmotʃi
+- modern | adjective | 現代的
+- mom | noun | 媽媽
+- moment | noun | 片刻
+- money | noun | 錢
+- month | noun | 月
+- moon | noun | 月亮
+- moon cake | noun | 月餅
+- Moon Festival | name | 中秋節
+- more than | phrase | 超過；不只是
+- morning | noun | 早上
+- mostly | adverb | 大多
+- mother | noun | 母親
+- mother tongue | noun | 母語
+- motion | noun | 晃動；運動
+- motivation | noun | 動機
+- mountain | noun | 山
+- mountainous | adjective | 多山的
+- move | verb | 移動
+- move on | phrase | 繼續前進
+- Mrs. | name | 太太
+- museum | noun | 博物館
+- mushroom | noun | 菇
+- music | noun | 音樂
+- musician | noun | 音樂人

@@ -1,0 +1,233 @@
+- name | noun | 名字
+- narrow | adjective | 狹窄的
+- national | adjective | 國家的
+- National Palace Museum | name | 國立故宮博物院
+- natural | adjective | 天然的
+- nature | noun | 大自然
+- nearby | adverb | 在附近
+- nearly | adverb | 將近
+- necessarily | adverb | 必然（not necessarily：未必）
+- necessity | noun | 必需品
+- need | verb | 需要
+- neighbor | noun | 鄰居
+- neighborhood | noun | 社區
+- net | noun | 網子
+- nevertheless | adverb | 然而
+- new | adjective | 新的
+- New York | name | 紐約
+- news | noun | 新聞
+- next | adjective | 下一個
+- nice | adjective | 美好的
+- night | noun | 夜晚
+- night market | noun | 夜市
+- ninth | adjective | 第九的
+- noise | noun | 噪音
+- noodle | noun | 麵
+- normally | adverb | 平常
+- north | adverb | 往北；在北邊
+- not only | phrase | 不僅
+- notebook | noun | 筆記本
+- nothing but | phrase | 只有
+- notification | noun | 通知
+- number | noun | 數量
+- nutritious | adjective | 營養的
+- o'clock | adverb | ……點鐘
+- obstacle | noun | 阻礙
+- obtain | verb | 取得
+- obvious | adjective | 明顯的
+- occupant | noun | （建築物）裡面的人
+- occupy | verb | 占據
+- ocean | noun | 海洋
+- of course | phrase | 當然
+- offer | verb | 提供
+- office | noun | 辦公室；公司
+- old | adjective | 老的；古老的
+- on display | phrase | 公開展示
+- on foot | phrase | 徒步
+- on one's way | phrase | 在……的路上
+- on the side | phrase | 作為配菜
+- once | adverb | 曾經
+- one day | phrase | 有一天
+- online | adverb | 在網路上
+- open | verb | 開門；啟用
+- opposite | adjective | 相反的
+- orange | noun | 橘子；柳橙
+- order | verb | 點（餐）；訂購
+- out of | phrase | 從……出來
+- outdoor | adjective | 戶外的
+- oven | noun | 烤箱
+- over there | phrase | 在那邊
+- overflow | verb | 爆滿
+- overnight | adverb | 一夕之間
+- overwhelm | verb | 使不堪負荷
+- own | adjective | 自己的
+- owner | noun | 老闆
+- Pacific | name | 太平洋
+- pack | verb | 打包
+- packed | adjective | 擠滿的
+- page | noun | 頁
+- paint | verb | 漆上顏色
+- pair | verb | 配對
+- pale | adjective | 淺色的
+- pancake | noun | 煎餅
+- paper | noun | 紙
+- Paris | name | 巴黎
+- particle | noun | 微粒
+- partly | adverb | 部分地
+- partnership | noun | 合作關係
+- pass | verb | 經過；過去
+- passport | noun | 護照
+- password | noun | 密碼；暗號
+- past | preposition | 經過
+- pause | noun | 停頓
+- pay | verb | 支付
+- peaceful | adjective | 寧靜的
+- peak | noun | 山峰
+- peak season | noun | 旺季
+- pearl | noun | 珍珠；粉圓
+- pencil | noun | 鉛筆
+- people | noun | 人們
+- percent | noun | 百分之……
+- perfect | adjective | 完美的
+- performer | noun | 表演者
+- pet | noun | 寵物
+- phone | noun | 手機；電話
+- photo | noun | 照片
+- photograph | noun | 照片
+- pick up | phrase | 撿起
+- piece | noun | 一塊
+- Pingxi | name | 平溪 | ˈpɪŋˈʃi
+- pink | adjective | 粉紅色的
+- place | noun | 地方
+- plan | noun | 計畫
+- planet | noun | 行星；地球
+- planner | noun | 規劃者
+- plant | noun | 植物
+- plastic | noun | 塑膠
+- plausible | adjective | 看似合理的
+- play | verb | 玩
+- play cards | phrase | 玩牌
+- please | adverb | 請
+- point out | phrase | 指出
+- pointless | adjective | 沒有意義的
+- police | noun | 警方
+- pollen | noun | 花粉
+- pomelo | noun | 柚子 | ˈpɑməlo
+- popular | adjective | 受歡迎的
+- popularity | noun | 人氣
+- population | noun | （族群的）數量
+- pot | noun | 鍋子
+- pour | verb | 倒
+- power | noun | 電力
+- powerful | adjective | 濃烈的；強大的
+- precious | adjective | 珍貴的
+- precisely | adverb | 正好；恰恰
+- predict | verb | 預測
+- prepare | verb | 準備
+- probably | adverb | 很可能
+- problem | noun | 問題
+- process | noun | 過程
+- produce | verb | 生產
+- productivity | noun | 生產力
+- profession | noun | 職業
+- program | noun | 計畫
+- project | noun | 計畫；工程
+- promising | adjective | 令人期待的
+- protect | verb | 保護
+- protein | noun | 蛋白質
+- proud | adjective | 自豪的
+- prove | verb | 證明
+- provide | verb | 提供
+- provided that | phrase | 只要
+- pull | verb | 拉
+- pump | verb | 抽送；排出
+- punish | verb | 處罰
+- puppet | noun | 戲偶
+- purchase | verb | 購買
+- purple | adjective | 紫色的
+- purple crow butterfly | noun | 紫斑蝶
+- push | verb | 推
+- put | verb | 放
+- put up | phrase | 架起
+- quarter | noun | 四分之一
+- question | noun | 問題
+- quickly | adverb | 很快地
+- quiet | adjective | 安靜的
+- quote | verb | 引用
+- rabbit | noun | 兔子
+- race | verb | 疾馳
+- rail | noun | 鐵路
+- railway | noun | 鐵路
+- rain | verb | 下雨
+- raincoat | noun | 雨衣
+- rare | adjective | 稀有的
+- rate | noun | 比率
+- rather than | phrase | 而不是
+- reach | verb | 到達
+- read | verb | 閱讀；念
+- reader | noun | 讀者
+- ready | adjective | 準備好的
+- real | adjective | 真正的
+- reason | noun | 理由
+- receive | verb | 收到；得到
+- reckless | adjective | 魯莽的
+- recognize | verb | 承認
+- recommend | verb | 建議
+- record | verb | 記錄
+- recover | verb | 復原
+- recycle | verb | 回收
+- red | adjective | 紅色的
+- rediscover | verb | 重新發現
+- reduce | verb | 減少
+- reef | noun | 礁
+- regard | verb | 視為
+- region | noun | 地區
+- regulation | noun | 法規
+- reject | verb | 淘汰；拒絕
+- release | verb | 釋放；施放
+- relief | noun | 紓解
+- rely on | phrase | 依靠
+- remain | verb | 仍然是
+- remarkably | adverb | 出奇地
+- remedy | noun | 解方
+- remember | verb | 記得
+- remind | verb | 提醒
+- rent | noun | 房租
+- repeat | verb | 複誦
+- reply | verb | 回覆
+- report | verb | 表示；回報
+- represent | verb | 代表
+- request | noun | 要求
+- rescue | verb | 搶救
+- research | noun | 研究
+- resemble | verb | 像；類似
+- resident | noun | 居民
+- resignation | noun | 離職
+- respect | verb | 尊重
+- respond | verb | 因應
+- responsibility | noun | 責任
+- restrict | verb | 限制
+- result | noun | 成果
+- reunion | noun | 團圓
+- revenue | noun | 營收
+- reverse | verb | 扭轉
+- reward | noun | 獎勵
+- rice | noun | 稻米；飯
+- rice ball | noun | 飯糰
+- rich | adjective | 豐富的
+- ride | verb | 騎
+- right away | phrase | 立刻
+- rise | verb | 上升
+- river | noun | 河流
+- road | noun | 道路
+- robber | noun | 盜匪
+- robot | noun | 機器人
+- roof | noun | 屋頂
+- room | noun | 房間
+- roommate | noun | 室友
+- roughly | adverb | 大約
+- round | adjective | 圓的
+- row | noun | 一排
+- ruin | verb | 毀掉
+- run | verb | 跑
+- rush | verb | 衝；趕

@@ -1,0 +1,184 @@
+- table | noun | 桌子
+- Taichung | name | 台中 | ˈtaɪˈtʃʊŋ
+- Tainan | name | 台南 | ˈtaɪˈnɑn
+- Taipei | name | 台北
+- Taipei Main Station | name | 台北車站
+- Taitung | name | 台東 | ˈtaɪˈtʊŋ
+- Taiwan | name | 台灣
+- Taiwan Strait | name | 台灣海峽
+- Taiwanese | adjective | 台灣的；台灣人的
+- take | verb | 拿；帶
+- take cover | phrase | 就地掩護
+- talented | adjective | 有才華的
+- talk | verb | 說話；聊天
+- tall | adjective | 高的
+- tap | verb | 輕觸；刷（卡）
+- tapioca | noun | 樹薯粉 | ˌtæpɪˈokə
+- task | noun | 工作；任務
+- taste | verb | 吃起來
+- tea | noun | 茶
+- team | noun | 團隊
+- technology | noun | 技術
+- television | noun | 電視
+- tell | verb | 告訴
+- temperature | noun | 溫度
+- temple | noun | 廟宇
+- tend | verb | 往往；傾向
+- tenth | adjective | 第十的
+- test | noun | 考驗
+- thank you | phrase | 謝謝你
+- these days | phrase | 如今
+- thick | adjective | 厚的；濃密的
+- thing | noun | 東西
+- think | verb | 認為
+- threat | noun | 威脅
+- time | noun | 時間
+- Tina | name | 蒂娜（人名）
+- tiny | adjective | 極小的
+- tired | adjective | 累的
+- tissue | noun | （生物的）組織
+- to my surprise | phrase | 令我驚訝的是
+- today | adverb | 今天；如今
+- tofu | noun | 豆腐
+- together | adverb | 一起
+- Tokyo | name | 東京
+- tolerate | verb | 耐受
+- tomorrow | adverb | 明天
+- tongue | noun | 舌頭
+- tonight | adverb | 今晚
+- tool | noun | 工具
+- top | noun | 頂端
+- touch | verb | 觸摸
+- tour | noun | 旅行
+- tourist | noun | 觀光客
+- tower | noun | 高樓；塔
+- town | noun | 小鎮
+- tradition | noun | 傳統
+- traditional | adjective | 傳統的
+- traditionally | adverb | 傳統上
+- traffic | noun | 車流；交通
+- train | noun | 火車；列車
+- training | noun | 訓練
+- transfer | verb | 匯（款）
+- transform | verb | 轉化
+- transition | noun | 轉型
+- translate | verb | 翻譯
+- trap | noun | 陷阱
+- trash | noun | 垃圾
+- travel | verb | 行進
+- traveler | noun | 旅客
+- treasure | noun | 珍寶
+- treat | verb | 對待
+- tree | noun | 樹
+- trend | noun | 趨勢
+- trial | noun | 試驗
+- trick | noun | 伎倆
+- trip | noun | 旅程
+- triumph | noun | 勝利
+- truck | noun | 卡車
+- true | adjective | 真實的
+- trust | verb | 信任
+- try | verb | 嘗試
+- turbine | noun | 風機；渦輪
+- turn | verb | 變成
+- turn off | phrase | 關閉
+- turtle | noun | 海龜；烏龜
+- typhoon | noun | 颱風
+- ugly | adjective | 醜的
+- uncle | noun | 叔叔；伯伯；舅舅
+- uncomfortable | adjective | 不舒服的
+- understand | verb | 了解
+- uneven | adjective | 不均勻的
+- unfortunately | adverb | 可惜；不幸地
+- unique | adjective | 獨特的
+- unlike | preposition | 和……不同
+- unpredictable | adjective | 無法預測的
+- unusual | adjective | 特別的；不尋常的
+- up to | phrase | 最高達
+- urgency | noun | 急迫
+- urgent | adjective | 緊急的
+- use | verb | 使用
+- used to | phrase | 以前常常
+- usually | adverb | 通常
+- utterly | adverb | 完全地
+- V | noun | 英文字母 V
+- valley | noun | 山谷
+- valuable | adjective | 珍貴的
+- variety | noun | 品種
+- vast | adjective | 極大的
+- vegetable | noun | 蔬菜
+- vein | noun | 葉脈
+- Venice | name | 威尼斯
+- victim | noun | 受害者
+- video | noun | 影片
+- view | noun | 風景
+- villager | noun | 村民
+- viral | adjective | 爆紅的
+- visible | adjective | 看得見的
+- visit | verb | 造訪
+- visitor | noun | 遊客
+- voice | noun | 聲音；嗓音
+- volunteer | verb | 自願
+- voyager | noun | 航海者
+- vulnerable | adjective | 容易受害的
+- wag | verb | 搖（尾巴）
+- wait | verb | 等待
+- wait for | phrase | 等待
+- wake | verb | 叫醒
+- walk | verb | 走路
+- walkway | noun | 走道
+- wander | verb | 漫步
+- want | verb | 想要
+- warm | adjective | 溫暖的
+- warn | verb | 警告；提醒
+- warning | noun | 警報；警告
+- waste | noun | 垃圾；廢棄物
+- watch | verb | 觀看
+- water | noun | 水
+- watermelon | noun | 西瓜
+- wave | noun | 波
+- way | noun | 方式
+- weak | adjective | 弱的
+- weaken | verb | 減弱
+- wear | verb | 穿；戴
+- weather | noun | 天氣
+- wedding | noun | 婚禮
+- week | noun | 星期
+- weigh | verb | 重達
+- welcome | interjection | 歡迎
+- well over | phrase | 遠超過
+- west | adjective | 西邊的
+- western | adjective | 西部的
+- wetland | noun | 濕地
+- wheel | noun | 輪子
+- whereas | conjunction | 然而；卻
+- white | adjective | 白色的
+- whole | adjective | 整個的
+- win | verb | 贏得
+- wind | noun | 風
+- window | noun | 窗戶
+- wing | noun | 翅膀
+- winter | noun | 冬天
+- wise | adjective | 明智的
+- wish | noun | 願望
+- wood | noun | 木材
+- wooden | adjective | 木製的
+- word | noun | 字；詞
+- work | verb | 工作
+- worker | noun | 工作者；工人
+- workforce | noun | 勞動人口
+- world | noun | 世界
+- worldwide | adverb | 在全世界
+- worry | verb | 擔心
+- worth | adjective | 值得
+- wrap | verb | 包裹
+- wrist | noun | 手腕
+- write | verb | 寫
+- write down | phrase | 寫下
+- wrong | adjective | 錯的
+- Xiaoliuqiu | name | 小琉球 | ˈʃaʊˈljoˈtʃo
+- year | noun | 年
+- yellow | adjective | 黃色的
+- young | adjective | 年輕的
+- younger brother | noun | 弟弟
+- Yunlin | name | 雲林 | ˈjunˈlɪn
