@@ -13,8 +13,8 @@ export type FontRole = keyof typeof fontNames;
 /** Phones fall back to a system font for a missing glyph; a browser needs the fallbacks listed. */
 export const fontFamilies: Record<FontRole, string> = Platform.select({
   web: {
-    regular: `${fontNames.regular}, sans-serif`,
-    bold: `${fontNames.bold}, sans-serif`,
+    regular: `${fontNames.regular}, ${fontNames.phonetic}, sans-serif`,
+    bold: `${fontNames.bold}, ${fontNames.phonetic}, sans-serif`,
     display: `${fontNames.display}, ${fontNames.bold}, serif`,
     phonetic: `${fontNames.phonetic}, ${fontNames.regular}, sans-serif`,
   },

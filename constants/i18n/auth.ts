@@ -46,7 +46,7 @@ export const authDictionary = defineDictionary({
     signOut: '登出',
   },
   en: {
-    tagline: 'Three graded magazines, an exam bank and an AI tutor.\nSomething new every month.',
+    tagline: 'Magazines, mock tests and an AI tutor.\nSomething new every month.',
     providers: { apple: 'Continue with Apple', google: 'Continue with Google' },
     continueWithEmail: 'Continue with email',
     consent: 'By continuing, you agree to these terms',

@@ -156,7 +156,7 @@ export const subscriptionDictionary = defineDictionary({
       subscribeTitle: 'Subscribe to Moonread',
       expiredTitle: 'Your subscription has expired',
       expiredMessage: 'Subscribe again to pick up where you left off',
-      trialing: (date, daysLeft) => `Free trial until ${date} · ${daysLeft}`,
+      trialing: (date, daysLeft) => `Trial ends ${date} · ${daysLeft}`,
       active: (plan, date) => `${plan} plan · renews ${date}`,
       past_due: (date) => `Payment failed. Update it by ${date}`,
       canceled: (date) => `Canceled. Access ends ${date}`,

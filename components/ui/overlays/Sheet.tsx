@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { commonDictionary } from '@/constants/i18n/common';
 import { radii, spacing } from '@/constants/layout';
@@ -12,6 +13,7 @@ import { FadeIn } from '../FadeIn';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { OverlayOutlet } from './OverlayOutlet';
+import { useOverlayStore } from './overlayStore';
 
 interface SheetProps {
   isVisible: boolean;
@@ -28,6 +30,7 @@ export function Sheet({ isVisible, onClose, title, footer, children }: SheetProp
   const strings = useDictionary(commonDictionary);
   const insets = useSafeAreaInsets();
   const { isMedium } = useLayout();
+  const isCoveredByDialog = useStore(useOverlayStore(), ({ dialogs }) => dialogs.length > 0);
   if (!isVisible) return null;
 
   const paddingBottom = isMedium ? spacing.lg : Math.max(insets.bottom, spacing.lg);
@@ -38,6 +41,8 @@ export function Sheet({ isVisible, onClose, title, footer, children }: SheetProp
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      // Only on the web is the dialog rendered outside the sheet.
+      aria-hidden={Platform.OS === 'web' && isCoveredByDialog}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.container, isMedium && styles.centered]}>
