@@ -5,9 +5,10 @@ import {
   type EssayModel,
   type EssayTarget,
 } from '@/functions/src/writing/engine/essay/EssayModel';
-import { listTopicStems, RARE_STEM_SHARE } from '@/functions/src/writing/engine/essay/topicRelevance';
+import { RARE_STEM_SHARE } from '@/functions/src/writing/engine/essay/topicRelevance';
 import { loadEnglishModel } from '@/functions/src/writing/engine/model/loadEnglishModel';
 import { MODEL_FILES, writeJsonModel } from '@/functions/src/writing/engine/model/modelFiles';
+import { stemWord } from '@/functions/src/writing/engine/text/stemWord';
 
 import { getDataDirectoryArgument, WRITING_MODEL_DIRECTORY } from './directories';
 import {
@@ -25,7 +26,7 @@ const samples = ratedEssays.map(({ text }) => {
   return {
     measurements: measureEssay(essay, model),
     patterns: countPatterns(essay, model),
-    stems: listTopicStems(essay.words),
+    stems: essay.words.map(stemWord),
   };
 });
 

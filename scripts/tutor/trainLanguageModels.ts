@@ -10,10 +10,12 @@ import { getDataDirectoryArgument, WRITING_MODEL_DIRECTORY } from './directories
 import { readLines } from './readDataFile';
 import { buildLexicon } from './training/buildLexicon';
 import { countNgrams } from './training/countNgrams';
+import { removeTagNoise } from './training/removeTagNoise';
 import { tagCorpus } from './training/tagCorpus';
 import { trainTagger } from './training/trainTagger';
 
-const corpus = tagCorpus(readLines(path.join(getDataDirectoryArgument(), 'training-text.txt.gz')));
+const noisyCorpus = tagCorpus(readLines(path.join(getDataDirectoryArgument(), 'training-text.txt.gz')));
+const corpus = removeTagNoise(noisyCorpus, buildLexicon(noisyCorpus));
 
 const lexicon = buildLexicon(corpus);
 writeJsonModel(WRITING_MODEL_DIRECTORY, MODEL_FILES.lexicon, [...lexicon.entries]);

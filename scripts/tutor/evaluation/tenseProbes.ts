@@ -42,12 +42,16 @@ export function changeFirstVerbToPresent(sentence: string): TenseProbe | null {
   };
 }
 
-/** Sentences of up to 15 words from the training text that have a past time cue. */
+/** With a second clause, the cue may date that one, and the present tense may be correct in the first. */
+function hasOneClause(sentence: string): boolean {
+  const tags = nlp.readDoc(sentence).tokens().out(nlp.its.pos).join(' ');
+  return tags.match(/(VERB|AUX)( (PART|ADV|VERB|AUX))*/g)?.length === 1;
+}
+
+/** One-clause sentences from the training text that have a past time cue. */
 export function createTimeCueProbes(dataDirectory: string): TenseProbe[] {
   return readLines(path.join(dataDirectory, 'training-text.txt.gz'))
-    .filter(
-      (line) => TIME_CUE_PATTERN.test(line) && line.split(' ').length <= 15 && /^[A-Z][^"]*\.$/.test(line),
-    )
+    .filter((line) => TIME_CUE_PATTERN.test(line) && /^[A-Z][^".]*\.$/.test(line) && hasOneClause(line))
     .flatMap((line) => changeFirstVerbToPresent(line) ?? []);
 }
 

@@ -24,7 +24,9 @@ function adjustTag(lexeme: Lexeme, teacherTag: string | undefined): Tag {
   const isCalendarName = MONTHS.has(lexeme.word) || WEEKDAYS.has(lexeme.word);
   if (teacherTag === 'PROPN' && TIME_NOUNS.has(lexeme.word) && !isCalendarName) return 'NOUN';
   if (teacherTag === 'PROPN' && /^[a-z]/.test(lexeme.text)) return 'NOUN';
-  return TAGS.find((tag) => tag === teacherTag) ?? 'X';
+  if (lexeme.word === 'ill') return 'ADJ';
+  // wink-nlp gives X to some plain nouns, such as "uncle" before a possessive.
+  return TAGS.find((tag) => tag === teacherTag && tag !== 'X') ?? 'NOUN';
 }
 
 /** Tokenizes `lines` as the engine does, and tags the tokens with wink-nlp. */

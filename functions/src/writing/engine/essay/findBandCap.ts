@@ -6,15 +6,13 @@ import type { BandCap } from '@/domain/writing/essayGrade';
 import type { EnglishModel } from '../model/loadEnglishModel';
 import type { AnalyzedEssay } from './analyzeEssay';
 import { computeDistinctShare } from './essayFeatures';
-import { computeRelevance, findPromptStems } from './topicRelevance';
+import { isOffTopic } from './topicRelevance';
 
 const MIN_ENGLISH_SHARE = 0.65;
 const CHINESE_CHARACTERS_PER_WORD = 1.5;
 const MIN_DISTINCT_RUN_SHARE = 0.6;
 const REPEATED_RUN_LENGTH = 5;
 const MIN_CONTEXT_GAIN = -0.1;
-const MIN_PROMPT_STEM_COUNT = 3;
-const MIN_RELEVANCE = 1.5;
 
 const REASONS: Record<BandCap['cause'], LocalizedText> = {
   nonEnglish: {
@@ -54,13 +52,7 @@ function findCause(
   if (englishCount / (words.length + foreignCount) < MIN_ENGLISH_SHARE) return 'nonEnglish';
   if (computeDistinctShare(words, REPEATED_RUN_LENGTH) < MIN_DISTINCT_RUN_SHARE) return 'repeated';
   if ((mean(contextGains) ?? 0) < MIN_CONTEXT_GAIN) return 'shuffled';
-
-  // A title of one or two words is no evidence: an essay can discuss "Individuality" without the word.
-  const promptStems = findPromptStems(topic, model);
-  const isOffTopic =
-    promptStems.length >= MIN_PROMPT_STEM_COUNT &&
-    computeRelevance(promptStems, words, stemShares) < MIN_RELEVANCE;
-  return isOffTopic ? 'offTopic' : null;
+  return isOffTopic(topic, words, stemShares, model) ? 'offTopic' : null;
 }
 
 /** Detects text that the regression would overrate, because it was trained only on honest attempts. */

@@ -4,8 +4,10 @@ import { ARTICLE_RULES } from './rules/articleRules';
 import { AUXILIARY_RULES } from './rules/auxiliaryRules';
 import { CLAUSE_RULES } from './rules/clauseRules';
 import { COMPLEMENT_RULES } from './rules/complementRules';
+import { CONDITIONAL_RULES } from './rules/conditionalRules';
 import { NARRATIVE_RULES } from './rules/narrativeRules';
 import { NOUN_NUMBER_RULES, UNCOUNTABLE_PLURAL_RULE } from './rules/nounNumberRules';
+import { PREDICATE_RULES } from './rules/predicateRules';
 import { PREPOSITION_RULES } from './rules/prepositionRules';
 import { REAL_WORD_RULE } from './rules/realWordRules';
 import { PUNCTUATION_RULES, SPELLING_RULES } from './rules/spellingRules';
@@ -20,9 +22,11 @@ export const RULES: readonly Rule[] = [
   ...SPELLING_RULES,
   ...WORD_ORDER_RULES,
   ...WORD_CHOICE_RULES,
+  ...PREDICATE_RULES,
   ...CLAUSE_RULES,
   ...WORD_FORM_RULES,
   ...AUXILIARY_RULES,
+  ...CONDITIONAL_RULES,
   ...TIME_CUE_RULES,
   ...NARRATIVE_RULES,
   ...COMPLEMENT_RULES,

@@ -3,8 +3,8 @@ import { conjugatePast } from '../text/inflection';
 import { findNextNonAdverb, hasVerbForm, isWord, joinTokens } from '../text/tokenQueries';
 import { replaceToken, type Finding } from './Rule';
 
-export function isPerfect({ verb }: Predicate): boolean {
-  const next = findNextNonAdverb(verb);
+export function isPerfect({ verb, subject }: Predicate): boolean {
+  const next = findNextNonAdverb(subject && subject.head.index > verb.index ? subject.head : verb);
   return (
     (verb.lemma === 'have' || verb.word === "'s") &&
     hasVerbForm(next, 'participle') &&

@@ -1,8 +1,10 @@
 import type { Sentence } from '../text/analyzeText';
 import type { Predicate } from '../text/findPredicates';
 import type { Token } from '../text/Token';
+import { TIME_NOUNS } from '../text/wordClasses';
 import {
   hasVerbForm,
+  isLemmaIn,
   isPossessiveMarker,
   isVerb,
   isWord,
@@ -35,19 +37,18 @@ export function createCueFinder(patterns: string[]): CueFinder {
 }
 
 /** After these words a time phrase is a noun or a starting point, and does not date the verb. */
-const NOT_ADVERBIAL =
-  '!since|than|from|until|till|of|as|like|about|to|for|with|unlike|the|@possessive|@finiteBe';
+const NOT_ADVERBIAL = '!since|than|from|until|till|of|as|like|about|to|for|with|unlike|the|@possessive';
 const LIFE_STAGES =
   'young|younger|little|small|child|kid|kids|children|boy|girl|baby|teenager|student|freshman';
 
 const findPastPhrases = createCueFinder([
   `${NOT_ADVERBIAL} [yesterday]`,
   `${NOT_ADVERBIAL}&!at|every|each|this|that|@modal [last @time&!minute|second|moment|day|hour]`,
-  `${NOT_ADVERBIAL}&!ADJ|NUM|DET|ADV|@time [just|only|about|not? DET* NUM|ADJ|couple|of* @time|while|long|ages ago]`,
+
   `${NOT_ADVERBIAL} [the other day|night]`,
   `${NOT_ADVERBIAL} [earlier today|this|that @time?]`,
   `${NOT_ADVERBIAL} [the previous @time]`,
-  '[in|during @month|@time? NUM? ,? of? the? @year] !@plural',
+  '[in|during @month|@time? @year] !@plural',
   '[in|during the summer|winter|spring|fall|autumn of @year]',
   '[on @month NUM ,? @year]',
   '[once upon a time]',
@@ -59,13 +60,40 @@ const findPastPhrases = createCueFinder([
   '^ [at that time|moment]',
   '^ [on? that day|night|morning|afternoon|evening|summer|winter|year|weekend] ,|PRON|DET',
   '^ [this morning] ,? PRON|DET|PROPN',
+  '[on|during|for the|my|our last birthday|trip|@time @time?] ,|PRON',
+  '^ [last time] @subject',
+  '^ [the next|following day|morning] ,? @nominative',
+  '^ [at the age of NUM] ,? i|he|she',
+  '[when @subject was|were in elementary|junior|high|senior|kindergarten|college]',
   '[in|during my|our childhood]',
   `[when @subject was|were a|an|still|very* ${LIFE_STAGES}|NUM]`,
 ]);
 
+const DURATION_WORD_PATTERN =
+  /^(a|an|few|many|some|several|couple|of|half|long|while|ages|about|almost|just|only|not|so|too|thousands|hundreds)$/;
+
+function findAgoCues({ tokens }: Sentence): TimeCue[] {
+  return tokens
+    .filter(({ word }) => word === 'ago')
+    .flatMap((last) => {
+      let first = last;
+      while (
+        first.previous &&
+        (first.previous.tag === 'NUM' ||
+          DURATION_WORD_PATTERN.test(first.previous.word) ||
+          (isLemmaIn(first.previous, TIME_NOUNS) && first === last))
+      )
+        first = first.previous;
+      const isAdverbial =
+        !isWord(first, 'of') &&
+        !isWord(first.previous, 'since', 'than', 'from', 'until', 'till', 'to', 'as', 'like');
+      return isAdverbial ? { first, last, text: joinTokens(first, last) } : [];
+    });
+}
+
 export function findPastCues(sentence: Sentence): TimeCue[] {
   const currentYear = new Date().getFullYear();
-  return findPastPhrases(sentence).filter(
+  return [...findPastPhrases(sentence), ...findAgoCues(sentence)].filter(
     ({ last }) => last.kind !== 'number' || Number(last.word) < currentYear,
   );
 }
@@ -78,16 +106,21 @@ export const findFutureCues = createCueFinder([
 
 /** Whether a gerund or a participle between the verb and `cue` may be what the cue dates. */
 function hasInterveningEvent(predicate: Predicate, cue: TimeCue): boolean {
-  const isStatement = /^(be|remember|regret|thank|apologize|appreciate|recall|want|like|miss|feel)$/.test(
-    predicate.mainVerb.lemma,
-  );
-  const between = listTokens(predicate.mainVerb, cue.first).slice(1);
+  const isStatement =
+    /^(be|remember|regret|thank|apologize|appreciate|recall|miss|feel|hope|wish|think|know)$/.test(
+      predicate.mainVerb.lemma,
+    );
+  const between = listTokens(predicate.mainVerb, cue.first).slice(1, -1);
   return between.some((token) =>
     isStatement
       ? isVerb(token) ||
         isWord(token, 'sorry', 'grateful', 'thankful', 'what') ||
         (predicate.mainVerb.lemma !== 'be' && isWord(token, 'for'))
-      : isVerb(token) && hasVerbForm(token, 'participle') && !hasVerbForm(token, 'base'),
+      : isWord(token, 'thank', 'apologize', 'what', 'about') ||
+        (isVerb(token) &&
+          hasVerbForm(token, 'participle') &&
+          !hasVerbForm(token, 'base') &&
+          predicate.verb.lemma !== 'have'),
   );
 }
 
@@ -101,8 +134,11 @@ export function findDatedPredicate({ predicates }: Sentence, cue: TimeCue): Pred
 
   const next = following.find(({ subordinator }) => !subordinator) ?? following[0];
   const predicate = previous ? following[0] : next;
-  // In "The party last night is over" and "Yesterday is gone", the cue is part of the subject.
+  // In "A study last year shows" and "Yesterday is gone", the cue is part of the subject.
   const isInSubject =
     (predicate?.subject?.start.index ?? 0) < cue.first.index && predicate?.verb.lemma !== 'be';
-  return isInSubject || predicate?.subject?.head.word === 'yesterday' ? undefined : predicate;
+  const isSaying =
+    predicate?.subject?.head === cue.last &&
+    isWord(predicate.verb.next, 'gone', 'history', 'over', 'past', 'dead');
+  return isInSubject || isSaying ? undefined : predicate;
 }

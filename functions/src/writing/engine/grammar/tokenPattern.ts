@@ -58,6 +58,9 @@ const TOKEN_CLASSES: Record<string, TokenTest> = {
   year: (token) => /^(19|20)\d\d$/.test(token?.word ?? ''),
   plural: (token) => hasTag(token, 'NOUN') && token?.noun?.isPlural === true,
   singular: (token) => hasTag(token, 'NOUN') && token?.noun?.isPlural === false,
+  /** A base form that is not usually read as a past tense or a participle. */
+  plain: (token) => hasVerbForm(token, 'base') && (!hasVerbForm(token, 'past') || token?.word === 'read'),
+  acronym: (token) => /^[A-Z]{2,}$/.test(token?.text ?? ''),
   edge: (token) => token === undefined,
   clitic: (token) => token?.isClitic === true,
 };

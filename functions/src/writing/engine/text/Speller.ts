@@ -3,7 +3,7 @@ import type { Lexicon } from '../model/Lexicon';
 import type { Dictionary } from '../model/loadDictionary';
 import { capitalize, isCapitalized } from './letterCase';
 import { computeSpellingCost } from './spellingCost';
-import type { Lexeme } from './tokenize';
+import { tokenize, type Lexeme } from './tokenize';
 import { createWordSet } from './wordClasses';
 
 /** Current and Taiwanese words, and informal ones, that the dictionary lacks. */
@@ -13,9 +13,13 @@ const EXTRA_WORDS = createWordSet(`
   manga boba oolong tofu mochi ramen udon miso matcha hotpot bento taro longan lychee mahjong erhu pinyin
   zhuyin hakka cosplay esports livestream livestreaming unfriend teamwork afterschool healthcare
   lol haha hahaha hehe hmm hmmm umm yeah yep yup nope gonna wanna gotta kinda ok okay tv pc app apps
-  gamer gamers zumba karaoke learnt leant spelt dreamt de ai etc km kg cm pm vs`);
+  fairytale gamer gamers zumba karaoke learnt leant spelt dreamt de ai etc km kg cm pm vs`);
+const CONTRACTIONS = createWordSet(
+  `don't doesn't didn't isn't aren't wasn't weren't haven't hasn't couldn't wouldn't shouldn't you're they're`,
+);
 const MIN_CANDIDATE_COUNT = 3;
 const MAX_WORD_LENGTH = 20;
+const MAX_NEIGHBOR_COST = 1.05;
 const SPLIT_COST = 1.1;
 const MIN_SPLIT_COUNT = 5;
 /** Log probability per unit of spelling cost. */
@@ -66,23 +70,40 @@ export class Speller {
     if (!lexeme || !/^[A-Za-z][a-z]+$/.test(lexeme.text) || lexeme.text.length > MAX_WORD_LENGTH) return null;
     if (lexeme.isClitic || this.isKnown(lexeme.word) || this.isDerived(lexeme.word)) return null;
     const mayBeName = isCapitalized(lexeme.text);
-    if (
-      mayBeName &&
-      (index > 0 || lexeme.word.length < 5 || isCapitalized(lexemes[1]?.text.replace(/^I$/, '') ?? ''))
-    )
-      return null;
+    if (mayBeName && (index > 0 || this.startsWithName(lexeme, lexemes[1]))) return null;
 
     const words = lexemes.map(({ word }) => word);
-    const maxCost = Math.min(0.6 + lexeme.word.length * (mayBeName ? 0.1 : 0.2), 2.6);
+    const maxCost = Math.min(0.6 + lexeme.word.length * (mayBeName ? 0.13 : 0.22), 2.8);
     const [best] = this.listCandidates(lexeme.word, maxCost)
       .filter((candidate) => this.isPlausible(candidate, mayBeName))
       .map(({ word, cost }) => ({
         word,
         score:
-          this.languageModel.scoreReplacement(words, index, index + 1, word.split(' ')) - cost * COST_WEIGHT,
+          this.languageModel.scoreReplacement(
+            words,
+            index,
+            index + 1,
+            tokenize(word).map((part) => part.word),
+          ) -
+          cost * COST_WEIGHT,
       }))
       .sort((first, second) => second.score - first.score);
     return best?.word ?? null;
+  }
+
+  /** The common words that are one slip away from `word`. */
+  listNeighbors(word: string): string[] {
+    return this.listCandidates(word, MAX_NEIGHBOR_COST)
+      .map((candidate) => candidate.word)
+      .filter((neighbor) => neighbor !== word);
+  }
+
+  /** A short unknown first word is taken for a name when a verb or another capital follows it. */
+  private startsWithName({ word }: Lexeme, next: Lexeme | undefined): boolean {
+    if (word.length < 5 || /^[A-Z][a-z]/.test(next?.text ?? '')) return true;
+    const verbShare =
+      this.lexicon.getTagShare(next?.word ?? '', 'VERB') + this.lexicon.getTagShare(next?.word ?? '', 'AUX');
+    return word.length < 8 && (verbShare > 0.3 || next?.word === "'s" || next?.word === 'and');
   }
 
   /** Whether `word` is a known word with a productive prefix, such as "unstaffed". */
@@ -93,6 +114,7 @@ export class Speller {
 
   /** The further a candidate is from what was typed, the more common it has to be. */
   private isPlausible({ word, cost }: Candidate, mayBeName: boolean): boolean {
+    if (CONTRACTIONS.has(word)) return cost <= MAX_NEIGHBOR_COST + 0.3;
     if (word.includes(' ')) return !mayBeName || word.length > 6;
     const count = this.lexicon.getCount(word);
     if (this.lexicon.getTagShare(word, 'PROPN') > 0.7) return cost <= 1.1 && count >= 80 && word.length >= 6;
@@ -105,7 +127,7 @@ export class Speller {
     const candidates: Candidate[] = [];
     for (const words of this.wordsByLength.slice(
       Math.max(1, misspelling.length - 2),
-      misspelling.length + 3,
+      misspelling.length + 4,
     )) {
       for (const { word, letterMask: candidateMask } of words ?? []) {
         if (!hasAtMostFourBits(letterMask ^ candidateMask)) continue;
@@ -117,6 +139,10 @@ export class Speller {
         if (!sharesAnEnd) continue;
         candidates.push({ word, cost: computeSpellingCost(misspelling, word, maxCost) });
       }
+    }
+    for (const word of CONTRACTIONS) {
+      if (word[0] === misspelling[0])
+        candidates.push({ word, cost: computeSpellingCost(misspelling, word.replace("'", ''), maxCost) });
     }
     for (let splitIndex = 1; splitIndex < misspelling.length - 1; splitIndex += 1) {
       const parts = [misspelling.slice(0, splitIndex), misspelling.slice(splitIndex)];

@@ -4,6 +4,7 @@ import type { Lexicon } from '../model/Lexicon';
 import { findSubject } from './findSubject';
 import { TAGS, type Tag, type Token } from './Token';
 import {
+  findPhraseStart,
   findPreviousNonAdverb,
   hasTag,
   hasVerbForm,
@@ -13,7 +14,14 @@ import {
   isWord,
   isWordIn,
 } from './tokenQueries';
-import { createWordSet, NOMINATIVE_PRONOUNS, POSSESSIVES, TIME_NOUNS } from './wordClasses';
+import {
+  createWordSet,
+  MODALS,
+  NOMINATIVE_PRONOUNS,
+  POSSESSIVES,
+  SUBJECT_PRONOUNS,
+  TIME_NOUNS,
+} from './wordClasses';
 
 const CLAUSE_OPENERS = createWordSet('but so because when while if although');
 const MIN_VERB_SHARE = 0.02;
@@ -34,6 +42,7 @@ function canBeFiniteVerb(token: Token, lexicon: Lexicon): boolean {
 /** The tag that the neighbouring words force, whatever the tagger chose. */
 function findForcedTag(token: Token, lexicon: Lexicon): Tag | null {
   const { word, tag, previous, next } = token;
+
   if (word === "'s") {
     if (isWord(previous, 'let')) return 'PRON';
     return isWord(previous, 'it', 'he', 'she', 'that', 'there', 'here', 'what', 'who', 'where', 'how')
@@ -43,6 +52,8 @@ function findForcedTag(token: Token, lexicon: Lexicon): Tag | null {
   const isInnerTitleCase =
     /^[A-Z][a-z]/.test(token.text) && previous?.kind === 'word' && !isWordIn(previous, NOMINATIVE_PRONOUNS);
   if (isInnerTitleCase && (tag === 'VERB' || word === 'may')) return 'PROPN';
+  if (tag === 'NOUN' && /^[A-Z]/.test(token.text) && !token.isRespelled && lexicon.getCount(word) === 0)
+    return 'PROPN';
   if (
     isWord(token, 'will', 'can', 'might') &&
     isWord(previous, 'a', 'the', 'his', 'my', 'their', 'free', 'trash')
@@ -51,10 +62,23 @@ function findForcedTag(token: Token, lexicon: Lexicon): Tag | null {
   if (tag === 'NOUN' && isWord(previous, 'very') && isBoundary(next) && !hasTag(previous?.previous, 'DET'))
     return 'ADJ';
 
+  if (isWordIn(token, MODALS) && isWordIn(next, SUBJECT_PRONOUNS)) return 'AUX';
   if (hasTag(token, 'NOUN', 'PROPN', 'ADP', 'SCONJ', 'INTJ') && canBeFiniteVerb(token, lexicon)) {
-    const before = findPreviousNonAdverb(token);
+    const before = isWord(previous, 'both', 'all') ? previous?.previous : findPreviousNonAdverb(token);
     if (isWordIn(before, NOMINATIVE_PRONOUNS) && !hasTag(before?.previous, 'AUX', 'PART')) return 'VERB';
-    if (tag === 'NOUN' && hasTag(before, 'NOUN', 'PROPN') && isWord(next, 'me', 'him', 'us', 'them'))
+    const followsNoun = tag === 'NOUN' && hasTag(before, 'NOUN', 'PROPN');
+    if (followsNoun && isWord(next, 'me', 'him', 'us', 'them')) return 'VERB';
+    const takesObject =
+      (isWord(next, 'a', 'an', 'the') || isWordIn(next, POSSESSIVES)) &&
+      !isLemmaIn(token, TIME_NOUNS) &&
+      !isLemmaIn(next?.next, TIME_NOUNS);
+    if (
+      followsNoun &&
+      takesObject &&
+      before &&
+      findSubject(before) &&
+      !hasTag(findPhraseStart(before).previous, 'ADP', 'CCONJ')
+    )
       return 'VERB';
   }
   const isImplausible =
@@ -83,10 +107,7 @@ function findHiddenVerb(clause: Token[], lexicon: Lexicon): Token | undefined {
       return false;
     const subject = findSubject(before);
     const isSpecific =
-      subject !== null &&
-      (hasTag(subject.start, 'PROPN', 'PRON') ||
-        isWordIn(subject.start, POSSESSIVES) ||
-        isWord(subject.start, 'the', 'last'));
+      subject !== null && (hasTag(subject.start, 'PROPN', 'PRON', 'DET') || isWord(subject.start, 'last'));
     return isSpecific && !isLemmaIn(before, TIME_NOUNS) && !isWord(token.next, 'of', 'and', 'or');
   });
   return greatest(candidates, ({ word }) => lexicon.getTagShare(word, 'VERB'));

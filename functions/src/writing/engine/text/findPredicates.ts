@@ -1,22 +1,27 @@
-import { findSubject, type Subject } from './findSubject';
+import { findSimplePhrase, findSubject, type Subject } from './findSubject';
 import type { Token } from './Token';
 import {
   findNextNonAdverb,
   findPreviousNonAdverb,
   hasTag,
   hasVerbForm,
+  isBoundary,
   isLemmaIn,
   isVerb,
   isWord,
   isWordIn,
 } from './tokenQueries';
 import {
+  COORDINATORS,
   createWordSet,
   DO_FORMS,
   MODALS,
+  QUESTION_WORDS,
   RELATIVE_PRONOUNS,
   REPORTING_VERBS,
+  SUBJECT_PRONOUNS,
   SUBORDINATORS,
+  TIME_NOUNS,
 } from './wordClasses';
 
 /** `ambiguous` is a verb such as "put", whose present and past are spelled alike. */
@@ -48,8 +53,21 @@ function getTense(verb: Token): Tense {
   return hasVerbForm(verb, 'past') || hasVerbForm(verb, 'participle') ? 'past' : 'present';
 }
 
+/** Whether `verb` opens a question and a pronoun subject follows it: "Do you", "Where did he". */
+function isInverted(verb: Token): boolean {
+  const opensClause = isBoundary(verb.previous) || isWordIn(verb.previous, QUESTION_WORDS);
+  const subject = findNextNonAdverb(verb);
+  return (
+    opensClause &&
+    verb.tag === 'AUX' &&
+    isWordIn(subject, SUBJECT_PRONOUNS) &&
+    (verb.word !== 'do' || !isWord(subject, 'it'))
+  );
+}
+
 function findMainVerb(verb: Token): Token {
-  const next = findNextNonAdverb(verb);
+  const afterVerb = findNextNonAdverb(verb);
+  const next = afterVerb && isInverted(verb) ? findNextNonAdverb(afterVerb) : afterVerb;
   const isAuxiliary = isWordIn(verb, MODALS) || isWordIn(verb, DO_FORMS) || /^(be|have)$/.test(verb.lemma);
   return isAuxiliary && next && isVerb(next) ? findMainVerb(next) : verb;
 }
@@ -67,6 +85,9 @@ function createClause(verb: Token, subject: Subject | null): Predicate {
   if (isWordIn(first, RELATIVE_PRONOUNS) && first === subject?.head && first.index > 0) {
     return { ...predicate, start: first, subordinator: first.word === 'that' ? 'which' : first.word };
   }
+  // In "After that he left", "that" is a pronoun.
+  if (isWord(opener, 'that') && hasTag(opener?.previous, 'ADP', 'SCONJ') && !opener?.previous?.previous)
+    return { ...predicate, start: first, subordinator: null };
   if (opener && (isWordIn(opener, SUBORDINATORS) || isWordIn(opener, RELATIVE_PRONOUNS))) {
     return { ...predicate, start: opener, subordinator: opener.word };
   }
@@ -76,7 +97,7 @@ function createClause(verb: Token, subject: Subject | null): Predicate {
     (hasTag(opener, 'NOUN') && !isFrontedPhrase(first));
   return {
     ...predicate,
-    start: opener && hasTag(opener, 'CCONJ') ? opener : first,
+    start: opener && isWordIn(opener, COORDINATORS) ? opener : first,
     subordinator: isEmbedded ? 'that' : null,
   };
 }
@@ -87,6 +108,7 @@ function isFrontedPhrase(token: Token): boolean {
   while (first.previous && !hasTag(first.previous, 'PUNCT', 'CCONJ')) first = first.previous;
   return (
     hasTag(first, 'ADP', 'ADV', 'NUM') ||
+    isLemmaIn(token.previous, TIME_NOUNS) ||
     /^(last|next|this|that|one|every|yesterday|today|tomorrow|a)$/.test(first.word)
   );
 }
@@ -122,7 +144,11 @@ export function findPredicates(tokens: readonly Token[]): Predicate[] {
       continue;
     }
     const subject = before ? findSubject(before) : null;
-    if (subject || isWordIn(verb, ALWAYS_FINITE_VERBS)) predicates.push(createClause(verb, subject));
+    const invertedSubject = isInverted(verb) ? findSimplePhrase(findNextNonAdverb(verb) ?? verb) : null;
+    if (invertedSubject)
+      predicates.push({ ...createClause(verb, null), subject: invertedSubject, subordinator: null });
+    else if (previous?.mainVerb !== verb && (subject || isWordIn(verb, ALWAYS_FINITE_VERBS)))
+      predicates.push(createClause(verb, subject));
   }
   return predicates;
 }

@@ -43,6 +43,13 @@ const PRONOUN_NUMBERS = new Map<string, SubjectNumber>([
     (word) => [word, 'unknown'] as const,
   ),
 ]);
+/** The number of a quantifier before "of": "each of them is", "both of them are". */
+const QUANTIFIER_NUMBERS = new Map<string, SubjectNumber>([
+  ['one', 'singular'],
+  ['each', 'singular'],
+  ['both', 'plural'],
+  ['many', 'plural'],
+]);
 const MODIFYING_PREPOSITIONS = createWordSet('of in at on from with for around near about under between');
 /** Nouns that take either number, or whose number follows the noun after "of". */
 const VARIABLE_NUMBER_NOUNS = createWordSet(`
@@ -54,9 +61,20 @@ function getNounNumber(head: Token, start: Token): SubjectNumber {
   if (isWordIn(head, VARIABLE_NUMBER_NOUNS)) return 'unknown';
   if (head.tag === 'PROPN' && !head.noun?.isPlural)
     return /s$|ese$|ish$/.test(head.word) || isWord(start, 'the') ? 'unknown' : 'singular';
+  // A rare word may be a plural whose singular the lexicon lacks.
+  if (
+    head.noun?.isPlural === false &&
+    /([^su]s|ia|ae|people|ing)$/.test(head.word) &&
+    head.word !== 'news' &&
+    !/thing$/.test(head.word)
+  )
+    return 'unknown';
   if (!head.noun || head.tag === 'PROPN' || hasVerbForm(start, 'gerund')) return 'unknown';
   // An amount is singular: "Ten years is a long time."
-  if (head.noun.isPlural) return hasTag(start, 'NUM') || isLemmaIn(head, TIME_NOUNS) ? 'unknown' : 'plural';
+  if (head.noun.isPlural)
+    return hasTag(start, 'NUM') || hasTag(start.next, 'NUM') || isLemmaIn(head, TIME_NOUNS)
+      ? 'unknown'
+      : 'plural';
   return /^(many|some|most|all|these|those|several|few|both|other)$/.test(start.word) || hasTag(start, 'NUM')
     ? 'unknown'
     : 'singular';
@@ -80,8 +98,10 @@ function hasEarlierVerb({ previous }: Token): boolean {
 
 /** Whether a clause can begin at `start`, as opposed to `start` being the object of an earlier word. */
 function canStartClause(start: Token): boolean {
+  if (isWord(start.previous, 'ago')) return true;
   const previous = findPreviousNonAdverb(start);
   if (!previous || isBoundary(previous) || hasTag(previous, 'INTJ')) return true;
+  if (isWord(previous, 'sure', 'afraid', 'glad')) return true;
   if (isWordIn(previous, COORDINATORS) || isWordIn(previous, SUBORDINATORS)) return true;
   if (isWord(start, 'you') && isNoun(previous)) return true;
   if (isWordIn(previous, OBJECT_PRONOUNS)) return previous.previous?.lemma === 'tell';
@@ -93,9 +113,12 @@ function canStartClause(start: Token): boolean {
   );
 }
 
-function findSimplePhrase(last: Token): Subject | null {
-  const pronounNumber = PRONOUN_NUMBERS.get(last.word);
+export function findSimplePhrase(last: Token): Subject | null {
+  const isQuantified = isWordIn(last, OBJECT_PRONOUNS) && isWord(last.previous, 'of');
+  const pronounNumber = isQuantified ? 'unknown' : PRONOUN_NUMBERS.get(last.word);
   if (pronounNumber) return { start: last, head: last, number: pronounNumber };
+  if (hasTag(last, 'ADJ') && isWordIn(findPreviousNonAdverb(last), INDEFINITE_PRONOUNS))
+    return findSimplePhrase(findPreviousNonAdverb(last) ?? last);
   if (!isNoun(last)) return null;
   const start = findPhraseStart(last);
   return { start, head: last, number: getNounNumber(last, start) };
@@ -127,6 +150,14 @@ export function findSubject(last: Token): Subject | null {
   }
   const phrase = findSimplePhrase(last);
   if (!phrase) return null;
+  // "What country are you from?" and "How much money do you need?" open with an object.
+  if (
+    isNoun(last) &&
+    [phrase.start, phrase.start.previous].some(
+      (token) => isWord(token, 'what', 'which', 'how', 'whose') && !hasEarlierVerb(last),
+    )
+  )
+    return null;
   const link = phrase.start.previous;
   const beforeLink = link?.previous;
 
@@ -141,7 +172,7 @@ export function findSubject(last: Token): Subject | null {
       const isPair =
         firstConjunct?.head === beforeLink &&
         isWord(link, 'and') &&
-        (hasTag(last, 'PRON', 'PROPN') || phrase.number === 'plural');
+        ((hasTag(last, 'PRON', 'PROPN') && phrase.start === last) || phrase.number === 'plural');
       return {
         start: firstConjunct?.start ?? phrase.start,
         head: last,
@@ -159,7 +190,8 @@ export function findSubject(last: Token): Subject | null {
   }
   if (isWordIn(link, MODIFYING_PREPOSITIONS) && beforeLink) {
     const modified = findSubject(beforeLink);
-    return modified && isWord(modified.head, 'one', 'each') ? { ...modified, number: 'singular' } : modified;
+    const number = QUANTIFIER_NUMBERS.get(modified?.head.word ?? '');
+    return modified && number ? { ...modified, number } : modified;
   }
   if (!canStartClause(phrase.start)) return null;
   // The phrase may be the last item of a list: "Chairs, tables, and a stove are ...".

@@ -49,6 +49,7 @@ export function normalizeCharacters(text: string): string {
     .replace(/[\uFF01-\uFF5E]/g, (character) => character.normalize('NFKC'))
     .replace(/[‘’´`]/g, "'")
     .replace(/[“”「」『』]/g, '"')
+    .replace(/''/g, '" ')
     .replace(/。/g, '.')
     .replace(/、/g, ',')
     .replace(/[\u200B-\u200D\uFEFF]/g, ' ');

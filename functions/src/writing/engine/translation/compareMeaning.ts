@@ -1,5 +1,7 @@
+import { cross } from 'd3-array';
+
 import type { Token } from '../text/Token';
-import { hasTag, isVerb } from '../text/tokenQueries';
+import { hasTag, isNoun, isVerb } from '../text/tokenQueries';
 import { createWordSet } from '../text/wordClasses';
 import type { Alignment, Difference, Translation } from './alignSentences';
 import { findWrongTenses } from './compareTense';
@@ -32,44 +34,73 @@ const PERSONS = [
 
 /** From this similarity on, two sentences have one structure, and each difference can be judged alone. */
 export const PARALLEL_SIMILARITY = 0.6;
-const MIN_COVERAGE = 0.5;
+const MIN_COVERAGE = 0.45;
+const MAX_SYNONYM_LOOKUP_COUNT = 6;
 
-const isNegative = ({ word }: Token) => NEGATIVE_WORDS.has(word);
+const isNegative = ({ lemma }: Token) => NEGATIVE_WORDS.has(lemma);
 const isNegated = ({ tokens }: Translation) => tokens.some(isNegative);
 const findPerson = ({ word }: Token) => PERSONS.find(({ pattern }) => pattern.test(word));
 
-function hasWrongPolarity({ sourceZh, answer, references }: Comparison, { differences }: Alignment): boolean {
-  if (references.some((reference) => isNegated(reference) === isNegated(answer))) return false;
-  // "It is not easy" can translate what a reference renders as "It is hard".
-  const isReworded = differences.some(
-    ({ removed, added }) =>
-      [...removed, ...added].some(isKeyWord) &&
-      removed.length > 0 &&
-      added.length > 0 &&
-      removed[0]?.lemma !== added.at(-1)?.lemma,
+function hasWrongPolarity(
+  { sourceZh, answer, references }: Comparison,
+  { reference, differences }: Alignment,
+): boolean {
+  const changedTokens = differences.flatMap(({ removed, added }) => [...removed, ...added]);
+  const changedKeyWords = new Set(
+    changedTokens
+      .filter(isKeyWord)
+      .filter((token) => !isNegative(token))
+      .map(({ lemma }) => lemma),
   );
-  return !isReworded || CHINESE_NEGATION_PATTERN.test(sourceZh) !== isNegated(answer);
+  // "It is not easy" can translate what a reference renders as "It is hard", and "unwell" can translate 不舒服.
+  const hasNegativePrefix = answer.tokens.some(
+    (token) => changedTokens.includes(token) && /^(un|dis|im|in)[a-z]{4}|less$|^wonder/.test(token.word),
+  );
+  const differsOnlyInNegation =
+    changedTokens.filter(isNegative).length === 1 &&
+    changedKeyWords.size <= 1 &&
+    changedTokens.length <= 4 &&
+    !hasNegativePrefix;
+  if (differsOnlyInNegation && isNegated(reference) !== isNegated(answer)) return true;
+  if (references.some((other) => isNegated(other) === isNegated(answer))) return false;
+  return (
+    CHINESE_NEGATION_PATTERN.test(sourceZh) !== isNegated(answer) && (isNegated(answer) || !hasNegativePrefix)
+  );
 }
 
 /** The learner's key words that neither a reference nor the dictionary supports. */
 function listUnsupportedWords({ answer, references, matcher }: Comparison): Token[] {
-  const referenceTokens = references.flatMap(({ tokens }) => tokens);
+  const unmatchedLists = references.map(({ tokens }) => matcher.listUnmatched(answer.tokens, tokens));
   return answer.tokens.filter(
-    (token) =>
-      isKeyWord(token) && !matcher.isInSource(token) && !matcher.hasEquivalent(token, referenceTokens),
+    (token) => unmatchedLists.every((unmatched) => unmatched.includes(token)) && !matcher.isInSource(token),
   );
 }
 
 function listMissingWords({ answer, matcher }: Comparison, reference: Translation): Token[] {
-  return reference.tokens.filter((token) => isKeyWord(token) && !matcher.hasEquivalent(token, answer.tokens));
+  return matcher.listUnmatched(reference.tokens, answer.tokens);
 }
 
 /** The share of the key words of the answer and the reference that have a counterpart. */
-export function computeCoverage(comparison: Comparison, reference: Translation): number {
+export function computeCoverage(comparison: Comparison, reference: Translation, synonymCount = 0): number {
   const keyWordCount = [...comparison.answer.tokens, ...reference.tokens].filter(isKeyWord).length;
   const unmatchedCount =
     listUnsupportedWords(comparison).length + listMissingWords(comparison, reference).length;
-  return keyWordCount === 0 ? 1 : 1 - unmatchedCount / keyWordCount;
+  return keyWordCount === 0 ? 1 : 1 - (unmatchedCount - synonymCount) / keyWordCount;
+}
+
+/** Like `computeCoverage`, and also pairs off the leftover words that the dictionary shows to be synonyms. */
+function matchKeyWords(comparison: Comparison, reference: Translation) {
+  const [unsupported, missing] = [listUnsupportedWords(comparison), listMissingWords(comparison, reference)];
+  const pairs =
+    unsupported.length * missing.length > MAX_SYNONYM_LOOKUP_COUNT ? [] : cross(unsupported, missing);
+  const synonyms = pairs
+    .filter(([first, second]) => comparison.matcher.areDistantSynonyms(first, second))
+    .flat();
+  return {
+    unsupportedWords: unsupported.filter((token) => !synonyms.includes(token)),
+    missingWords: missing.filter((token) => !synonyms.includes(token)),
+    coverage: computeCoverage(comparison, reference, new Set(synonyms).size),
+  };
 }
 
 function hasWrongPerson({ removed, added }: Difference, { sourceZh, references }: Comparison): boolean {
@@ -107,17 +138,18 @@ function hasSwappedRoles({ answer }: Comparison, { reference }: Alignment): bool
 export function findMeaningMismatches(comparison: Comparison, alignment: Alignment): Mismatch[] {
   const { answer, references, matcher } = comparison;
   const { reference, differences, similarity } = alignment;
-  const unsupportedWords = listUnsupportedWords(comparison);
-  const missingWords = listMissingWords(comparison, reference);
+  const { unsupportedWords, missingWords, coverage } = matchKeyWords(comparison, reference);
+  const optionalWords = references.flatMap(({ tokens }) => matcher.listUnmatched(reference.tokens, tokens));
   const requiredWords = missingWords.filter(
-    (token) =>
-      references.every(({ tokens }) => matcher.hasEquivalent(token, tokens)) &&
-      (references.length > 1 || matcher.isInSource(token)),
+    (token) => !optionalWords.includes(token) && (references.length > 1 || matcher.isInSource(token)),
   );
-  const wrongVerbs = findWrongTenses(answer, references).flatMap(({ verb, mainVerb }) => [verb, mainVerb]);
+  const isParallel = similarity >= PARALLEL_SIMILARITY || differences.length === 1;
+  const wrongVerbs = findWrongTenses(comparison.sourceZh, answer, references).flatMap(
+    ({ verb, mainVerb }) => [verb, mainVerb],
+  );
   const isPolarityWrong = hasWrongPolarity(comparison, alignment);
   const isUnrelated =
-    computeCoverage(comparison, reference) < MIN_COVERAGE || hasSwappedRoles(comparison, alignment);
+    (similarity < PARALLEL_SIMILARITY && coverage < MIN_COVERAGE) || hasSwappedRoles(comparison, alignment);
 
   const classify = (difference: Difference): DifferenceKind | null => {
     const { removed, added, after } = difference;
@@ -128,21 +160,26 @@ export function findMeaningMismatches(comparison: Comparison, alignment: Alignme
     if (removed.some((token) => wrongVerbs.includes(token)) || isBeforeWrongVerb) return 'tense';
     if (hasWrongPerson(difference, comparison)) return 'wrongWord';
 
-    const hasUnsupportedWord = removed.some((token) => unsupportedWords.includes(token));
-    const isSubstitution =
-      removed.length <= 2 &&
-      added.length <= 2 &&
-      (similarity >= PARALLEL_SIMILARITY || differences.length === 1);
-    if (
-      hasUnsupportedWord &&
-      added.some((token) => (isSubstitution ? missingWords : requiredWords).includes(token))
-    )
-      return 'wrongWord';
+    const wrongWords = removed.filter((token) => unsupportedWords.includes(token));
+    const isSubstitution = isParallel && removed.length <= 2 && added.length <= 2;
+    const replacesNoun = wrongWords.some(isNoun) && added.some(isNoun) && isSubstitution;
+    const replacesKeyWord =
+      wrongWords.length > 0 &&
+      added.some((token) => (isSubstitution ? missingWords : requiredWords).includes(token));
+    if (replacesNoun || replacesKeyWord) return 'wrongWord';
+
+    // English often needs no verb for a Chinese one: 喜歡打網球 is "like tennis".
+    const isRequired = (token: Token) =>
+      requiredWords.includes(token) &&
+      matcher.isInSource(token) &&
+      !matcher.isImplied(token, answer.tokens) &&
+      (!isVerb(token) || !answer.tokens.some(isVerb));
     const isOmission =
-      added.some((token) => requiredWords.includes(token)) &&
-      !removed.some(isKeyWord) &&
+      isParallel &&
+      added.some(isRequired) &&
+      removed.every((token) => hasTag(token, 'DET', 'PRON')) &&
       unsupportedWords.length === 0;
-    return isOmission && (similarity >= PARALLEL_SIMILARITY || differences.length === 1) ? 'omission' : null;
+    return isOmission ? 'omission' : null;
   };
   return differences.flatMap((difference) => {
     const kind = classify(difference);

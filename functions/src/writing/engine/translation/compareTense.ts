@@ -1,10 +1,12 @@
 import { isPerfect } from '../grammar/tenseChanges';
 import type { Predicate } from '../text/findPredicates';
-import { hasVerbForm, isWord } from '../text/tokenQueries';
+import { hasVerbForm, isLemmaIn, isWord } from '../text/tokenQueries';
+import { STATIVE_VERBS } from '../text/wordClasses';
 import type { Translation } from './alignSentences';
 
 type Time = 'past' | 'present' | 'future';
 
+const CHINESE_TIME_PATTERN = /[了過昨前剛曾時當那原本去上沒已才明將會要下後早晚年]/;
 const ANY_TIME: Time[] = ['past', 'present', 'future'];
 
 /** The times that a predicate can refer to. */
@@ -15,11 +17,12 @@ function listTimes(predicate: Predicate): Time[] {
   if (tense === 'modal' || (tense === 'ambiguous' && predicate.subject?.number !== 'singular'))
     return ANY_TIME;
   if (tense !== 'present') return ['past'];
-  if (
-    isPerfect(predicate) ||
-    (verb.word === "'s" && hasVerbForm(mainVerb, 'participle') && mainVerb !== verb)
-  )
+  if (verb.word === "'s" && hasVerbForm(mainVerb, 'participle') && mainVerb !== verb)
     return ['past', 'present'];
+  if (isPerfect(predicate))
+    return isLemmaIn(mainVerb, STATIVE_VERBS) || hasVerbForm(mainVerb, 'gerund')
+      ? ['past', 'present']
+      : ['past'];
   return hasVerbForm(mainVerb, 'gerund') ? ['present', 'future'] : ['present'];
 }
 
@@ -28,9 +31,19 @@ function shareTime(first: Predicate, second: Predicate): boolean {
 }
 
 /** The learner's predicates whose time no reference allows. */
-export function findWrongTenses(answer: Translation, references: Translation[]): Predicate[] {
+export function findWrongTenses(
+  sourceZh: string,
+  answer: Translation,
+  references: Translation[],
+): Predicate[] {
   const referencePredicates = references.flatMap(({ predicates }) => predicates);
   return answer.predicates.filter((predicate) => {
+    // Chinese has no tense, so a state with no word for its time can always be read as present.
+    const isPresentState =
+      predicate.tense === 'present' &&
+      predicate.verb.lemma !== 'do' &&
+      isLemmaIn(predicate.mainVerb, STATIVE_VERBS);
+    if (isPresentState && !CHINESE_TIME_PATTERN.test(sourceZh)) return false;
     const counterparts = referencePredicates.filter(
       ({ mainVerb }) => mainVerb.lemma === predicate.mainVerb.lemma,
     );
@@ -39,7 +52,8 @@ export function findWrongTenses(answer: Translation, references: Translation[]):
     if (counterparts.length > 0)
       return !counterparts.some((counterpart) => shareTime(predicate, counterpart));
     // With another verb, only past against non-past is certain: "will succeed" can be "is sure to succeed".
-    if (answer.predicates.length > 1 || referencePredicates.length === 0) return false;
+    if (answer.predicates.length > 1 || predicate.verb.lemma === 'be' || referencePredicates.length === 0)
+      return false;
     return isOnlyPast(predicate)
       ? !referencePredicates.some(isPast)
       : !isPast(predicate) && referencePredicates.every(isOnlyPast);

@@ -1,4 +1,4 @@
-import { mean } from 'd3-array';
+import { mean, pairs } from 'd3-array';
 
 import { SENTENCE_BOUNDARY, type LanguageModel } from '../model/LanguageModel';
 import type { Token } from '../text/Token';
@@ -7,7 +7,7 @@ import type { Alignment, Difference, Translation } from './alignSentences';
 import { PARALLEL_SIMILARITY, type Comparison, type Mismatch } from './compareMeaning';
 
 const MIN_USAGE_GAIN = 4.5;
-const MIN_WORD_ORDER_GAIN_PER_WORD = 1.5;
+const MIN_WORD_ORDER_GAIN_PER_WORD = 1;
 
 const listWords = (tokens: Token[]) => tokens.map(({ word }) => word);
 
@@ -18,7 +18,10 @@ function isGrammatical({ removed, added }: Difference): boolean {
       .filter((token) => !hasTag(token, 'DET', 'ADP', 'PART', 'AUX'))
       .map(({ verb, noun, word }) => verb?.base ?? noun?.singular ?? word)
       .join(' ');
-  return removed.length <= 2 && added.length <= 2 && listLemmas(removed) === listLemmas(added);
+  const swapsDeterminers = hasTag(removed[0], 'DET') && hasTag(added[0], 'DET');
+  return (
+    !swapsDeterminers && removed.length <= 2 && added.length <= 2 && listLemmas(removed) === listLemmas(added)
+  );
 }
 
 function isAttested(
@@ -51,7 +54,10 @@ export function findUsageMismatches(
   if (sortWords(answer) === sortWords(reference)) {
     const gain =
       computeMeanLogProbability(reference, languageModel) - computeMeanLogProbability(answer, languageModel);
-    return gain >= MIN_WORD_ORDER_GAIN_PER_WORD
+    const hasUnseenPair = pairs(listWords(answer.tokens)).some(
+      (pair) => languageModel.getCount(...pair) === 0,
+    );
+    return hasUnseenPair && gain >= MIN_WORD_ORDER_GAIN_PER_WORD
       ? differences.map((difference) => ({ kind: 'wordOrder', difference }))
       : [];
   }

@@ -49,7 +49,7 @@ export function gradeTranslation(
     sourceZh,
     answer,
     references,
-    matcher: new WordMatcher(glossary.listSenses(sourceZh), model.morphology),
+    matcher: new WordMatcher(sourceZh, glossary, model.morphology),
   };
 
   const alignments = references.map((reference) => alignSentences(answer, reference));

@@ -21,7 +21,7 @@ function isSubjunctive({ verb, start }: Predicate, words: string[]): boolean {
 }
 
 function getAgreeingForm({ verb, subject, tense }: Predicate): string | null {
-  if (!verb.verb || !subject || subject.number === 'unknown') return null;
+  if (!verb.verb || !subject || subject.number === 'unknown' || subject.head.index > verb.index) return null;
   if (tense === 'present') return conjugatePresent(verb.verb, subject.number);
   return isWord(verb, 'was', 'were') ? conjugatePast(verb.verb, subject.number) : null;
 }
@@ -50,7 +50,6 @@ const subjectVerbAgreement: Rule = {
       (getAgreeingForm(coordinatedWith) !== coordinatedWith.verb.word ||
         verb.index - coordinatedWith.verb.index > MAX_COORDINATION_DISTANCE ||
         verb.lemma === 'be' ||
-        coordinatedWith.verb.lemma === 'be' ||
         coordinatedWith.subordinator)
     )
       return null;
@@ -68,7 +67,7 @@ const subjectVerbAgreement: Rule = {
       [replaceToken(verb, form, cue)],
       sentence,
       model,
-      subject.head.tag === 'PRON' ? -Infinity : -3,
+      subject.head.tag === 'PRON' || /^(be|have|do)$/.test(verb.lemma) ? -Infinity : -3,
     );
   }),
 };

@@ -4,6 +4,7 @@ import type { Token } from '../../text/Token';
 import {
   findPhraseStart,
   hasTag,
+  hasVerbForm,
   isLemmaIn,
   isNoun,
   isPossessiveMarker,
@@ -63,7 +64,7 @@ const pluralAfterA: Rule = {
   }),
   find: checkPhrases([
     [
-      "[a|an ADJ&!few|many|little|dozen|couple|further|mere @plural&!@time|sports|lots|arts] !NOUN|PROPN|ADJ|'s|'|-",
+      "[a|an ADJ&!few|many|little|dozen|couple|further|mere @plural&!@time|sports|lots|arts|ways] !NOUN|PROPN|ADJ|'s|'|-",
       '$2 $3|$1 $2 $3:singular',
       0,
     ],
@@ -103,6 +104,21 @@ const missingThe: Rule = {
 
     ['^ [] weather|sun|moon @finiteBe', 'the'],
     ['most|some|all|many|one of [] ADJ? students|people|teachers|things|friends !NOUN', 'the', 1],
+    ['in|to|from|of [] us&@acronym !NOUN|PROPN|ADJ', 'the'],
+    [
+      '~go|~come|~walk to [] park|gym|library|beach|zoo|supermarket|cinema|airport|bathroom|restroom|office|mall|store|doctor|dentist !NOUN|PROPN|a|the|@possessive',
+      'the',
+    ],
+    [
+      'in|at|during [] park|gym|library|beach|zoo|supermarket|kitchen|classroom|pandemic|countryside $|and|with|ADP',
+      'the',
+    ],
+    ['of|in|with|~be [] same !NOUN|as|$', 'the', 2],
+    ['@finiteBe [] best|worst $|ADP', 'the', 2],
+    ['for [] rest of', 'the'],
+    ['at [] moment $|PRON', 'the'],
+    ['by [] way ,', 'the'],
+    ['^ [] first|second|third|main reason|thing|step is|why|that', 'the'],
   ]),
 };
 
@@ -130,6 +146,15 @@ const unneededThe: Rule = {
     ['~love|~enjoy|with|to [the] nature $|and', ''],
     ['in [the] life $|and|because|but|you|we', ''],
     ['^ [the] most of', ''],
+    [
+      '@finiteBe not? [a|an] very|so|really? ADJ&!@base|little|few|must|first|second|third|native|local|professional|classic|adult|individual|original|expert|criminal|relative|fake|vegetarian|minor|senior|junior|teen|positive|negative|public|human|ideal|alien|official|total|regular|standard|constant|major|plus|natural|liberal|conservative|favorite|patient|giant|musical|chemical|potential|novel|principal .|!|for|to|because',
+      '',
+      1,
+    ],
+    ['~have [a] long|short|black|curly|straight hair', ''],
+    ['@possessive [a|an|the] ADJ? NOUN', '', 3],
+    ['@finiteBe [the] ADJ than', '', 1],
+    ['[the] last|next week|month|year ,? i|we am|will|went|was', '', 3],
   ]),
 };
 
@@ -151,6 +176,12 @@ const missingA: Rule = {
     ['@finiteBe|~have [] variety|number|couple|bit of', 'a', 1],
     ['@finiteBe|~feel [] little bit', 'a'],
     ['such|what [] ADJ @singular&!@uncountable $', 'a/an', 2],
+    ['~wear [] mask|hat|helmet|uniform|coat|jacket $|and|ADP|when', 'a/an'],
+    ['~go for [] walk|run|swim|ride|drive !NOUN', 'a'],
+    ['~be|~feel [] bit ADJ', 'a'],
+    ['~be not? [] good|bad|great idea|thing|way|choice|person|place', 'a'],
+    ['when @subject was [] kid|child|boy|girl|teenager|baby', 'a'],
+    ['VERB|ADP [] few days|weeks|months|years|minutes|hours ago|later', 'a'],
   ]),
 };
 
@@ -158,8 +189,8 @@ const missingA: Rule = {
 const BARE_NOUNS = createWordSet(`
   lot bit kind sort type part school class home bed work college church town prison court fun today
   president captain chairman head director member mom dad mother father way thing one top front right left
-  number quarter little series self future past world reason example case hand face step side level matter order term`);
-const MAX_BARE_SHARE = 0.13;
+  number schedule quarter little series self future past world reason example case hand face step side level matter order term`);
+const MAX_BARE_SHARE = 0.16;
 
 function isBareCountNoun(head: Token, { lexicon }: EnglishModel): boolean {
   if (head.tag !== 'NOUN' || !head.noun || head.noun.isPlural || head.isRespelled || head.text !== head.word)
@@ -168,7 +199,7 @@ function isBareCountNoun(head: Token, { lexicon }: EnglishModel): boolean {
     return false;
   const { next } = head;
   const continuesPhrase =
-    (isNoun(next) || next?.noun?.isPlural === true) &&
+    (isNoun(next) || hasVerbForm(next, 'gerund') || lexicon.getTagShare(next?.word ?? '', 'NOUN') > 0.5) &&
     !isLemmaIn(next, TIME_NOUNS) &&
     !isWord(next, 'everyday');
   if (
@@ -188,6 +219,10 @@ function isBareCountNoun(head: Token, { lexicon }: EnglishModel): boolean {
 function listDeterminerCorrections(start: Token, head: Token, governor: Token): Finding[] {
   const article = insertBefore(start, getIndefiniteArticle(start.word), head.text);
   const isSingularComplement = governor.lemma === 'be' && !isWord(governor, 'are', 'were');
+  // What someone likes, or is in the habit of doing, is general: "I love watching movies".
+  const isGeneral = /^(like|love|enjoy|hate|dislike|prefer)$/.test(
+    (hasVerbForm(governor, 'gerund') ? governor.previous : governor)?.lemma ?? '',
+  );
   const isUnique =
     /^(sun|moon|sky|world|earth|government|environment|internet|door|truth|virus|sea|ocean)$/.test(
       head.word,
@@ -195,6 +230,7 @@ function listDeterminerCorrections(start: Token, head: Token, governor: Token): 
   const definite = insertBefore(start, 'the', head.text);
   const plural = replaceToken(head, head.noun?.plural ?? '', head.text);
   if (isSingularComplement) return [article, definite];
+  if (isGeneral && !isUnique) return [plural];
   // An object that a learner leaves bare is seldom a specific one, although "the" is the more frequent word.
   return isVerb(governor) && !isUnique ? [article, plural] : [article, definite, plural];
 }
@@ -225,7 +261,7 @@ const bareCountNoun: Rule = {
     const followsPreposition =
       governor.tag === 'ADP' && !isWord(governor, 'of', 'by', 'per', 'as', 'from', 'after');
     if (!followsVerb && !followsPreposition) return null;
-    return selectMostFluent(listDeterminerCorrections(start, head, governor), sentence, model, 1.5);
+    return selectMostFluent(listDeterminerCorrections(start, head, governor), sentence, model, 1);
   }),
 };
 

@@ -20,7 +20,7 @@ const baseAfterAuxiliary: Rule = {
     ['PRON|NOUN will|would|must|should|may|might not? [is|are|am]', 'be'],
     [`~do not ADV? [${INFLECTED}&!@finiteBe]`, '$1:base'],
     [
-      `^|@questionWord|NOUN do|does|did|@modal not? @subject ADV? [${INFLECTED}&!@finiteBe|@gerund]`,
+      `^|@questionWord|NOUN do|does|did|@modal not? @subject ADV&!ever? [${INFLECTED}&!@finiteBe|@gerund]`,
       '$1:base',
     ],
     [`^|@questionWord do|does|did the|@possessive NOUN [VERB&@thirdPerson|@past&!@base]`, '$1:base'],
@@ -49,7 +49,7 @@ const participleAfterHave: Rule = {
     ],
     ['have|has|had not [VERB|AUX&@base&!@participle]', '$1:participle'],
     [
-      '@subject|NOUN|@modal have|has|had [VERB|AUX&@base&!@participle|work|help|love|time|hope|practice|experience]',
+      '@subject|NOUN|@modal have|has|had [VERB|AUX&@base&!@participle|work|help|love|time|hope|practice|experience|stress|control]',
       '$1:participle|to $1',
       2,
     ],
@@ -75,9 +75,9 @@ const participleAsPast: Rule = {
 
 /** Base forms that are adjectives or nouns after "be" too. */
 const PREDICATIVE_WORDS = createWordSet(`
-  like open close clean free clear complete correct present separate live warm cool dry empty slow calm quiet
+  like open close clean free clear complete correct present separate warm cool dry empty slow calm quiet
   back last mean key welcome content fit long right wrong perfect fun love work home time part done select
-  spot bound own further lower better round double sound`);
+  spot bound erect own further lower better round double sound`);
 
 function listBeCorrections(be: Token, verb: Token, activeForm: string): Finding[] {
   const { gerund = '', participle = '' } = verb.verb ?? {};
@@ -110,7 +110,10 @@ const beWithBareVerb: Rule = {
     )
       return null;
     const isBare =
-      (hasVerbForm(verb, 'base') || hasVerbForm(verb, 'thirdPerson')) && !hasVerbForm(verb, 'participle');
+      (hasVerbForm(verb, 'base') || hasVerbForm(verb, 'thirdPerson')) &&
+      !hasVerbForm(verb, 'past') &&
+      !isWord(verb, 'run', 'overcome');
+    if (verb.word === 'live' && subject.head.tag !== 'PRON') return null;
     const isMostlyVerb =
       model.lexicon.getTagShare(verb.word, 'VERB') > (verb.tag === 'VERB' ? 0.4 : 0.8) || verb.tag === 'AUX';
     // "All I do is study" is correct.

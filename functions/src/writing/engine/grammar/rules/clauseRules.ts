@@ -14,7 +14,7 @@ import {
 } from '../../text/tokenQueries';
 import { REPORTING_VERBS } from '../../text/wordClasses';
 import { checkPhrases } from '../checkPhrases';
-import { checkEachPredicate, checkEachToken, insertAfter, type Rule } from '../Rule';
+import { checkEachPredicate, checkEachToken, insertAfter, insertBefore, type Rule } from '../Rule';
 
 const doubleConjunction: Rule = {
   id: 'double-conjunction',
@@ -63,6 +63,7 @@ const thereHave: Rule = {
     ['!VERB|NOUN|PRON|ADP there [had] a|an|one|some|no|many|much|NUM', 'was|were'],
     ['!VERB|NOUN|PRON|ADP there @modal [have] a|an|some|no|many|more|NUM', 'be'],
     ['^ [here have|has] many|several|lots', 'there are'],
+    ['@edge [have|has] many|several|lots ADJ? @plural in|at|on', 'there are'],
   ]),
 };
 
@@ -71,7 +72,7 @@ function startsVerblessPredicate(token: Token): boolean {
   if (isWord(token, 'very', 'so', 'too', 'really', 'not', 'always', 'still') && token.next)
     return startsVerblessPredicate(token.next);
   const isPastVerb =
-    hasVerbForm(token, 'past') && !/^(tired|excited|interested|bored|scared)$/.test(token.word);
+    token.word.endsWith('ed') && !/^(tired|excited|interested|bored|scared)$/.test(token.word);
   const isAdjective =
     token.tag === 'ADJ' && !isPastVerb && !hasTag(token.next, 'NOUN', 'PROPN', 'ADJ') && !isVerb(token.next);
   return isAdjective || (token.tag === 'VERB' && hasVerbForm(token, 'gerund'));
@@ -110,7 +111,8 @@ const findSubjectsWithoutBe = checkEachToken((token, { predicates, words }, { mo
   if ((!isPronoun && !isOnlyClause) || opener?.lemma === 'be' || words.at(-1) === '?') return null;
   const isPast = predicates.some(({ tense }) => tense === 'past') || words.includes('yesterday');
   const pastForm = subject.number === 'plural' ? 'were' : 'was';
-  return insertAfter(token, isPast ? pastForm : conjugatePresent(morphology.conjugate('be'), subject.number));
+  const be = isPast ? pastForm : conjugatePresent(morphology.conjugate('be'), subject.number);
+  return token.isRespelled ? insertBefore(next, be) : insertAfter(token, be);
 });
 
 const findPhrasesWithoutBe = checkPhrases([

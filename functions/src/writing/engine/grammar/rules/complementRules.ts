@@ -2,8 +2,7 @@ import { checkPhrases } from '../checkPhrases';
 import type { Rule } from '../Rule';
 
 const BASE_VERB = 'VERB|be|have|do&@base';
-/** A base form that cannot be read as a past tense or a participle. */
-const PLAIN_VERB = `${BASE_VERB}&!put|cut|set|hurt|let|hit|shut|spread|fit|upset|like`;
+const PLAIN_VERB = 'VERB|be|have|do&@plain&!like';
 const GERUND_VERBS = '~enjoy|~finish|~avoid|~practice|~mind|~quit|~consider|~imagine|~suggest|~miss|~keep';
 const INFINITIVE_VERBS =
   '~want|~need|~decide|~hope|~plan|~try|~learn|~promise|~refuse|~agree|~choose|~forget|~wish|~expect|~afford|~tend';
@@ -35,6 +34,7 @@ const gerundAfterVerb: Rule = {
     ['~go [to shopping|swimming|hiking|camping|jogging|fishing|skiing|running] !NOUN', '$2'],
     ['~go [shop|swim|hike|jog] $|with|in|at|on|every|yesterday', '$1:gerund'],
     [`~like|~love|~enjoy|~hate VERB&@gerund NOUN? NOUN? and|, [${PLAIN_VERB}]`, '$1:gerund'],
+    ['@subject ~stop|~quit [smoke|cry|talk|laugh|rain|drink] $|and|because', '$1:gerund'],
   ]),
 };
 
@@ -46,13 +46,13 @@ const gerundAfterPreposition: Rule = {
     en: `A verb after a preposition (“${cue}”) takes -ing: “${fix}”, not “${original}”.`,
   }),
   find: checkPhrases([
-    ['~look forward to [@base&!@participle]', '$1:gerund', -2],
+    ['~look forward to [@plain&!work|school]', '$1:gerund'],
     [`@finiteBe|~get ADV? accustomed|addicted|devoted to [${PLAIN_VERB}]`, '$1:gerund'],
     [`i|we|you|he|she am|are|is|~get not? ADV? used to [${PLAIN_VERB}]`, '$1:gerund'],
     [`~thank @object? for [${BASE_VERB}]`, '$1:gerund'],
-    [`good|bad at [@base&!@participle] DET|NOUN|PROPN`, '$1:gerund', 0],
+    [`good|bad at [@plain&!work|school|home|sport]`, '$1:gerund', 0],
     [`NOUN|ADJ|VERB|instead&!sort|kind of [${PLAIN_VERB}]`, '$1:gerund', 1.5],
-    [`about|without|by|from|in|at|with|after|before|while|during [${PLAIN_VERB}]`, '$1:gerund', 1.5],
+    [`about|without|by|from|in|with|after|before|while [${PLAIN_VERB}]`, '$1:gerund', 1.5],
     [`[for ${PLAIN_VERB}]`, 'for $2:gerund|to $2', 2],
   ]),
 };

@@ -78,6 +78,12 @@ const findPluralPhrases = checkPhrases([
   ],
   [`there are|were ADJ|some|no* [@singular] ${ENDS_PHRASE}&!and|,`, '$1:plural', 1],
   [`we|they are|were|~become ADJ* [@singular] ${ENDS_PHRASE}`, '$1:plural', 1],
+  [
+    `~have any ADJ|NOUN? [question|suggestion|recommendation|tip|hobby|friend|plan|pet] ${ENDS_PHRASE}`,
+    '$1:plural',
+  ],
+  [`all the|@possessive [@singular&!family|class|@time] are|were|have`, '$1:plural'],
+  ['one of @possessive [favorite] $|is', '$1:plural'],
 ]);
 
 const singularAfterDeterminer: Rule = {
@@ -102,11 +108,13 @@ const demonstrativeNumber: Rule = {
     en: `A demonstrative must match its noun in number: “${fix}”, not “${original}”.`,
   }),
   find: checkPhrases([
-    [`[this] ADJ|NUM? @plural&!sports ${ENDS_PHRASE}`, 'these', 1.5],
+    [`[this] ADJ|NUM? @plural&!sports|kinds|types ${ENDS_PHRASE}`, 'these', 1.5],
     [`ADP [that] @plural&!sports $`, 'those', 1.5],
     [`[these] @uncountable ${ENDS_PHRASE}`, 'this'],
     [`[those] @uncountable ${ENDS_PHRASE}`, 'that'],
     ['^ [this] are', 'these'],
+    ['[this] NOUN @plural&!sports .|,|!', 'these', 1],
+    ['this|that [kinds|types] of @singular', '$1:singular'],
   ]),
 };
 

@@ -73,6 +73,28 @@ const wrongPreposition: Rule = {
     ['[in|on] the same time', 'at'],
     ['[in] the end of the|@possessive|this', 'at'],
     ['[with] my|your|his|her|our|their own $', 'on'],
+    ['it|this|that|exercise @finiteBe ADV? good|bad [to] you|us|me $', 'for', -1],
+    ['~be not? ADV? good [in] @gerund|cook|math|english', 'at'],
+
+    [
+      'taller|older|younger|bigger|better|faster|smaller|worse|cheaper [as] me|him|her|us|them|you|before',
+      'than',
+    ],
+    ['as ADJ|ADV [than]', 'as'],
+
+    ['advice|gift|present [to] you $', 'for', 1],
+    ['~go|~travel [in] taipei|japan|america|europe|korea $|last|next|with|by', 'to'],
+    ['go|goes|went [at|in] school|college $|every|by', 'to', 1],
+    ['~go [at] the', 'to', 2],
+
+    ['~dream [to @plain]', 'of $2:gerund', 1],
+    ['~care [of] @possessive|DET', 'about', 2],
+    ['~keep track [on]', 'of'],
+    ['~spend time [in|at] @possessive phone|computer', 'on'],
+    ['~live [on|at] a|the ADJ? city|town|country|village|world', 'in'],
+    ['[on|at] the world $', 'in', 2],
+    ['[on] @possessive free time', 'in'],
+    ['[at|on] @possessive life $', 'in', 2],
   ]),
 };
 
@@ -96,6 +118,7 @@ const timePreposition: Rule = {
     ['[in] the age of NUM', 'at'],
     ['[since] NUM&!@year|many|several years|months|weeks|days|hours !ago|old|of|before', 'for'],
     ['[during] NUM years|months|weeks|hours $', 'for'],
+    ['[since] a long time $', 'for'],
   ]),
 };
 
@@ -117,7 +140,7 @@ const missingPreposition: Rule = {
       '~go&VERB [] the|@possessive ADJ? park|store|library|beach|hospital|zoo|market|museum|supermarket|restaurant|movies|gym|office|station|airport|night|house',
       'to',
     ],
-    ['~arrive [] the|school&!@time !@time|next|following|same', 'at'],
+    ['~arrive [] the|school NOUN&!@time? $|at|on', 'at'],
     ['~arrive|~live [] taiwan|taipei|japan|tainan|kaohsiung|taichung|tokyo', 'in'],
     ['~talk|~speak|~reply|~apologize|~explain|~belong [] me|him|us|them !into|out|through', 'to'],
     ['~communicate|~agree|~disagree|~chat [] me|him|us|them|others', 'with'],
@@ -136,6 +159,18 @@ const missingPreposition: Rule = {
     ['because [] the|@possessive ADJ? rain|weather|typhoon|traffic|pandemic .|!', 'of'],
     ['according [] the|@possessive', 'to'],
     ['~knock [] the door !down|open|off', 'on'],
+    ['~wait&VERB [] @possessive friend|friends|mother|father|parents|reply|answer', 'for'],
+    ['~search&VERB [] information|answers', 'for'],
+    ['~agree|~disagree&VERB [] @possessive|this|the opinion|idea|statement|point|view $', 'with'],
+    ['~go [] vacation|holiday $|with|to|last|next', 'on'],
+    ['~go [] a trip|picnic|date|vacation', 'on'],
+    ['~talk|~think&VERB [] this|that|the|@possessive topic|problem|movie|future $', 'about'],
+    ['~look&VERB [] a|an? new? job $', 'for'],
+    ['~stay [] the|@possessive house|room $|all', 'in'],
+    ['~speak|~say|~write it|this|that [] english|chinese $', 'in'],
+    ['most|some|all|none|one [] them|us AUX|VERB', 'of', 2],
+    ['^|VERB|AUX most|some|many [] my|our|the|these NOUN', 'of', 3],
+    ['kind|type|sort [] movie|movies|music|food|book|books|person|people !VERB', 'of', 2],
   ]),
 };
 
@@ -172,7 +207,11 @@ const unneededPreposition: Rule = {
     ["[in|on|at] yesterday|tomorrow !'s|NOUN", ''],
     ['[in|at] every day|morning|night|week|year $', ''],
     ['~face&VERB&!faced [to|with] the|a|many ADJ? problem|problems|challenge|challenges', ''],
-    ['^ most|many|some [of] people|students $|VERB|AUX', ''],
+    ['!the most|many|some [of] people|students|teenagers|children|things !who|that|in', ''],
+    ['~go [to] back|out|away $|to|with|and', ''],
+    ['~be a bit|little [of] ADJ $|now|right|today', ''],
+    ['~stay|~be|~go [at|in|to] inside|indoors|outdoors $|and|all', ''],
+    ['~shop|~buy|~study|~work|~order [in|on|by|at] online $|and|because', ''],
   ]),
 };
 

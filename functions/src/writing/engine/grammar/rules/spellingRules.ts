@@ -129,6 +129,7 @@ const missingSpace: Rule = {
       following.start !== token.end
     )
       return null;
+    if (token.isFullWidth) return null;
     // "example.com" is one name.
     return token.word === '.' && !isCapitalized(following.text)
       ? null

@@ -21,6 +21,10 @@ describeRules([...TIME_CUE_RULES, ...NARRATIVE_RULES], {
       'The last week of June is always busy.',
     ],
   },
+  'earlier-today': {
+    fires: ['I [lose>lost] my wallet this morning.'],
+    silent: ['I have a test this morning.'],
+  },
   'perfect-with-past-time': {
     fires: ['We [have visited>visited] Kenting last summer.'],
     silent: ['We have been busy since last summer.'],

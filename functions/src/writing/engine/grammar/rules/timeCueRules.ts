@@ -1,7 +1,8 @@
 import type { Sentence } from '../../text/analyzeText';
 import type { Predicate } from '../../text/findPredicates';
 import { conjugatePresent } from '../../text/inflection';
-import { hasVerbForm, isWord, joinTokens } from '../../text/tokenQueries';
+import { hasVerbForm, isLemmaIn, isWord, joinTokens } from '../../text/tokenQueries';
+import { STATIVE_VERBS } from '../../text/wordClasses';
 import { checkPhrases } from '../checkPhrases';
 import { checkEachPredicate, replaceToken, type Finding, type Rule } from '../Rule';
 import { changePerfectToPast, changeToPast, isPerfect } from '../tenseChanges';
@@ -36,6 +37,23 @@ const pastTimeCue: Rule = {
     const isAboutNow =
       predicate.coordinatedWith !== null && words.some((word) => /^(now|still|today)$/.test(word));
     return isPresent && !isPerfect(predicate) && !isAboutNow ? changeToPast(predicate, cue) : null;
+  }),
+};
+
+const findMorningCues = createCueFinder(['[this morning] $']);
+
+const earlierToday: Rule = {
+  id: 'earlier-today',
+  category: 'tense',
+  explain: pastTimeCue.explain,
+  find: checkDatedPredicates(findMorningCues, (predicate, cue) => {
+    const { verb, mainVerb, tense } = predicate;
+    // A state or a timetable can be present: "I have a test this morning."
+    const canBePresent =
+      isLemmaIn(verb, STATIVE_VERBS) || /^(do|leave|start|begin|arrive|open|end)$/.test(verb.lemma);
+    return tense === 'present' && verb === mainVerb && !canBePresent && !predicate.subordinator
+      ? changeToPast(predicate, cue)
+      : null;
   }),
 };
 
@@ -177,6 +195,7 @@ const stativeProgressive: Rule = {
 export const TIME_CUE_RULES = [
   pastPerfect,
   pastTimeCue,
+  earlierToday,
   perfectWithPastTime,
   futureTimeCue,
   sinceNeedsPerfect,

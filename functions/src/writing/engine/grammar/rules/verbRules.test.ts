@@ -17,6 +17,7 @@ describeRules([...AGREEMENT_RULES, ...AUXILIARY_RULES, ...COMPLEMENT_RULES], {
       'The teacher let him go home.',
       'If he were here, he would help.',
       'Amy and Ben are cousins.',
+      'What country are you from?',
     ],
   },
   'inverted-agreement': {

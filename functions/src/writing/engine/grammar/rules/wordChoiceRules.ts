@@ -19,7 +19,7 @@ const collocation: Rule = {
     [`[~do&VERB] ${DETERMINER}? ADJ? mistake|mistakes|decision|decisions|progress !NOUN|VERB|AUX`, '~make'],
     [`[~make|~write] ${DETERMINER}? homework|housework !NOUN|ADJ|VERB|ADV`, '~do'],
     [`[~make] ${DETERMINER}? exercise|research !NOUN|ADJ|VERB|ADV`, '~do'],
-    [`[~make] a|some? photo|photos !NOUN|ADJ|VERB`, '~take'],
+    [`@subject [~make] a|some? photo|photos !NOUN|ADJ|VERB`, '~take'],
     ['[~make] a party|dream $|with|last|about|for', '~have'],
     ['[~learn] DET|ADJ|lot|of* knowledge', '~gain'],
     ['[~say] english|chinese|japanese $|well|very|fluently|with', '~speak'],
@@ -45,6 +45,17 @@ const collocation: Rule = {
     ['not VERB|ADJ|NOUN|PRON|DET* ,? [too] .', 'either', 2],
     ['^ [almost] people|students|children', 'most'],
     ['^ [even] @subject VERB|AUX !,* ,', 'even if', 0],
+    ['[thanks] you !VERB|AUX|guys', 'thank'],
+    ['^ [thank] for', 'thanks'],
+    ['~be [too much] ADJ&!more|less|better $', 'too'],
+    ['~know [how] to do .|!', 'what'],
+    ['[during] @gerund&VERB', 'while', 1],
+    ['[~make] sport|sports|yoga !NOUN|ADJ|VERB', '~do'],
+    ['[~make] a question', '~ask'],
+    ['[~do] a|an effort|plan|choice|noise|speech !NOUN', '~make', 2],
+    ['[~hear] music $|and|every', '~listen to', 1],
+    ['[~lose] the bus|train|flight $|and|this|so', '~miss'],
+    ['[~pass] time with', '~spend'],
   ]),
 };
 
@@ -56,10 +67,10 @@ const confusedWord: Rule = {
     en: `“${original}” and “${fix}” look or sound alike, but this sentence needs “${fix}”.`,
   }),
   find: checkPhrases([
-    ['^|because|but DET|@possessive NOUN [its] about|ADJ|not|a|an|the|very !NOUN', 'is'],
+    ['^|because|but DET|@possessive NOUN [its] about|ADJ|not|a|an|the|very', 'is'],
     ['that|this [its] not|a|an|the|very', 'is'],
     ['[its] a|an|the|not|been|because|going|so|too|really|just|ok|okay|like|all|what|about|my|your', "it's"],
-    ['[its] ADV|more? ADJ&!own|first|second|last .|!|to|for|that|because|if|when', "it's"],
+    ['!than|as [its] ADV|more? ADJ&!own|first|second|last .|!|to|for|that|because|if|when', "it's"],
     ["ADP [it 's] own", 'its'],
     ['[your] a|an|the|not|going|gonna|so|welcome|doing|always|never !NOUN', "you're"],
     ['[your] right|wrong .|!|,', "you're", 2],
@@ -67,7 +78,11 @@ const confusedWord: Rule = {
     ['[their] is|are|was|were|will', 'there'],
     ['[their|there] going|not|doing|gonna to|a|ADJ|VERB', "they're", 3],
     ['ADP|VERB&!~go|~be|~come|~get|~stay|~live [there] own|ADJ? NOUN&!@time', 'their', 3],
-    ['more|less|better|worse|rather|easier|harder|faster|bigger|older|higher [then] !$', 'than', 1],
+    [
+      'more|less|better|worse|rather|easier|harder|faster|bigger|older|higher|taller|younger|smaller|stronger|cheaper [then] !$',
+      'than',
+      1,
+    ],
     ['more|less ADJ|NOUN [then] !$', 'than', 2],
     ['and [than] @subject', 'then'],
     [
@@ -94,6 +109,18 @@ const confusedWord: Rule = {
     ['[home work] !VERB', 'homework', 3],
     ['[on line] $|and|ADP', 'online', 0],
     ['^ [lets] VERB|AUX', "let's"],
+    ['i|we|they not? ADV? [thing] that|it|the|so|we|you|i|this|about', 'think'],
+    ['~like|~want|going to [by] the|a|an|some|it', 'buy'],
+    ['i am? not? ADV? [fell|fill] like|so|very|that|good|bad|happy|sad|better', 'feel', 1],
+    ['[in to] the|a|an|@possessive', 'into', 3],
+    ['[for ever] $', 'forever'],
+    ['[a part] from', 'apart', 2],
+    ['[no body] VERB|AUX', 'nobody'],
+
+    ['[every day] life|lives', 'everyday'],
+
+    ['@nominative|to|@modal [workout] !NOUN', 'work out'],
+    ['@nominative|to|@modal [hangout] !NOUN', 'hang out'],
   ]),
 };
 

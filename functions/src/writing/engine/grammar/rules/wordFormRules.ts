@@ -5,7 +5,7 @@ import { checkEachToken, replaceToken, type Rule } from '../Rule';
 
 const FEELING_CAUSES =
   'boring|exciting|confusing|surprising|tiring|embarrassing|disappointing|frustrating|relaxing|satisfying|shocking|worrying';
-const FEELINGS = 'bored|excited|interested|surprised|embarrassed|amazed';
+const FEELINGS = 'bored|excited|interested|surprised|embarrassed|amazed|relaxed|tired|touched';
 
 const feelingAdjective: Rule = {
   id: 'feeling-adjective',
@@ -23,9 +23,10 @@ const feelingAdjective: Rule = {
     ['!it|this|that|which ~be not? ADV|so? [interesting] in NOUN|PROPN|@gerund|the', 'interested', 0],
     ['PRON&!it|this|that|which ~be not? ADV|so? [exciting] about', 'excited'],
     [
-      `it|movie|book|game|story|class|trip|film|show is|was|'s not? ADV|so? [${FEELINGS}] $|and|to|because`,
+      `movie|book|game|story|trip|film|show|it is|was|'s not? ADV|so? [${FEELINGS}&!tired|touched|relaxed] $|and|to|because`,
       '$1:gerund',
     ],
+    [`movie|book|story|trip|film is|was very|so|really [${FEELINGS}] $|and|to|because`, '$1:gerund'],
     [`a|an ADV? [${FEELINGS}] movie|book|game|story|class|trip|experience|day|place|thing`, '$1:gerund'],
   ]),
 };
@@ -68,7 +69,7 @@ const findAnalyticComparatives = checkEachToken((token, _sentence, { lexicon }) 
   if (!form || !token.previous) return null;
   if (isWord(token.previous, 'more'))
     return { first: token.previous, last: token, replacement: form, cue: '' };
-  return isWord(token.next, 'than') && !isWord(token.previous, 'less', 'rather')
+  return isWord(token.next, 'than') && !isWord(token.previous, 'less', 'rather', 'as')
     ? replaceToken(token, form)
     : null;
 });
@@ -82,6 +83,7 @@ const findComparisonPhrases = checkPhrases([
   ['~be [very] better|worse|easier|bigger|cheaper|taller|older', 'much'],
   ['~be [] important|beautiful|expensive|difficult|interesting|convenient|popular|comfortable than', 'more'],
   ['as [better] as', 'good|well'],
+  ['the [tall|small|old|young|fast|high|long|smart] in|of the|my|our|all', '$1+est', 2],
 ]);
 
 function createAdverb(adjective: string): string {
@@ -175,6 +177,18 @@ const wordClass: Rule = {
       2,
     ],
     ['!the|an|a|@possessive|ADP|ADJ [everyday] $|and|ADP|because|i|we', 'every day'],
+    ...[
+      ['happily', 'happy'],
+      ['sadly', 'sad'],
+      ['nervously', 'nervous'],
+      ['beautifully', 'beautiful'],
+      ['comfortably', 'comfortable'],
+      ['easily', 'easy'],
+      ['healthily', 'healthy'],
+    ].map(
+      ([adverb, adjective = '']) =>
+        [`~be|~feel|~look|~make @object? very|so? [${adverb}] .|!`, adjective] as const,
+    ),
   ]),
 };
 
@@ -189,7 +203,7 @@ const pronounForm: Rule = {
     ['^ [me and @possessive? NOUN|PROPN] VERB|AUX&!@gerund', '$3 $4 and I'],
     ['^ @possessive? NOUN|PROPN and [me] VERB|AUX&!@gerund', 'I'],
     ['^|because|when|if [me] am|was|have|like|want|think', 'I'],
-    ['^|because|when|if [him] is|was|has', 'he'],
+    ['@edge|because|when|if [him] is|was|has', 'he'],
     ['^|because|when|if [them] are|were|have', 'they'],
     ['with|to|for|at|about|~help|~love|~give [i] $', 'me'],
     ['with|to|for|at|about|~help|~love|~give [he] $', 'him'],
@@ -206,6 +220,11 @@ const pronounForm: Rule = {
     ['friend|friends of [me] $|VERB|AUX', 'mine'],
     ['people|person|man|woman|girl|boy|friend|teacher|someone [which] VERB|AUX', 'who', 1],
     ['everything|all|something|anything [what] @subject', 'that'],
+    ['~see|~meet|~visit|~call|~invite&VERB [he] $|yesterday|last|at|in|to', 'him'],
+    ['~see|~meet|~visit|~call|~invite&VERB [she] $|yesterday|last|at|in|to', 'her'],
+    ['@finiteBe|with|of|in [me] ADJ? book|friend|mother|father|family|house|room|life|name', 'my'],
+    ['@finiteBe [my] .|!', 'mine'],
+    ['@finiteBe [your] .|!', 'yours'],
   ]),
 };
 

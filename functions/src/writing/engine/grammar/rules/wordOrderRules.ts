@@ -84,6 +84,10 @@ const modifierOrder: Rule = {
     ['~turn|~pick|~put|~take|~wake|~give [on|off|up it|them|me|him] $|and|at', '$2 $1', 2],
     ['[so a|an] ADJ NOUN', 'such $2', 0],
     ['[a|an so] ADJ NOUN', 'such a/an'],
+    ['for|in [so] long time', 'such a'],
+    ['@subject [never|always|already have|has] @participle&!@base', '$2 $1', 1],
+    ['~like|~love|~enjoy [very|so much NOUN|PROPN] .|!', '$3 $1 $2'],
+    ['@subject [yesterday|today VERB] $', '$2 $1'],
   ]),
 };
 
