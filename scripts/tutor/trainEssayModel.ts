@@ -5,28 +5,24 @@ import {
   type EssayModel,
   type EssayTarget,
 } from '@/functions/src/writing/engine/essay/EssayModel';
-import { RARE_STEM_SHARE } from '@/functions/src/writing/engine/essay/topicRelevance';
+import { listTopicWords } from '@/functions/src/writing/engine/essay/topicRelevance';
 import { loadEnglishModel } from '@/functions/src/writing/engine/model/loadEnglishModel';
 import { MODEL_FILES, writeJsonModel } from '@/functions/src/writing/engine/model/modelFiles';
 import { stemWord } from '@/functions/src/writing/engine/text/stemWord';
 
 import { getDataDirectoryArgument, WRITING_MODEL_DIRECTORY } from './directories';
-import {
-  computeDocumentShares,
-  createFeatureSpace,
-  fitRegression,
-  getRating,
-  readRatedEssays,
-} from './training/essayRegression';
+import { buildTopicStatistics } from './training/buildTopicStatistics';
+import { createFeatureSpace, fitRegression, getRating, readRatedEssays } from './training/essayRegression';
 
 const model = loadEnglishModel(WRITING_MODEL_DIRECTORY);
 const ratedEssays = readRatedEssays(getDataDirectoryArgument());
-const samples = ratedEssays.map(({ text }) => {
+const samples = ratedEssays.map(({ text, prompt }) => {
   const essay = analyzeEssay(text, model);
   return {
     measurements: measureEssay(essay, model),
     patterns: countPatterns(essay, model),
     stems: essay.words.map(stemWord),
+    titleStems: listTopicWords(prompt, model).map(stemWord),
   };
 });
 
@@ -48,10 +44,7 @@ const essayModel: EssayModel = {
     grammar: fitTarget('grammar'),
     vocabulary: fitTarget('vocabulary'),
   },
-  stemShares: computeDocumentShares(
-    samples.map(({ stems }) => stems),
-    RARE_STEM_SHARE,
-  ).map(([stem, share]) => [stem, Number(share.toFixed(4))]),
+  ...buildTopicStatistics(samples),
 };
 writeJsonModel(WRITING_MODEL_DIRECTORY, MODEL_FILES.essay, essayModel);
 console.log(`Essay model: ${space.measurements.length} measurements, ${space.patterns.length} patterns`);

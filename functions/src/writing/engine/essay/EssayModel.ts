@@ -1,6 +1,7 @@
 import { ESSAY_CRITERIA } from '@/domain/writing/essayGrade';
 
 import type { Features } from './essayFeatures';
+import type { TopicStatistics } from './topicRelevance';
 
 export const ESSAY_TARGETS = ['overall', ...ESSAY_CRITERIA] as const;
 export type EssayTarget = (typeof ESSAY_TARGETS)[number];
@@ -20,10 +21,8 @@ export interface Regression {
   weights: number[];
 }
 
-export interface EssayModel extends FeatureSpace {
+export interface EssayModel extends FeatureSpace, TopicStatistics {
   regressions: Record<EssayTarget, Regression>;
-  /** For each common stem, the share of the training essays that contain it. */
-  stemShares: [stem: string, share: number][];
 }
 
 export interface EssayFeatures {

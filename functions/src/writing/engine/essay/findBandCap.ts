@@ -6,7 +6,7 @@ import type { BandCap } from '@/domain/writing/essayGrade';
 import type { EnglishModel } from '../model/loadEnglishModel';
 import type { AnalyzedEssay } from './analyzeEssay';
 import { computeDistinctShare } from './essayFeatures';
-import { isOffTopic } from './topicRelevance';
+import { isOffTopic, type TopicStatistics } from './topicRelevance';
 
 const MIN_ENGLISH_SHARE = 0.65;
 const CHINESE_CHARACTERS_PER_WORD = 1.5;
@@ -37,11 +37,11 @@ interface CapInput {
   text: string;
   topic: string;
   essay: AnalyzedEssay;
-  stemShares: ReadonlyMap<string, number>;
+  statistics: TopicStatistics;
 }
 
 function findCause(
-  { text, topic, essay, stemShares }: CapInput,
+  { text, topic, essay, statistics }: CapInput,
   model: EnglishModel,
 ): BandCap['cause'] | null {
   const { words, contextGains } = essay;
@@ -52,7 +52,7 @@ function findCause(
   if (englishCount / (words.length + foreignCount) < MIN_ENGLISH_SHARE) return 'nonEnglish';
   if (computeDistinctShare(words, REPEATED_RUN_LENGTH) < MIN_DISTINCT_RUN_SHARE) return 'repeated';
   if ((mean(contextGains) ?? 0) < MIN_CONTEXT_GAIN) return 'shuffled';
-  return isOffTopic(topic, words, stemShares, model) ? 'offTopic' : null;
+  return isOffTopic(topic, words, statistics, model) ? 'offTopic' : null;
 }
 
 /** Detects text that the regression would overrate, because it was trained only on honest attempts. */

@@ -37,8 +37,8 @@ export function gradeEssay(
   essayModel: EssayModel,
 ): EssayGrade {
   const essay = analyzeEssay(text, model);
-  const topic = [prompt, ...topicKeywords].join(', ');
-  const cap = findBandCap({ text, topic, essay, stemShares: new Map(essayModel.stemShares) }, model);
+  const topic = [prompt, ...topicKeywords].join('. ');
+  const cap = findBandCap({ text, topic, essay, statistics: essayModel }, model);
   const vector = createFeatureVector(
     { measurements: measureEssay(essay, model), patterns: countPatterns(essay, model) },
     essayModel,

@@ -5,12 +5,13 @@ import { AUXILIARY_RULES } from './rules/auxiliaryRules';
 import { CLAUSE_RULES } from './rules/clauseRules';
 import { COMPLEMENT_RULES } from './rules/complementRules';
 import { CONDITIONAL_RULES } from './rules/conditionalRules';
-import { NARRATIVE_RULES } from './rules/narrativeRules';
 import { NOUN_NUMBER_RULES, UNCOUNTABLE_PLURAL_RULE } from './rules/nounNumberRules';
+import { PAST_NARRATIVE_RULE } from './rules/pastNarrativeRule';
 import { PREDICATE_RULES } from './rules/predicateRules';
 import { PREPOSITION_RULES } from './rules/prepositionRules';
-import { REAL_WORD_RULE } from './rules/realWordRules';
+import { REAL_WORD_RULE } from './rules/realWordRule';
 import { PUNCTUATION_RULES, SPELLING_RULES } from './rules/spellingRules';
+import { TENSE_SEQUENCE_RULE } from './rules/tenseSequenceRule';
 import { TIME_CUE_RULES } from './rules/timeCueRules';
 import { WORD_CHOICE_RULES } from './rules/wordChoiceRules';
 import { WORD_FORM_RULES } from './rules/wordFormRules';
@@ -28,7 +29,8 @@ export const RULES: readonly Rule[] = [
   ...AUXILIARY_RULES,
   ...CONDITIONAL_RULES,
   ...TIME_CUE_RULES,
-  ...NARRATIVE_RULES,
+  TENSE_SEQUENCE_RULE,
+  PAST_NARRATIVE_RULE,
   ...COMPLEMENT_RULES,
   ...AGREEMENT_RULES,
   ...PREPOSITION_RULES,

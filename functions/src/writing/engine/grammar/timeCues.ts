@@ -84,9 +84,14 @@ function findAgoCues({ tokens }: Sentence): TimeCue[] {
           (isLemmaIn(first.previous, TIME_NOUNS) && first === last))
       )
         first = first.previous;
+      const isApproximate =
+        isWord(first.previous, 'than') &&
+        isWord(first.previous?.previous, 'more', 'less') &&
+        isVerb(first.previous?.previous?.previous);
       const isAdverbial =
-        !isWord(first, 'of') &&
-        !isWord(first.previous, 'since', 'than', 'from', 'until', 'till', 'to', 'as', 'like');
+        isApproximate ||
+        (!isWord(first, 'of') &&
+          !isWord(first.previous, 'since', 'than', 'from', 'until', 'till', 'to', 'as', 'like'));
       return isAdverbial ? { first, last, text: joinTokens(first, last) } : [];
     });
 }
@@ -125,13 +130,21 @@ function hasInterveningEvent(predicate: Predicate, cue: TimeCue): boolean {
 }
 
 /** The predicate that `cue` dates: the one in its clause, or the next main one when the cue comes first. */
-export function findDatedPredicate({ predicates }: Sentence, cue: TimeCue): Predicate | undefined {
+export function findDatedPredicate({ predicates, tokens }: Sentence, cue: TimeCue): Predicate | undefined {
   const previous = predicates.findLast(({ verb }) => verb.index < cue.first.index);
   const following = predicates.filter(({ verb }) => verb.index > cue.last.index);
   const opensClause =
     isWord(cue.first.previous, ',', ';', '"', 'and', 'but', 'so', 'because', 'that') && following.length > 0;
   if (previous && !opensClause) return hasInterveningEvent(previous, cue) ? undefined : previous;
 
+  // In "Born in 1990, she works here", the cue dates the participle.
+  if (
+    !previous &&
+    cue.first.index > 0 &&
+    hasVerbForm(tokens[0], 'participle') &&
+    !hasVerbForm(tokens[0], 'base')
+  )
+    return undefined;
   const next = following.find(({ subordinator }) => !subordinator) ?? following[0];
   const predicate = previous ? following[0] : next;
   // In "A study last year shows" and "Yesterday is gone", the cue is part of the subject.

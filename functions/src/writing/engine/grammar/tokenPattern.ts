@@ -46,7 +46,7 @@ const TOKEN_CLASSES: Record<string, TokenTest> = {
   object: inClass(wordClasses.OBJECT_PRONOUNS),
   possessive: inClass(wordClasses.POSSESSIVES),
   determiner: inClass(wordClasses.DETERMINERS),
-  modal: inClass(wordClasses.MODALS),
+  modal: (token) => isWordIn(token, wordClasses.MODALS) && !hasTag(token, 'NOUN', 'PROPN'),
   finiteBe: (token) =>
     isWordIn(token, wordClasses.FINITE_BE_FORMS) || (token?.word === "'s" && isVerb(token)),
   preposition: inClass(wordClasses.PREPOSITIONS),

@@ -81,6 +81,13 @@ function findForcedTag(token: Token, lexicon: Lexicon): Tag | null {
     )
       return 'VERB';
   }
+  if (
+    tag === 'ADV' &&
+    hasTag(next, 'ADJ') &&
+    hasTag(previous, 'DET', 'NUM') &&
+    lexicon.getTagShare(word, 'ADJ') > 0.7
+  )
+    return 'ADJ';
   const isImplausible =
     hasTag(token, 'ADJ', 'ADV', 'NOUN') &&
     lexicon.getCount(word) >= MIN_RELIABLE_COUNT &&

@@ -72,7 +72,7 @@ function findMainVerb(verb: Token): Token {
   return isAuxiliary && next && isVerb(next) ? findMainVerb(next) : verb;
 }
 
-function createClause(verb: Token, subject: Subject | null): Predicate {
+function createClause(verb: Token, subject: Subject | null, needsMainClause = false): Predicate {
   const first = subject?.start ?? verb;
   const opener = findPreviousNonAdverb(first);
   const predicate = {
@@ -94,7 +94,7 @@ function createClause(verb: Token, subject: Subject | null): Predicate {
   const isEmbedded =
     (isVerb(opener) && isLemmaIn(opener, REPORTING_VERBS)) ||
     opener?.previous?.lemma === 'tell' ||
-    (hasTag(opener, 'NOUN') && !isFrontedPhrase(first));
+    (hasTag(opener, 'NOUN') && !needsMainClause && !isFrontedPhrase(first));
   return {
     ...predicate,
     start: opener && isWordIn(opener, COORDINATORS) ? opener : first,
@@ -148,7 +148,9 @@ export function findPredicates(tokens: readonly Token[]): Predicate[] {
     if (invertedSubject)
       predicates.push({ ...createClause(verb, null), subject: invertedSubject, subordinator: null });
     else if (previous?.mainVerb !== verb && (subject || isWordIn(verb, ALWAYS_FINITE_VERBS)))
-      predicates.push(createClause(verb, subject));
+      predicates.push(
+        createClause(verb, subject, predicates.length === 1 && Boolean(previous?.subordinator)),
+      );
   }
   return predicates;
 }

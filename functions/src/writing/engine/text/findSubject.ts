@@ -145,6 +145,8 @@ export function findSubject(last: Token): Subject | null {
     return findRelativeSubject(last, last.previous);
   }
   if (isWord(last, 'me') && !last.previous) return { start: last, head: last, number: 'unknown' };
+  if (isWord(last, 'one') && last.previous && isWord(last.previous, 'no'))
+    return { start: last.previous, head: last, number: 'singular' };
   if (isWord(last, 'all', 'both') && last.previous && isWord(last.previous, 'we', 'they', 'you')) {
     return findSubject(last.previous);
   }

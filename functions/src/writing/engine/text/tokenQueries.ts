@@ -69,8 +69,11 @@ export function findPhraseStart(head: Token): Token {
   for (let token = head.previous; token; token = token.previous) {
     if (hasTag(token, 'DET') || isWordIn(token, POSSESSIVES))
       return isWord(token, 'that') && head.noun?.isPlural ? start : token;
+    if (isWord(token, 'sure', 'glad', 'afraid')) break;
     const isCompoundPart =
-      isNoun(token) && (isNoun(start) || isPossessiveMarker(start)) && !/^(yester|to)day$/.test(token.word);
+      isNoun(token) &&
+      (isNoun(start) || isPossessiveMarker(start) || (token.tag === 'PROPN' && start.kind === 'number')) &&
+      !/^(yester|to)day$/.test(token.word);
     const isDegreeAdverb =
       hasTag(token, 'ADV') &&
       hasTag(start, 'ADJ') &&
@@ -109,7 +112,7 @@ export function listTokens(first: Token, last: Token): Token[] {
 
 /** The token's text as it is written inside a sentence: without the capital of a first word. */
 export function getInlineText(token: Token): string {
-  const keepsCapital = token.index > 0 || token.tag === 'PROPN' || token.word === 'i';
+  const keepsCapital = token.index > 0 || (token.tag === 'PROPN' && !token.noun) || token.word === 'i';
   return isCapitalized(token.text) && !keepsCapital ? token.text.toLowerCase() : token.text;
 }
 

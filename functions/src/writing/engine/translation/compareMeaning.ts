@@ -168,6 +168,9 @@ export function findMeaningMismatches(comparison: Comparison, alignment: Alignme
       added.some((token) => (isSubstitution ? missingWords : requiredWords).includes(token));
     if (replacesNoun || replacesKeyWord) return 'wrongWord';
 
+    if (isParallel && wrongWords.some(isNoun) && !added.some(isKeyWord) && missingWords.length === 0)
+      return 'addition';
+
     // English often needs no verb for a Chinese one: 喜歡打網球 is "like tennis".
     const isRequired = (token: Token) =>
       requiredWords.includes(token) &&

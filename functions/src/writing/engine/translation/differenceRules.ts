@@ -53,6 +53,7 @@ export const DIFFERENCE_RULES = {
     '漏譯了中文的一部分',
     'Part of the Chinese is missing',
   ),
+  addition: defineRule('translation-addition', 'meaning', '中文裡沒有這個意思', 'This is not in the Chinese'),
   untranslated: defineRule(
     'translation-untranslated',
     'meaning',

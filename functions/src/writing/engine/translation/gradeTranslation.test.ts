@@ -43,6 +43,7 @@ describe('a near miss', () => {
     ['an antonym', BICYCLE, 'I sold a new bicycle yesterday.', 'I bought a new bicycle yesterday.'],
     ['a wrong person', COFFEE, "He doesn't like coffee.", "She doesn't like coffee."],
     ['an omission', BICYCLE, 'I bought a bicycle yesterday.', 'I bought a new bicycle yesterday.'],
+    ['an addition', KEY, 'He lost his key and his wallet.', 'He lost his key.'],
     ['swapped roles', DOG, 'The cat is chasing the dog.', 'The dog is chasing the cat.'],
     ['an untranslated word', KEY, 'He lost his 鑰匙.', 'He lost his key.'],
   ])('with %s is incorrect and gets the smallest fix', (_description, prompt, userEn, correctedEn) => {

@@ -103,7 +103,7 @@ const missingThe: Rule = {
     ['~protect|~pollute|~save [] environment !NOUN', 'the'],
 
     ['^ [] weather|sun|moon @finiteBe', 'the'],
-    ['most|some|all|many|one of [] ADJ? students|people|teachers|things|friends !NOUN', 'the', 1],
+    ['most|some|all|many|one of [] ADJ? students|teachers|things|friends !NOUN', 'the', 1],
     ['in|to|from|of [] us&@acronym !NOUN|PROPN|ADJ', 'the'],
     [
       '~go|~come|~walk to [] park|gym|library|beach|zoo|supermarket|cinema|airport|bathroom|restroom|office|mall|store|doctor|dentist !NOUN|PROPN|a|the|@possessive',

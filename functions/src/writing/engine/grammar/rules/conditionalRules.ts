@@ -13,6 +13,7 @@ const unrealCondition: Rule = {
     ['i wish that? i|he|she|it [am|is]', 'were'],
     ['i wish that? i|we [have] DET|more', 'had'],
     ['if i [am] you ,', 'were'],
+    ['if it [is|are] not for !,|would* ,? !,|would* would', 'were'],
     ['^ if @subject were|had !,|@participle* , i|we [will]', 'would'],
   ]),
 };

@@ -59,7 +59,7 @@ const missingVerb: Rule = {
     ['@modal&AUX|@nominative not? [] back home|to', 'go'],
     ['~want|~need|~have|going to [] back home|to', 'go'],
     ['@modal&AUX not? [] able|afraid|late to|of|for', 'be'],
-    ['@modal&AUX not? [] a|an ADJ? NOUN $|ADP', 'be', 2],
+
     ['^|because|but|so i [] at|in home|school|the !AUX|VERB|,* .', 'am'],
     ['^|because|but|so he|she|it [] at|in|from|about the|my|PROPN|home !AUX|VERB|,* .', 'is'],
     ['^|but|and|because that|this [] not a|an|the|good|true|easy', 'is'],

@@ -170,7 +170,11 @@ const missingPreposition: Rule = {
     ['~speak|~say|~write it|this|that [] english|chinese $', 'in'],
     ['most|some|all|none|one [] them|us AUX|VERB', 'of', 2],
     ['^|VERB|AUX most|some|many [] my|our|the|these NOUN', 'of', 3],
-    ['kind|type|sort [] movie|movies|music|food|book|books|person|people !VERB', 'of', 2],
+    [
+      'what|this|that|any|every kind|type|sort [] movie|movies|music|food|book|books|person|people !VERB',
+      'of',
+      2,
+    ],
   ]),
 };
 

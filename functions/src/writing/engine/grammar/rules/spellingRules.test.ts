@@ -1,6 +1,6 @@
 import { describeRules } from '@/tests/support/writing/describeRules';
 
-import { REAL_WORD_RULE } from './realWordRules';
+import { REAL_WORD_RULE } from './realWordRule';
 import { PUNCTUATION_RULES, SPELLING_RULES } from './spellingRules';
 
 describeRules([...SPELLING_RULES, ...PUNCTUATION_RULES, REAL_WORD_RULE], {

@@ -1,9 +1,10 @@
 import { describeRules } from '@/tests/support/writing/describeRules';
 
-import { NARRATIVE_RULES } from './narrativeRules';
+import { PAST_NARRATIVE_RULE } from './pastNarrativeRule';
+import { TENSE_SEQUENCE_RULE } from './tenseSequenceRule';
 import { TIME_CUE_RULES } from './timeCueRules';
 
-describeRules([...TIME_CUE_RULES, ...NARRATIVE_RULES], {
+describeRules([...TIME_CUE_RULES, TENSE_SEQUENCE_RULE, PAST_NARRATIVE_RULE], {
   'past-time-cue': {
     fires: [
       'Last Friday my uncle [drive>drove] us to the harbor.',
@@ -18,6 +19,7 @@ describeRules([...TIME_CUE_RULES, ...NARRATIVE_RULES], {
       'I remember seeing her last week.',
       "Yesterday's newspaper is on the table.",
       'It is colder than yesterday.',
+      'Born in 1990, she works as a nurse.',
       'The last week of June is always busy.',
     ],
   },
@@ -62,6 +64,7 @@ describeRules([...TIME_CUE_RULES, ...NARRATIVE_RULES], {
       'Last month I joined a race. I [run>ran] as fast as I could.',
     ],
     silent: [
+      'I visited my aunt. She was happy. She lives in Yilan. We talked for hours.',
       'We reached the top at noon. The view was amazing. I still remember that day.',
       'We visited a farm. The owner was kind. He said, "I get up at five." Then he left.',
     ],

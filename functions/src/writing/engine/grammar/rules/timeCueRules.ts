@@ -65,7 +65,7 @@ const perfectWithPastTime: Rule = {
     en: `With a finished time such as “${cue}”, use the simple past “${fix}”, not the present perfect “${original}”.`,
   }),
   find: checkDatedPredicates(findPastCues, (predicate, cue, { words }) =>
-    predicate.tense === 'present' && isPerfect(predicate) && !words.includes('since')
+    predicate.tense === 'present' && isPerfect(predicate) && !words.includes('since') && cue !== 'in the past'
       ? changePerfectToPast(predicate, cue)
       : null,
   ),
