@@ -1,4 +1,6 @@
+import { essayHistory } from '@/app/essay/essayHistory';
 import { testAttemptHistory } from '@/app/exams/testAttemptHistory';
+import { translationHistory } from '@/app/translation/translationHistory';
 
 import type { HistorySource } from './HistorySource';
 import { lessonHistory } from './lessonHistory';
@@ -16,4 +18,5 @@ export interface HistoryGroup {
 export const HISTORY_GROUPS: [HistoryGroup, ...HistoryGroup[]] = [
   { name: 'lessons', sources: [lessonHistory] },
   { name: 'tests', sources: [testAttemptHistory] },
+  { name: 'tutor', sources: [translationHistory, essayHistory] },
 ];

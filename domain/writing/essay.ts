@@ -6,7 +6,7 @@ import { SECOND_MS } from '@/domain/time/duration';
 import { timestampSchema } from '@/domain/time/timestampFields';
 
 import { countWords } from './countWords';
-import { bandSchema, essayFeedbackSchema } from './essayGrade';
+import { bandSchema, essayFeedbackSchema, type EssayFeedback } from './essayGrade';
 import { MAX_ESSAY_LENGTH, MAX_ESSAY_WORD_COUNT, MIN_ESSAY_WORD_COUNT } from './writingLimits';
 
 export const GRADING_TIMEOUT_MS = 45 * SECOND_MS;
@@ -70,3 +70,9 @@ export const gradeEssayCallable = defineCallable({
   responseSchema: essaySchema,
   timeoutMs: GRADING_TIMEOUT_MS,
 });
+
+export type GradedEssay = Essay & { band: number; feedback: EssayFeedback };
+
+export function isGraded(essay: Essay): essay is GradedEssay {
+  return essay.band !== null && essay.feedback !== null;
+}

@@ -11,7 +11,7 @@ import { parseDocument } from './parseDocuments';
 import { getQueryError, type Resource } from './Resource';
 import { usePendingWrites } from './usePendingWrites';
 
-interface DocumentOptions {
+export interface DocumentOptions {
   /** Follows the document's changes on the server while the component is mounted. */
   isLive?: boolean;
   /** Refetches on mount, however recent the cached version is. */
