@@ -2,18 +2,15 @@ import { WaveFile } from 'wavefile';
 import { z } from 'zod';
 
 import { AppError } from '@/domain/AppError';
+import { MAX_RECORDING_BYTES, MAX_RECORDING_SEC, MIN_RECORDING_SEC } from '@/domain/speaking/recordingLimits';
 
 import { type Recording, SAMPLE_RATE } from './Recording';
 
-const MIN_DURATION_SEC = 1;
-const MAX_DURATION_SEC = 60;
 /** A recorder stops on a buffer boundary, so its output can miss either limit by up to this much. */
 const DURATION_TOLERANCE_SEC = 0.25;
 const MIN_SAMPLE_RATE = 8_000;
 const MAX_SAMPLE_RATE = 48_000;
 const BYTES_PER_SAMPLE = 2;
-/** Holds MAX_DURATION_SEC of stereo at MAX_SAMPLE_RATE, with room for metadata. */
-const MAX_BYTE_COUNT = 12_000_000;
 
 const PCM_FORMAT = 1;
 const EXTENSIBLE_FORMAT = 0xfffe;
@@ -52,7 +49,8 @@ function refuse(cause: string): never {
 
 function parseWave(bytes: Uint8Array): WaveFile {
   if (bytes.length === 0) refuse('is empty');
-  if (bytes.length > MAX_BYTE_COUNT) refuse(`has ${bytes.length} bytes; the maximum is ${MAX_BYTE_COUNT}`);
+  if (bytes.length > MAX_RECORDING_BYTES)
+    refuse(`has ${bytes.length} bytes; the maximum is ${MAX_RECORDING_BYTES}`);
   try {
     return new WaveFile(bytes);
   } catch (error) {
@@ -71,10 +69,10 @@ function checkFormat({ audioFormat, bitsPerSample, numChannels, sampleRate }: Wa
 }
 
 function checkDuration(durationSec: number): void {
-  const isTooShort = durationSec < MIN_DURATION_SEC - DURATION_TOLERANCE_SEC;
-  const isTooLong = durationSec > MAX_DURATION_SEC + DURATION_TOLERANCE_SEC;
+  const isTooShort = durationSec < MIN_RECORDING_SEC - DURATION_TOLERANCE_SEC;
+  const isTooLong = durationSec > MAX_RECORDING_SEC + DURATION_TOLERANCE_SEC;
   if (isTooShort || isTooLong) {
-    refuse(`lasts ${durationSec.toFixed(1)} s; expected ${MIN_DURATION_SEC} to ${MAX_DURATION_SEC} s`);
+    refuse(`lasts ${durationSec.toFixed(1)} s; expected ${MIN_RECORDING_SEC} to ${MAX_RECORDING_SEC} s`);
   }
 }
 
