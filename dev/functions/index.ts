@@ -8,21 +8,14 @@ import { createFunctions } from '@/functions/src/createFunctions';
 import { createDevDependencies } from './createDevDependencies';
 import { createDevFunctions } from './createDevFunctions';
 
-// startBackend sets these. The CLI omits them when it loads this file only to list the functions.
-const {
-  MEDIA_DIRECTORY = '',
-  MEDIA_BASE_URL = '',
-  MODEL_DIRECTORY = '',
-  SPEECH_MODEL_DIRECTORY,
-} = process.env;
-
 const app = initializeApp();
 const dependencies = createDevDependencies({
   auth: getAuth(app),
   firestore: getFirestore(app),
-  media: { directory: MEDIA_DIRECTORY, baseUrl: MEDIA_BASE_URL },
-  modelDirectory: MODEL_DIRECTORY,
-  speechModelDirectory: SPEECH_MODEL_DIRECTORY,
+  // startBackend sets these. The CLI omits them when it loads this file only to list the functions.
+  media: { directory: process.env.MEDIA_DIRECTORY ?? '', baseUrl: process.env.MEDIA_BASE_URL ?? '' },
+  modelDirectory: process.env.MODEL_DIRECTORY ?? '',
+  speechModelDirectory: process.env.SPEECH_MODEL_DIRECTORY,
   onPush: (message) => logger.info('Push', message),
 });
 
