@@ -9,7 +9,7 @@ import { publishDueContent } from '@/functions/src/content/publishDueContent';
 import { shiftIssueMonths } from './shiftIssueMonths';
 
 const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
-export const SAMPLES_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/content/samples');
+const SAMPLES_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/content/samples');
 
 /** The samples, and the code that turns them into documents. */
 const INPUT_DIRECTORIES = [

@@ -8,6 +8,7 @@ import { DAY_MS } from '@/domain/time/duration';
 import { publishDueContent } from '@/functions/src/content/publishDueContent';
 import {
   chooseFile,
+  confirmDialog,
   createTextFile,
   DESKTOP,
   getButton,
@@ -63,10 +64,6 @@ async function fillIssue(page: Page, title: string, month: string): Promise<stri
   );
   await getButton(page, 'Add 1 row').click();
   return path.basename(page.url());
-}
-
-async function confirmDialog(page: Page, label: string): Promise<void> {
-  await getButton(page.getByRole('alertdialog').or(page.getByRole('dialog')).last(), label).click();
 }
 
 async function fillPaper(page: Page, title: string): Promise<void> {

@@ -4,6 +4,7 @@ import { magazineFormDictionary } from '@/admin/i18n/magazine';
 import { paperFormDictionary } from '@/admin/i18n/paper';
 import { shellDictionary } from '@/admin/i18n/shell';
 import { reportsDictionary } from '@/constants/i18n/reports';
+import { DEV_PORTS } from '@/dev/stack/addresses';
 import { chooseFile, createTextFile, DESKTOP, getButton, getGroup } from '@/tests/support/browser/backOffice';
 import { capture } from '@/tests/support/browser/capture';
 import { expect, test } from '@/tests/support/browser/fixtures';
@@ -78,6 +79,26 @@ test.describe('on a computer', () => {
     await page.goto(`${BACK_OFFICE_URL}/content/themeVideos`);
     await expect(page.getByText(contentDictionary[language].drafts)).toBeVisible();
     await capture(page, 'back-office-drafts');
+  });
+
+  test('back office upload', async ({ page, signIn, language }) => {
+    await signIn({ isEditor: true });
+    await page.route(
+      (url) => url.port === String(DEV_PORTS.media),
+      () => undefined,
+    );
+    await page.goto(`${BACK_OFFICE_URL}/content/themeVideos/blank`);
+    const field = getGroup(page, magazineFormDictionary[language].englishSubtitles);
+    await chooseFile(field.getByRole('button'), createTextFile('lesson.srt', 'subtitles'));
+    await expect(page.getByText(contentDictionary[language].uploadsPending)).toBeVisible();
+    await capture(page, 'back-office-upload');
+  });
+
+  test('back office without the role', async ({ page, signIn, language }) => {
+    await signIn();
+    await page.goto(BACK_OFFICE_URL);
+    await expect(page.getByText(shellDictionary[language].noRoleTitle)).toBeVisible();
+    await capture(page, 'back-office-no-role');
   });
 
   test('back office paper', async ({ page, signIn, language }) => {

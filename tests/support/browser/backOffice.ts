@@ -40,3 +40,7 @@ export async function uploadFile(
     fileName,
   );
 }
+
+export async function confirmDialog(page: Page, label: string): Promise<void> {
+  await getButton(page.getByRole('alertdialog').or(page.getByRole('dialog')).last(), label).click();
+}
