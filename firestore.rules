@@ -210,6 +210,35 @@ service cloud.firestore {
       allow delete: if canDeleteRecord(uid, 'testAttempts', attemptId);
     }
 
+    match /users/{uid}/translationAttempts/{attemptId} {
+      allow read: if isOwner(uid);
+      allow delete: if canDeleteRecord(uid, 'translationAttempts', attemptId);
+    }
+
+    match /users/{uid}/essays/{essayId} {
+      // An essay past its grading deadline has failed, even if the function could not record that.
+      function isEditable(essay) {
+        return essay.get('status', 'draft') in ['draft', 'failed']
+          || (essay.status == 'grading' && essay.gradingDeadlineAt < request.time);
+      }
+
+      function isValidDraft(essay) {
+        return changesOnlyFields(['promptId', 'title', 'prompt', 'text', 'wordCount', 'previousEssayId', 'updatedAt'])
+          && (essay.promptId == null || isText(essay.promptId, 128))
+          && isText(essay.title, 120)
+          && isText(essay.prompt, 1200)
+          && isText(essay.text, 50000)
+          && isIntegerBetween(essay.wordCount, 0, 50000)
+          && (essay.previousEssayId == null || isText(essay.previousEssayId, 128));
+      }
+
+      allow read: if isOwner(uid);
+      allow create, update: if canSyncRecord(uid, 'essays', essayId)
+        && (resource == null || isEditable(resource.data))
+        && isValidDraft(request.resource.data);
+      allow delete: if canDeleteRecord(uid, 'essays', essayId);
+    }
+
     match /users/{uid}/reviewCards/{cardId} {
       function isOptionalText(value, maxLength) {
         return value == null || isText(value, maxLength);
