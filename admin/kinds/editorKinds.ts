@@ -2,8 +2,16 @@ import type { EditorKind } from './EditorKind';
 import { examPaperKind } from './examPaper/examPaperKind';
 import { issueKind } from './issue/issueKind';
 import { themeVideoKind } from './video/themeVideoKind';
+import { essayPromptKind } from './writing/essayPromptKind';
+import { translationPromptKind } from './writing/translationPromptKind';
 
-export const EDITOR_KINDS: EditorKind[] = [issueKind, themeVideoKind, examPaperKind];
+export const EDITOR_KINDS: EditorKind[] = [
+  issueKind,
+  themeVideoKind,
+  examPaperKind,
+  translationPromptKind,
+  essayPromptKind,
+];
 
 export function findEditorKind(name: string): EditorKind | undefined {
   return EDITOR_KINDS.find((kind) => kind.name === name);

@@ -103,3 +103,27 @@ test('back office: words without a meaning can be added to the glossary', async 
   await getButton(page, 'Add missing words').click();
   await expect(page.getByRole('button', { name: /^Entry 7 rise/ })).toBeVisible();
 });
+
+test('back office: a new translation prompt keeps its references in the answer key', async ({
+  page,
+  signIn,
+  backend,
+}) => {
+  await signIn({ isEditor: true });
+  await page.goto(`${BACK_OFFICE_URL}/content/translationPrompts/typed-prompt`);
+  await page.getByLabel('Chinese sentence').fill('我喜歡茶。');
+  await page.getByRole('combobox', { name: 'Level' }).selectOption('beginner');
+  await page.getByRole('combobox', { name: 'Focus' }).selectOption('tense');
+  await page.getByLabel('Hint').fill('用現在式。');
+  await page.getByLabel('Reference translations').pressSequentially('I like tea.\n\nI love tea.\n');
+  await getButton(page, 'Add tip').click();
+  await page.getByLabel('Dictionary form').fill('tea');
+  await page.getByRole('combobox', { name: 'Part of speech' }).selectOption('noun');
+  await page.getByLabel('Meaning').fill('茶');
+  await page.locator('input[type=datetime-local]').fill('2099-01-01T00:00');
+  await getButton(page, 'Publish').click();
+  await confirmDialog(page, 'Schedule');
+  await expect
+    .poll(() => backend.readDocument('answerKeys/typed-prompt'))
+    .toMatchObject({ references: ['I like tea.', 'I love tea.'] });
+});

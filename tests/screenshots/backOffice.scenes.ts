@@ -116,6 +116,23 @@ test.describe('on a computer', () => {
     await capture(page, 'back-office-paper-preview');
   });
 
+  for (const kind of ['themeVideos', 'translationPrompts', 'essayPrompts']) {
+    test(`back office ${kind}`, async ({ page, signIn, language }) => {
+      const strings = contentDictionary[language];
+      await signIn({ isEditor: true });
+      await page.goto(`${BACK_OFFICE_URL}/content/${kind}`);
+      const row = page.getByRole('button', { name: strings.statuses.published }).first();
+      await expect(row).toBeVisible();
+      await capture(page, `back-office-${kind}-list`);
+      await row.click();
+      await expect(getButton(page, strings.preview)).toBeVisible();
+      await capture(page, `back-office-${kind}-form`);
+      await getButton(page, strings.preview).click();
+      await expect(getButton(page, strings.edit)).toBeVisible();
+      await capture(page, `back-office-${kind}-preview`);
+    });
+  }
+
   test('back office reports', async ({ page, signIn, backend }) => {
     const { uid } = await signIn({ isEditor: true });
     const fields = { userId: uid, status: 'open', createdAt: Date.now() };
