@@ -2,12 +2,6 @@ export type ColorScheme = 'light' | 'dark';
 export type ThemePreference = ColorScheme | 'system';
 export type Gradient = readonly [string, string, ...string[]];
 
-/** Appends an alpha channel to a "#RRGGBB" color. `opacity` runs from 0 to 1. */
-export function applyOpacity(color: string, opacity: number): string {
-  const alpha = Math.round(opacity * 255);
-  return `${color}${alpha.toString(16).padStart(2, '0')}`;
-}
-
 const lightPalette = {
   background: '#F3EDDF',
   glow: '#E9B9491A',
