@@ -12,6 +12,7 @@ const devicePreferencesSchema = z.object({
   textSize: z.enum(['small', 'medium', 'large']).default('medium'),
   isHapticsEnabled: z.boolean().default(true),
   isNotificationInvitationAnswered: z.boolean().default(false),
+  isGameSoundEnabled: z.boolean().default(true),
   subtitleMode: z.enum(['zh', 'en', 'both', 'off']).default('both'),
   playbackRate: z.literal([0.5, 0.75, 1, 1.25, 1.5]).default(1),
 });

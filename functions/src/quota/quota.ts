@@ -8,9 +8,32 @@ import { aiUsageSchema, getAiUsagePath, getRemainingRequestCount } from '@/domai
 import { parseDocument } from '../core/documents';
 import type { FunctionDependencies } from '../core/FunctionDependencies';
 
+/** The gRPC codes ALREADY_EXISTS and FAILED_PRECONDITION: another request changed the counter first. */
+const LOST_RACE_CODES = [6, 9];
+/** Each lost race means that another request took a unit, so the highest daily limit bounds the attempts. */
+const MAX_ATTEMPT_COUNT = Math.max(...Object.values(DAILY_AI_LIMITS)) + 1;
+
+/** Runs a transaction that calls `reserveQuotaUnit`, again whenever another request took a unit first. */
+export async function runQuotaTransaction<T>(
+  firestore: Firestore,
+  update: (transaction: Transaction) => Promise<T>,
+): Promise<T> {
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      return await firestore.runTransaction(update);
+    } catch (error) {
+      const hasLostRace = LOST_RACE_CODES.includes((error as { code: number }).code);
+      if (!hasLostRace || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+    }
+  }
+}
+
 /**
- * Takes one of today's units, or rejects with `quotaExceeded`. It reads and then writes, so call it after
- * the transaction's other reads. Returns the date to pass to `refundQuotaUnit`.
+ * Takes one of today's units, or rejects with `quotaExceeded`. Call it in `runQuotaTransaction`, after the
+ * other reads. Returns the date to pass to `refundQuotaUnit`.
+ *
+ * The counter is read without a lock and written with a precondition: concurrent requests that each held a
+ * read lock would block one another's commits until they timed out.
  */
 export async function reserveQuotaUnit(
   transaction: Transaction,
@@ -19,14 +42,17 @@ export async function reserveQuotaUnit(
 ): Promise<string> {
   const quotaDate = getTaipeiDate(getNow());
   const reference = firestore.doc(getAiUsagePath(userId, quotaDate));
-  const usage = parseDocument(await transaction.get(reference), aiUsageSchema);
+  const snapshot = await reference.get();
+  const usage = parseDocument(snapshot, aiUsageSchema);
   if (getRemainingRequestCount(plan, usage) === 0) {
     throw new AppError(
       'quotaExceeded',
       `User ${userId} has used all ${DAILY_AI_LIMITS[plan]} units of ${quotaDate}.`,
     );
   }
-  transaction.set(reference, { count: (usage?.count ?? 0) + 1 });
+  if (usage)
+    transaction.update(reference, { count: usage.count + 1 }, { lastUpdateTime: snapshot.updateTime });
+  else transaction.create(reference, { count: 1 });
   return quotaDate;
 }
 

@@ -20,7 +20,7 @@ import { essayPromptSchema } from '@/domain/writing/writingPrompts';
 import { parseDocument, serializeDocument } from '../core/documents';
 import type { FunctionDependencies } from '../core/FunctionDependencies';
 import { requireAccess } from '../core/guards';
-import { refundQuotaUnit, reserveQuotaUnit } from '../quota/quota';
+import { refundQuotaUnit, reserveQuotaUnit, runQuotaTransaction } from '../quota/quota';
 import { readErrorHistory } from './errorHistory';
 import { getWritingEngine } from './getWritingEngine';
 
@@ -32,7 +32,7 @@ interface Grading {
 
 /** Saves the draft as `grading` and takes a unit. `isStarted` is false if an earlier request already did. */
 function startGrading({ dependencies, subscription, reference }: Grading, draft: EssayDraft) {
-  return dependencies.firestore.runTransaction(async (transaction) => {
+  return runQuotaTransaction(dependencies.firestore, async (transaction) => {
     const now = dependencies.getNow();
     const storedEssay = parseDocument(await transaction.get(reference), essaySchema);
     if (storedEssay && ['grading', 'graded'].includes(getEssayStatus(storedEssay, now))) {
@@ -79,7 +79,7 @@ function finishGrading(
   return firestore.runTransaction(async (transaction): Promise<Essay> => {
     const [snapshot, recordErrors] = await Promise.all([
       transaction.get(reference),
-      readErrorHistory(transaction, firestore, subscription.userId),
+      readErrorHistory(firestore, subscription.userId),
     ]);
     const essay = parseDocument(snapshot, essaySchema);
     if (!essay) throw new AppError('notFound', `essayId "${reference.id}" was deleted during grading.`);
@@ -91,7 +91,7 @@ function finishGrading(
       ? { status: 'graded' as const, band: grade.band, feedback: grade.feedback, quotaDate: null }
       : { status: 'failed' as const, quotaDate: null };
     transaction.update(reference, result);
-    if (isGraded) recordErrors(grade.feedback.errors);
+    if (isGraded) recordErrors(transaction, grade.feedback.errors);
     else if (essay.quotaDate) refundQuotaUnit(transaction, firestore, subscription.userId, essay.quotaDate);
     return { ...essay, ...result };
   });

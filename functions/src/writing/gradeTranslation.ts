@@ -12,7 +12,7 @@ import { translationKeySchema, translationPromptSchema } from '@/domain/writing/
 import { parseDocument, serializeDocument } from '../core/documents';
 import type { FunctionDependencies } from '../core/FunctionDependencies';
 import { requireAccess } from '../core/guards';
-import { reserveQuotaUnit } from '../quota/quota';
+import { reserveQuotaUnit, runQuotaTransaction } from '../quota/quota';
 import { readErrorHistory } from './errorHistory';
 import { getWritingEngine } from './getWritingEngine';
 
@@ -39,18 +39,15 @@ export async function gradeTranslation(
 ): Promise<TranslationAttempt> {
   const { firestore, getNow } = dependencies;
   const subscription = await requireAccess(dependencies, uid);
-  const [{ sourceZh, references, tips }, engine] = await Promise.all([
+  const [{ sourceZh, references, tips }, engine, recordErrors] = await Promise.all([
     readPrompt(dependencies, promptId),
     getWritingEngine(dependencies),
+    readErrorHistory(firestore, uid),
   ]);
   const reference = firestore.doc(getRecordPath(uid, 'translationAttempts', attemptId));
 
-  return firestore.runTransaction(async (transaction) => {
-    const [snapshot, recordErrors] = await Promise.all([
-      transaction.get(reference),
-      readErrorHistory(transaction, firestore, uid),
-    ]);
-    const storedAttempt = parseDocument(snapshot, translationAttemptSchema);
+  return runQuotaTransaction(firestore, async (transaction) => {
+    const storedAttempt = parseDocument(await transaction.get(reference), translationAttemptSchema);
     if (storedAttempt) return storedAttempt;
 
     await reserveQuotaUnit(transaction, dependencies, subscription);
@@ -66,7 +63,7 @@ export async function gradeTranslation(
       createdAt: getNow(),
     };
     transaction.create(reference, serializeDocument(attempt));
-    recordErrors(grade.errors);
+    recordErrors(transaction, grade.errors);
     return attempt;
   });
 }
