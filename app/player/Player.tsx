@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 
 import type { WatchProgress } from '@/domain/progress/watchProgress';
 
@@ -38,6 +38,8 @@ export function Player({ video, startSec, progress }: PlayerProps) {
 const PlayerView = memo(function PlayerView() {
   const { isFullscreen, toggleFullscreen } = useFullscreen();
   const [tab, setTab] = useState<StudyTab>('transcript');
+  // The transcript is the costliest part to render, so it follows once the video has started to load.
+  const isStudyMounted = useDeferredValue(true, false);
 
   return (
     <WordLookupProvider>
@@ -45,7 +47,7 @@ const PlayerView = memo(function PlayerView() {
       <PlayerLayout
         isFullscreen={isFullscreen}
         stage={<VideoStage isFullscreen={isFullscreen} onToggleFullscreen={toggleFullscreen} />}
-        study={<StudyPanel tab={tab} onTabChange={setTab} />}
+        study={isStudyMounted && <StudyPanel tab={tab} onTabChange={setTab} />}
         details={<VideoDetails />}
         footer={<ControlBar />}
       />
