@@ -2,10 +2,20 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { AppError } from '@/domain/AppError';
 import type { Attempt } from '@/domain/exams/attempt';
+import { gradeAttemptWritingCallable } from '@/domain/exams/examCallables';
 import { HOUR_MS } from '@/domain/time/duration';
+import { getTaipeiDate } from '@/domain/time/taipeiTime';
+import { getAiUsagePath } from '@/domain/tutor/aiUsage';
 import { createExpiredSubscription } from '@/tests/support/accountFixtures';
 import { ATTEMPT_PATH, createExamServices } from '@/tests/support/createExamServices';
-import { buildAttempt, buildFinishedAttempt, correctAnswers } from '@/tests/support/examFixtures';
+import { TEST_UID } from '@/tests/support/createTestAuth';
+import {
+  buildAttempt,
+  buildFinishedAttempt,
+  buildPaper,
+  correctAnswers,
+  writingSection,
+} from '@/tests/support/examFixtures';
 import { renderApp, setOnline } from '@/tests/support/renderApp';
 
 const RESULTS_PATH = '/tests/attempt-1/results';
@@ -171,5 +181,62 @@ describe('the review', () => {
     const { press } = await openResults();
     await press('Question 5, Correct');
     expect(await screen.findByRole('button', { name: 'Report a mistake' })).toBeOnTheScreen();
+  });
+});
+
+describe('written items', () => {
+  const paperDocuments = buildPaper({ sections: [writingSection] });
+  const answers = { q1: 'I take the bus to school every day.' };
+  const ungradedAttempt = buildFinishedAttempt({ answers }, paperDocuments);
+  const gradedAttempt: Attempt = {
+    ...ungradedAttempt,
+    itemPoints: { q1: 4, q2: 0 },
+    writingGrades: {
+      q1: {
+        type: 'translation',
+        verdict: 'correct',
+        correctedEn: answers.q1,
+        errors: [],
+        modelAnswer: answers.q1,
+      },
+    },
+  };
+
+  async function openWriting(path: string, attempt: Attempt, usedUnitCount: number) {
+    const documents = { [getAiUsagePath(TEST_UID, getTaipeiDate(Date.now()))]: { count: usedUnitCount } };
+    const { services, press } = await openScreen(path, { attempts: [attempt], paperDocuments, documents });
+    return {
+      press,
+      gradeWriting: services.handleCallable(gradeAttemptWritingCallable, () => {
+        services.database.set(ATTEMPT_PATH, gradedAttempt);
+        return gradedAttempt;
+      }),
+    };
+  }
+
+  async function submitWriting(usedUnitCount: number) {
+    const attempt = buildAttempt({ answers, startedAt: Date.now() }, paperDocuments);
+    const { press, gradeWriting } = await openWriting('/tests/attempt-1', attempt, usedUnitCount);
+    for (const name of ['Answer sheet', 'Submit', 'Submit now']) await press(name);
+    return gradeWriting;
+  }
+
+  test('are graded on submission', async () => {
+    await submitWriting(0);
+    expect(await screen.findByRole('button', { name: 'Question 1, Correct' })).toBeOnTheScreen();
+  });
+
+  test('stay ungraded at the daily limit, with no request sent', async () => {
+    const gradeWriting = await submitWriting(100);
+    expect(await screen.findByText('Daily AI limit reached, resets at midnight')).toBeOnTheScreen();
+    expect(gradeWriting).not.toHaveBeenCalled();
+  });
+
+  test('are graded later from Results', async () => {
+    const { press } = await openWriting(RESULTS_PATH, ungradedAttempt, 0);
+    await screen.findByRole('button', { name: 'Question 1, Not graded yet' });
+    await press('Grade now');
+    await press('Question 1, Correct');
+    expect(await screen.findByText('Feedback from the AI tutor')).toBeOnTheScreen();
   });
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineCallable } from '@/domain/Callable';
 import { identifierSchema } from '@/domain/identifier';
+import { SECOND_MS } from '@/domain/time/duration';
 
 import { answersSchema } from './answer';
 import { attemptSchema } from './attempt';
@@ -30,3 +31,11 @@ export const submitAttemptCallable = defineCallable({
   responseSchema: attemptSchema,
 });
 export type SubmitAttemptRequest = z.infer<typeof submitAttemptCallable.requestSchema>;
+
+/** Grades all of a finished attempt's translation and essay items for one quota unit. */
+export const gradeAttemptWritingCallable = defineCallable({
+  name: 'gradeAttemptWriting',
+  requestSchema: z.object({ attemptId: identifierSchema }),
+  responseSchema: attemptSchema,
+  timeoutMs: 45 * SECOND_MS,
+});

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { countWords } from '@/domain/writing/countWords';
 import { bandSchema, essayFeedbackSchema, MAX_BAND } from '@/domain/writing/essayGrade';
 import { translationGradeSchema } from '@/domain/writing/translationGrade';
+import type { WritingError } from '@/domain/writing/writingError';
 import { MIN_ESSAY_WORD_COUNT } from '@/domain/writing/writingLimits';
 
 import { roundPoints } from './points';
@@ -34,4 +35,9 @@ function getCredit(grade: WritingGrade, text: string): number {
 
 export function getWritingPoints(grade: WritingGrade, text: string, maxPoints: number): number {
   return roundPoints(maxPoints * getCredit(grade, text));
+}
+
+export function listWritingErrors(grade: WritingGrade): WritingError[] {
+  if (grade.type === 'refused') return [];
+  return grade.type === 'essay' ? grade.feedback.errors : grade.errors;
 }

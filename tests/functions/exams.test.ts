@@ -1,12 +1,18 @@
 import type { Account } from '@/dev/accounts/createAccount';
 import type { Answers } from '@/domain/exams/answer';
-import { startAttemptCallable, submitAttemptCallable } from '@/domain/exams/examCallables';
+import {
+  gradeAttemptWritingCallable,
+  startAttemptCallable,
+  submitAttemptCallable,
+} from '@/domain/exams/examCallables';
 import { getContentPath } from '@/domain/exams/paper';
 import type { PaperSourceInput } from '@/domain/exams/paperSource';
 import { getContentItemId } from '@/domain/publishing/contentItem';
 import { publishContentCallable, withdrawContentCallable } from '@/domain/publishing/publishingCallables';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
-import { paperSourceInput } from '@/tests/support/examFixtures';
+import { getTaipeiDate } from '@/domain/time/taipeiTime';
+import { getAiUsagePath } from '@/domain/tutor/aiUsage';
+import { paperSourceInput, writingSection } from '@/tests/support/examFixtures';
 import { setUpBackend } from '@/tests/support/setUpBackend';
 
 const backend = setUpBackend();
@@ -212,5 +218,59 @@ describe('editing a paper', () => {
     const { id } = await startAttempt();
     await backend.call(withdrawContentCallable, { itemId: getContentItemId('examPapers', paperId) }, editor);
     expect((await submitAttempt(id, { q1: 1 })).points).toBe(2);
+  });
+});
+
+describe('gradeAttemptWriting', () => {
+  const writtenAnswers = { q1: 'I take the bus to school every day.', q2: 'My school is big. I like it.' };
+  const getUsagePath = () => getAiUsagePath(user.uid, getTaipeiDate(backend.getNow()));
+  const gradeWriting = (attemptId: string) => backend.call(gradeAttemptWritingCallable, { attemptId }, user);
+
+  async function submitWriting(answers: Answers = writtenAnswers): Promise<string> {
+    await publishPaper({ ...source, sections: [writingSection] });
+    return (await submitAttempt((await startAttempt()).id, answers)).id;
+  }
+
+  test('grades every written item', async () => {
+    expect(await gradeWriting(await submitWriting())).toMatchObject({
+      itemPoints: { q1: 4, q2: expect.any(Number) },
+      maxPoints: 10,
+    });
+  });
+
+  test('takes one unit for two items and two calls at once', async () => {
+    const attemptId = await submitWriting();
+    await Promise.all([gradeWriting(attemptId), gradeWriting(attemptId)]);
+    expect(await backend.readDocument(getUsagePath())).toMatchObject({ count: 1 });
+  });
+
+  test('takes no unit when there is no English to grade', async () => {
+    await gradeWriting(await submitWriting({ q1: '不會' }));
+    expect(await backend.readDocument(getUsagePath())).toBeNull();
+  });
+
+  test('refuses at the daily limit, and grades the next day', async () => {
+    const attemptId = await submitWriting();
+    await backend.writeDocument(getUsagePath(), { count: 20 });
+    await expect(gradeWriting(attemptId)).rejects.toMatchObject({ code: 'quotaExceeded' });
+    backend.setNow(backend.getNow() + 24 * HOUR_MS);
+    expect((await gradeWriting(attemptId)).itemPoints.q1).toBe(4);
+  });
+
+  test('gives no feedback during a test', async () => {
+    await publishPaper({ ...source, sections: [writingSection] });
+    const { id } = await startAttempt();
+    await backend.writeDocument(`users/${user.uid}/testAttempts/${id}`, { answers: writtenAnswers });
+    expect((await gradeWriting(id)).writingGrades).toEqual({});
+  });
+
+  test('refuses a user without access', async () => {
+    const attemptId = await submitWriting();
+    await backend.setSubscription(user.uid, 'expired');
+    await expect(gradeWriting(attemptId)).rejects.toMatchObject({ code: 'accessDenied' });
+  });
+
+  test('refuses an attempt id that is a path', async () => {
+    await expect(gradeWriting('a/b/c')).rejects.toMatchObject({ code: 'invalidInput' });
   });
 });

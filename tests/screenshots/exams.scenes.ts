@@ -156,3 +156,31 @@ test('exams: loading and missing', async ({ page, signIn, language }) => {
   await expect(page.getByText(examsDictionary[language].subtitle)).toBeVisible();
   await capture(page, 'exams-bank-loading');
 });
+
+test('exams: written items', async ({ page, signIn, backend, language }) => {
+  const strings = examResultsDictionary[language];
+  const { uid } = await signIn({ subscription: 'value' });
+  const answers = {
+    q51: 'In recent years, more and more young people has chosen to return to their hometowns to start a business.',
+    q53: 'Smartphones is very common in my school. Yesterday my classmate play games in class, so the teacher was angry.',
+  };
+  const attemptId = await writeSampleAttempt(backend, uid, {
+    paperId,
+    isFinished: true,
+    answeredCount: 50,
+    mistakeInterval: 7,
+    answers,
+  });
+  await page.goto(`/tests/${attemptId}/results`);
+  await expect(page.getByRole('button', { name: strings.grade })).toBeEnabled();
+  await capture(page, 'exams-results-ungraded');
+  await page.getByRole('button', { name: strings.grade }).click();
+  await expect(page.getByRole('button', { name: strings.grade })).toBeHidden();
+  for (const [name, itemId] of Object.entries({ translation: 'q51', essay: 'q53' })) {
+    await page.goto(`/tests/${attemptId}/review?itemId=${itemId}`);
+    await page
+      .getByText(strings.feedbackTitle)
+      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await capture(page, `exams-review-${name}`);
+  }
+});

@@ -30,7 +30,7 @@ export function ExamBankScreen() {
   const { user } = useSession();
   const isOnline = useIsOnline();
   const isLocked = useAccess().state === 'denied';
-  const openAttempts = useOpenAttempts().data ?? [];
+  const openAttempts = useOpenAttempts();
   const firstPapers = usePapers(EXAMS[0]);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const columns = useLayout().width >= TWO_COLUMN_WIDTH ? TWO_COLUMNS : [EXAMS];

@@ -26,10 +26,9 @@ import { useSeedDocument } from '@/hooks/data/useSeedDocument';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
-import { useBestAttempt } from '../data/attemptQueries';
+import { BestScoreBadge } from '../BestScoreBadge';
 import { usePapers } from '../data/paperQueries';
 import { ExamEmblem } from '../ExamEmblem';
-import { formatScore } from '../scoreDisplay';
 
 function PaperRow({
   paper,
@@ -42,7 +41,6 @@ function PaperRow({
 }) {
   const navigation = useNavigation();
   const strings = useDictionary(examsDictionary);
-  const bestAttempt = useBestAttempt(paper.id);
   const seedDocument = useSeedDocument();
 
   function openPaper(): void {
@@ -64,9 +62,7 @@ function PaperRow({
           </Text>
           {paper.isShort && <Badge label={strings.short} tone="neutral" />}
           {isInProgress && <Badge label={strings.inProgress} icon="play" />}
-          {bestAttempt && (
-            <Badge label={strings.formatBest(formatScore(bestAttempt))} icon="trophy" tone="gold" />
-          )}
+          <BestScoreBadge paperId={paper.id} />
         </Row>
       </Stack>
       <Icon name={isLocked ? 'lock-closed' : 'chevron-forward'} size={18} color="mutedText" />

@@ -1,4 +1,6 @@
-import type { DocumentFilter } from '@/domain/database/documentQuery';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+
 import { type Attempt, attemptSchema } from '@/domain/exams/attempt';
 import { identifierSchema } from '@/domain/identifier';
 import { getRecordCollectionPath, getRecordPath } from '@/domain/sync/recordPaths';
@@ -6,12 +8,22 @@ import { type DocumentResource, useDocument } from '@/hooks/data/useDocument';
 import { useDocumentList } from '@/hooks/data/useDocumentList';
 import { useDocumentPages } from '@/hooks/data/useDocumentPages';
 import { useSession } from '@/hooks/useSession';
+import type { LimitedQuery } from '@/services/cache/databaseQueries';
 
 const MAX_OPEN_ATTEMPT_COUNT = 50;
 const HISTORY_PAGE_SIZE = 5;
 
-function useAttemptsPath(): string {
-  return getRecordCollectionPath(useSession().user.uid, 'testAttempts');
+/** Returns null while another screen covers this one, so that a test's answers do not render the lists below it. */
+function useFocusedQuery(query: Omit<LimitedQuery, 'collectionPath'>): LimitedQuery | null {
+  const collectionPath = getRecordCollectionPath(useSession().user.uid, 'testAttempts');
+  return useIsFocused() ? { ...query, collectionPath } : null;
+}
+
+/** Keeps a list on screen while its query is off. */
+function useLastLoaded(attempts: Attempt[] | undefined): Attempt[] {
+  const [lastAttempts, setLastAttempts] = useState<Attempt[]>([]);
+  if (attempts && attempts !== lastAttempts) setLastAttempts(attempts);
+  return attempts ?? lastAttempts;
 }
 
 /** Follows one attempt. `attemptId` may come from a URL, and an invalid one reads as absent. */
@@ -23,52 +35,51 @@ export function useAttempt(attemptId: string): DocumentResource<Attempt> {
   return isValidId ? resource : { ...resource, data: null };
 }
 
-export function useOpenAttempts() {
-  const filters: DocumentFilter[] = [['status', '==', 'in_progress']];
-  return useDocumentList(
-    { collectionPath: useAttemptsPath(), filters, limit: MAX_OPEN_ATTEMPT_COUNT },
-    attemptSchema,
-  );
+export function useOpenAttempts(): Attempt[] {
+  const query = useFocusedQuery({
+    filters: [['status', '==', 'in_progress']],
+    limit: MAX_OPEN_ATTEMPT_COUNT,
+  });
+  return useLastLoaded(useDocumentList(query, attemptSchema).data);
 }
 
 export function useFinishedAttempts(paperId: string) {
-  const filters: DocumentFilter[] = [
-    ['paperId', '==', paperId],
-    ['submittedAt', '>', 0],
-  ];
-  return useDocumentPages(
-    {
-      collectionPath: useAttemptsPath(),
-      filters,
-      orderBy: ['submittedAt', 'desc'],
-      limit: HISTORY_PAGE_SIZE,
-    },
-    attemptSchema,
-  );
+  const query = useFocusedQuery({
+    filters: [
+      ['paperId', '==', paperId],
+      ['submittedAt', '>', 0],
+    ],
+    orderBy: ['submittedAt', 'desc'],
+    limit: HISTORY_PAGE_SIZE,
+  });
+  const pages = useDocumentPages(query, attemptSchema);
+  return { ...pages, data: useLastLoaded(pages.data) };
 }
 
 /** Returns the paper's finished mock test with the most points. */
 export function useBestAttempt(paperId: string): Attempt | undefined {
-  const filters: DocumentFilter[] = [
-    ['paperId', '==', paperId],
-    ['sectionIndex', '==', null],
-    ['status', 'in', ['submitted', 'expired']],
-  ];
-  return useDocumentList(
-    { collectionPath: useAttemptsPath(), filters, orderBy: ['points', 'desc'], limit: 1 },
-    attemptSchema,
-  ).data?.[0];
+  const query = useFocusedQuery({
+    filters: [
+      ['paperId', '==', paperId],
+      ['sectionIndex', '==', null],
+      ['status', 'in', ['submitted', 'expired']],
+    ],
+    orderBy: ['points', 'desc'],
+    limit: 1,
+  });
+  return useLastLoaded(useDocumentList(query, attemptSchema).data)[0];
 }
 
 /** Returns the last attempt before `attempt` at the same paper or section. */
 export function usePreviousAttempt({ paperId, sectionIndex, submittedAt }: Attempt): Attempt | undefined {
-  const filters: DocumentFilter[] = [
-    ['paperId', '==', paperId],
-    ['sectionIndex', '==', sectionIndex],
-    ['submittedAt', '<', submittedAt ?? 0],
-  ];
-  return useDocumentList(
-    { collectionPath: useAttemptsPath(), filters, orderBy: ['submittedAt', 'desc'], limit: 1 },
-    attemptSchema,
-  ).data?.[0];
+  const query = useFocusedQuery({
+    filters: [
+      ['paperId', '==', paperId],
+      ['sectionIndex', '==', sectionIndex],
+      ['submittedAt', '<', submittedAt ?? 0],
+    ],
+    orderBy: ['submittedAt', 'desc'],
+    limit: 1,
+  });
+  return useLastLoaded(useDocumentList(query, attemptSchema).data)[0];
 }

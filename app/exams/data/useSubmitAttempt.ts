@@ -1,12 +1,13 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import type { Answers } from '@/domain/exams/answer';
-import type { Attempt } from '@/domain/exams/attempt';
+import { type Attempt, hasUngradedWriting } from '@/domain/exams/attempt';
 import { type SubmitAttemptRequest, submitAttemptCallable } from '@/domain/exams/examCallables';
 import { createAnsweredMistakeCards } from '@/domain/exams/mistakeCards';
 import { examContentSchema, getContentPath } from '@/domain/exams/paper';
 import { listQuestions } from '@/domain/exams/question';
 import { getRecordPath } from '@/domain/sync/recordPaths';
+import { useAiQuota } from '@/hooks/useAiQuota';
 import { useReviewCards } from '@/hooks/useReviewCards';
 import { useServices } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
@@ -15,11 +16,15 @@ import { getDocumentOptions } from '@/services/cache/databaseQueries';
 import { getWrittenAnswers } from '@/services/exams/loadAttemptStore';
 import { logError } from '@/services/logError';
 
-/** Submits an attempt with any answers that have not reached it, and queues its mistakes for review. */
+import { getScoringKey, useGradeWriting } from './useGradeWriting';
+
+/** Submits an attempt with any answers that have not reached it, then has its writing graded and its mistakes queued for review. */
 export function useSubmitAttempt(attemptId: string, onFinished?: () => void) {
   const { functions, database } = useServices();
   const { user, writeQueue, attemptStore, clock } = useSession();
   const { addCards } = useReviewCards();
+  const { isExhausted } = useAiQuota();
+  const { mutate: gradeWriting } = useGradeWriting(attemptId);
   const queryClient = useQueryClient();
   const path = getRecordPath(user.uid, 'testAttempts', attemptId);
 
@@ -41,6 +46,7 @@ export function useSubmitAttempt(attemptId: string, onFinished?: () => void) {
   }
 
   return useMutation({
+    mutationKey: getScoringKey(attemptId),
     async mutationFn(trigger: SubmitAttemptRequest['trigger']) {
       await writeQueue.flush();
       const attempt = await functions.call(submitAttemptCallable, {
@@ -57,6 +63,7 @@ export function useSubmitAttempt(attemptId: string, onFinished?: () => void) {
       attemptStore.remove(attemptId);
       cacheDocument(queryClient, path, attempt);
       onFinished?.();
+      if (hasUngradedWriting(attempt) && !isExhausted) gradeWriting();
       // "Practise my mistakes" adds the cards too, so a failure here loses nothing.
       addMistakeCards(attempt).catch((error) => logError(`Adding the mistakes of ${attemptId}`, error));
     },

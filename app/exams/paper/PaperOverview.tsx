@@ -7,13 +7,11 @@ import { countPaperItems, type ExamPaper } from '@/domain/exams/paper';
 import { sumPoints } from '@/domain/exams/points';
 import { useDictionary } from '@/hooks/useDictionary';
 
-import { useBestAttempt } from '../data/attemptQueries';
+import { BestScoreBadge } from '../BestScoreBadge';
 import { ExamEmblem } from '../ExamEmblem';
-import { formatScore } from '../scoreDisplay';
 
 export function PaperSummary({ paper }: { paper: ExamPaper }) {
   const strings = useDictionary(examsDictionary);
-  const bestAttempt = useBestAttempt(paper.id);
   const figures = [
     { value: countPaperItems(paper), unit: strings.itemUnit },
     { value: paper.timeLimitMin, unit: strings.minuteUnit },
@@ -30,9 +28,7 @@ export function PaperSummary({ paper }: { paper: ExamPaper }) {
           </Text>
           <Row wrap>
             {paper.isShort && <Badge label={strings.short} tone="neutral" />}
-            {bestAttempt && (
-              <Badge label={strings.formatBest(formatScore(bestAttempt))} icon="trophy" tone="gold" />
-            )}
+            <BestScoreBadge paperId={paper.id} />
           </Row>
         </Stack>
       </Row>

@@ -19,7 +19,7 @@ import { useStartAttempt } from './useStartAttempt';
 function AttemptHistory({ paperId }: { paperId: string }) {
   const strings = useDictionary(examsDictionary);
   const { loadMore } = useDictionary(commonDictionary);
-  const { data: attempts = [], hasNextPage, isLoadingNextPage, loadNextPage } = useFinishedAttempts(paperId);
+  const { data: attempts, hasNextPage, isLoadingNextPage, loadNextPage } = useFinishedAttempts(paperId);
   if (attempts.length === 0) return null;
   return (
     <>
@@ -49,7 +49,7 @@ function LoadedPaper({ paper }: { paper: ExamPaper }) {
   const isOnline = useIsOnline();
   // The questions load while the user reads the rules, so that the test opens at once.
   const { isLocked } = useExamContent(paper.id, paper.version);
-  const openAttempt = useOpenAttempts().data?.find((attempt) => attempt.paperId === paper.id);
+  const openAttempt = useOpenAttempts().find((attempt) => attempt.paperId === paper.id);
   const deleteAttempt = useDeleteAttempt();
   const { startAttempt, startingIndex } = useStartAttempt(paper.id, openAttempt, isLocked);
   const isUnavailable = !isOnline && !isLocked;

@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 
 import { Button, FadeIn, IconButton, Notice, Screen, Text, useGoBack } from '@/components/ui';
 import { examResultsDictionary } from '@/constants/i18n/examResults';
-import type { Attempt } from '@/domain/exams/attempt';
+import { type Attempt, hasUngradedWriting } from '@/domain/exams/attempt';
 import { createMistakeCards } from '@/domain/exams/mistakeCards';
 import type { Question } from '@/domain/exams/question';
 import { useDictionary } from '@/hooks/useDictionary';
@@ -16,6 +16,7 @@ import { useRedirect } from '../useRedirect';
 import { ResultsReview } from './ResultsReview';
 import { ScoreCard } from './ScoreCard';
 import { SectionScores } from './SectionScores';
+import { UngradedWritingCard } from './UngradedWritingCard';
 import { useLateAnswerReport } from './useLateAnswerReport';
 
 function MainAction({ attempt, questions }: { attempt: Attempt; questions: Question[] }) {
@@ -66,6 +67,7 @@ function LoadedResults({ attempt }: { attempt: Attempt }) {
       <FadeIn>
         <ScoreCard attempt={attempt} />
       </FadeIn>
+      {hasUngradedWriting(attempt) && <UngradedWritingCard attemptId={attempt.id} />}
       {lateCount > 0 && (
         <Notice tone="gold" icon="cloud-offline" message={strings.formatLateNotice(lateCount)} />
       )}

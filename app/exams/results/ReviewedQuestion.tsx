@@ -1,3 +1,4 @@
+import { MarkedText } from '@/components/tutor/MarkedText';
 import { Badge, Notice } from '@/components/ui';
 import { examResultsDictionary } from '@/constants/i18n/examResults';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
@@ -7,6 +8,7 @@ import { isChoiceType } from '@/domain/exams/exam';
 import type { AnswerKey } from '@/domain/exams/paper';
 import { formatAnswer, type Question } from '@/domain/exams/question';
 import { getItemOutcome } from '@/domain/exams/scoreAttempt';
+import { listWritingErrors } from '@/domain/exams/writingGrade';
 import { useDictionary } from '@/hooks/useDictionary';
 
 import { OptionList } from '../question/OptionList';
@@ -66,12 +68,14 @@ export function ReviewedQuestion({ attempt, answerKey, question, onSelectItem }:
         <OptionList question={question} answers={attempt.answers} answerIndexes={answerIndexes} />
       ) : (
         <>
-          <ReviewNote
-            icon="create-outline"
-            title={yourAnswer}
-            tone={appearance.tone}
-            text={getTypedText(answer)}
-          />
+          <ReviewNote icon="create-outline" title={yourAnswer} tone={appearance.tone}>
+            {isAnswered(answer) && (
+              <MarkedText
+                text={getTypedText(answer)}
+                marks={writingGrade ? listWritingErrors(writingGrade) : []}
+              />
+            )}
+          </ReviewNote>
           {writingGrade && <WritingFeedback grade={writingGrade} text={getTypedText(answer)} />}
           <ReviewNote
             icon="checkmark-circle"

@@ -1,6 +1,7 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
+import { writeContentFile } from '@/dev/content/generator/writeContentFile';
 import { type NarrationLine, writeNarration } from '@/dev/media/writeNarration';
 
 import type { Picture, SampleGroup, SampleItem, SamplePaper } from './SamplePaper';
@@ -76,6 +77,6 @@ export async function writeSamplePaper(
     })),
   };
   await mkdir(directory, { recursive: true });
-  await writeFile(path.join(directory, 'content.json'), `${JSON.stringify(content)}\n`);
+  await writeContentFile(directory, content);
   for (const runJob of mediaJobs) await runJob();
 }

@@ -1,7 +1,12 @@
-import { startAttemptCallable, submitAttemptCallable } from '@/domain/exams/examCallables';
+import {
+  gradeAttemptWritingCallable,
+  startAttemptCallable,
+  submitAttemptCallable,
+} from '@/domain/exams/examCallables';
 
 import { createCallable } from '../core/createCallable';
 import type { FunctionDependencies } from '../core/FunctionDependencies';
+import { gradeAttemptWriting } from './gradeAttemptWriting';
 import { startAttempt } from './startAttempt';
 import { submitAttempt } from './submitAttempt';
 
@@ -12,6 +17,11 @@ export function createExamFunctions(dependencies: FunctionDependencies) {
     ),
     submitAttempt: createCallable(submitAttemptCallable, (request, { uid }) =>
       submitAttempt(dependencies, uid, request),
+    ),
+    gradeAttemptWriting: createCallable(
+      gradeAttemptWritingCallable,
+      ({ attemptId }, { uid }) => gradeAttemptWriting(dependencies, uid, attemptId),
+      { memory: '1GiB' },
     ),
   };
 }

@@ -1,4 +1,4 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { AppError } from '@/domain/AppError';
 import { type Attempt, attemptSchema } from '@/domain/exams/attempt';
@@ -11,13 +11,13 @@ export function updateAttempt(
   firestore: Firestore,
   uid: string,
   attemptId: string,
-  update: (attempt: Attempt) => Promise<Attempt>,
+  update: (attempt: Attempt, transaction: Transaction) => Promise<Attempt>,
 ): Promise<Attempt> {
   const reference = firestore.doc(getRecordPath(uid, 'testAttempts', attemptId));
   return firestore.runTransaction(async (transaction) => {
     const attempt = parseDocument(await transaction.get(reference), attemptSchema);
     if (attempt === null) throw new AppError('notFound', `Attempt "${attemptId}" does not exist.`);
-    const updatedAttempt = await update(attempt);
+    const updatedAttempt = await update(attempt, transaction);
     if (updatedAttempt !== attempt) transaction.set(reference, serializeDocument(updatedAttempt));
     return updatedAttempt;
   });

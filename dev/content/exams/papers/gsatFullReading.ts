@@ -29,7 +29,7 @@ const reading: SampleSection = {
         createChoice(
           'Which of the following is the best example of the curb-cut effect?',
           [
-            'A museum lowers its ticket prices to attract more students.',
+            'A museum lowers its weekday ticket prices to attract more students.',
             'A game made for teenagers sells poorly among older adults.',
             'A station adds Braille maps that only blind passengers read.',
             'A peeler made for people with weak hands is a hit with all cooks.',
@@ -133,7 +133,7 @@ const reading: SampleSection = {
           'What does "sat on the fence" in the third paragraph mean?',
           [
             'Protested in public.',
-            'Protected their property.',
+            'Protected their own property.',
             'Avoided choosing a side.',
             'Gave up their traditions.',
           ],

@@ -221,7 +221,7 @@ export const juniorShort: SamplePaper = {
           items: [
             createChoice(
               '',
-              ['Play basketball.', 'Do his homework.', 'Take his pet to a doctor.'],
+              ['Play basketball.', 'Do his homework with the girl.', 'Take his pet to a doctor.'],
               'C',
               '男孩說今天得帶狗去看醫生，籃球改到明天。',
             ),

@@ -133,7 +133,7 @@ export const listeningShort: SamplePaper = {
             createChoice(
               'Why did the woman leave the band?',
               [
-                'She lost interest in the drums.',
+                'She lost interest in playing the drums.',
                 'She argued with the members.',
                 'Her family moved away.',
                 'The practice time did not suit her.',
@@ -164,7 +164,7 @@ export const listeningShort: SamplePaper = {
               [
                 'To cancel Sports Day.',
                 'To explain a change of schedule.',
-                'To introduce a new gym.',
+                'To introduce the newly built gym.',
                 'To announce the winners.',
               ],
               'B',
@@ -174,7 +174,7 @@ export const listeningShort: SamplePaper = {
               'Who needs to talk to a class leader?',
               [
                 'Runners who are busy next Wednesday.',
-                'Players in the basketball games.',
+                'Players in the Friday basketball games.',
                 'Students who have no raincoats.',
                 'Anyone who will be late tomorrow.',
               ],
@@ -205,7 +205,7 @@ export const listeningShort: SamplePaper = {
               'What is the talk mainly about?',
               [
                 'How airline cooks are trained.',
-                'Why flying makes people thirsty.',
+                'Why flying makes most people thirsty.',
                 'Why flavors change during a flight.',
                 'How engines have become quieter.',
               ],
@@ -228,7 +228,7 @@ export const listeningShort: SamplePaper = {
               [
                 'Eating before boarding.',
                 'Adding salt to the meal.',
-                'Sitting near the engines.',
+                'Sitting closer to the engines.',
                 'Reducing the noise you hear.',
               ],
               'D',

@@ -83,7 +83,7 @@ export const toeicShort1: SamplePaper = {
           'What problem does the woman report?',
           [
             'Some information is incorrect.',
-            'A delivery has not arrived.',
+            'A delivery has still not arrived.',
             'She was charged twice.',
             'A file cannot be opened.',
           ],
@@ -94,7 +94,7 @@ export const toeicShort1: SamplePaper = {
           'What does the man say he will do?',
           [
             'Give a full refund',
-            'Attend a health fair',
+            'Attend a health fair with her',
             'Deliver the order in person',
             'Call back on Friday',
           ],

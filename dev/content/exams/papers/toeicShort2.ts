@@ -121,7 +121,12 @@ export const toeicShort2: SamplePaper = {
         ),
         createChoice(
           'What is the listener asked to do on Tuesday?',
-          ['Use a different entrance', 'Bring some paintings', 'Arrive two hours early', 'Park near a lake'],
+          [
+            'Use a different entrance',
+            'Bring some paintings',
+            'Arrive about two hours early',
+            'Park near a lake',
+          ],
           'A',
           '大門正在油漆，所以請他走 Lake Street 的側門。',
         ),
@@ -200,7 +205,7 @@ export const toeicShort2: SamplePaper = {
           [
             'He has lost his booth number.',
             'Some materials are not at his booth.',
-            'His equipment has been damaged.',
+            'His equipment was damaged in shipping.',
             'He will be late for a trade show.',
           ],
           'B',

@@ -208,7 +208,7 @@ export const unifiedShort: SamplePaper = {
               "Who are most likely Yu-ting's customers?",
               [
                 'Students who want a license.',
-                'Companies that build drones.',
+                'Companies that build and sell drones.',
                 'Farmers without their own drones.',
                 'Tourists who want photographs.',
               ],
