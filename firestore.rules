@@ -340,5 +340,22 @@ service cloud.firestore {
     match /errorReports/{reportId} {
       allow read: if isEditor();
     }
+
+    match /users/{uid}/gameResults/{resultId} {
+      function isValidResult(result) {
+        return hasOnlyFields(['issueId', 'issueTitle', 'mode', 'score', 'wordCount', 'playedAt', 'updatedAt'])
+          && isText(result.issueId, 128)
+          && isText(result.issueTitle, 1000)
+          && result.mode in ['matching', 'spelling']
+          && isIntegerBetween(result.wordCount, 1, 10)
+          && isIntegerBetween(result.score, 0, result.wordCount)
+          && isEventTime(result.playedAt);
+      }
+
+      allow read: if isOwner(uid);
+      // Access is not required, because a round played offline may sync after the subscription has ended.
+      allow create, update: if canSyncRecord(uid, 'gameResults', resultId) && isValidResult(request.resource.data);
+      allow delete: if canDeleteRecord(uid, 'gameResults', resultId);
+    }
   }
 }
