@@ -11,14 +11,18 @@ import { useLayout } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
 
 import { CurrentIssueAction } from './CurrentIssueAction';
+import { CurrentIssueSkeleton } from './CurrentIssueSkeleton';
 
 export function CurrentIssueCard({ issue }: { issue: Issue }) {
   const strings = useDictionary(homeDictionary);
   const magazineStrings = useDictionary(magazineDictionary);
   const openIssue = useOpenIssue();
   const { isNarrow, isMedium } = useLayout();
-  const { completedCount, nextLesson } = useIssueProgress(issue);
+  const { completedCount, nextLesson, isLoading } = useIssueProgress(issue);
   const getBadgeLabel = issue.month === getTaipeiMonth(useNow()) ? strings.currentIssue : strings.latestIssue;
+  // Without the progress, the button would name the wrong lesson and prefetch it.
+  if (isLoading) return <CurrentIssueSkeleton />;
+
   const phoneCoverWidth = isNarrow ? 92 : 124;
   const action = <CurrentIssueAction issue={issue} nextLesson={nextLesson} />;
 

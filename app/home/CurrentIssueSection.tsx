@@ -1,33 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { getIssuesQuery } from '@/app/magazine/issueQueries';
-import { Card, EmptyState, ErrorState, Row, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
+import { EmptyState, ErrorState } from '@/components/ui';
 import { magazineDictionary } from '@/constants/i18n/magazine';
-import { radii, sizes } from '@/constants/layout';
 import { issueSchema } from '@/domain/content/issue';
 import { useDocumentList } from '@/hooks/data/useDocumentList';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useProfile } from '@/hooks/useProfile';
 
 import { CurrentIssueCard } from './CurrentIssueCard';
-
-function CurrentIssueSkeleton() {
-  return (
-    <Card variant="hero">
-      <SkeletonGroup>
-        <Row gap="lg">
-          <Skeleton width={124} height={165} />
-          <Stack flex={1}>
-            <Skeleton width="55%" height={24} />
-            <Skeleton height={44} />
-            <Skeleton height={6} />
-            <Skeleton height={sizes.touchTarget} radius={radii.option} />
-          </Stack>
-        </Row>
-      </SkeletonGroup>
-    </Card>
-  );
-}
+import { CurrentIssueSkeleton } from './CurrentIssueSkeleton';
 
 /** The newest issue of the user's level, which is this month's once that is published. */
 export function CurrentIssueSection() {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { NotificationInvitation } from '@/app/notifications/NotificationInvitation';
 import { StreakBadge } from '@/app/progress/StreakBadge';
 import { SubscriptionBanner } from '@/app/subscription/SubscriptionBanner';
+import { PracticeSuggestionRow } from '@/app/tutor/PracticeSuggestionRow';
 import { FadeIn, IconButton, Notice, Screen } from '@/components/ui';
 import { homeDictionary } from '@/constants/i18n/home';
 import { usePullToRefresh } from '@/hooks/data/usePullToRefresh';
@@ -44,6 +45,7 @@ export function HomeScreen() {
       <FadeIn index={1}>
         <ContinueSection />
       </FadeIn>
+      <PracticeSuggestionRow />
       <SubscriptionBanner position="bottom" />
       <NotificationInvitation />
     </Screen>

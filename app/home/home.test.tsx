@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createExpiredSubscription } from '@/tests/support/accountFixtures';
 import { TEST_UID } from '@/tests/support/createTestAuth';
@@ -59,6 +59,19 @@ it('offers a subscriber the lesson in progress', async () => {
 
   expect(await findButton('Resume lesson 2')).toBeOnTheScreen();
   expect(screen.getByText('1 of 3 lessons done')).toBeOnTheScreen();
+});
+
+it('names no lesson until the progress has loaded', async () => {
+  const services = createTestServices({ documents: { 'issues/pingxi': issue } });
+  services.database.beforeRequest = (path) =>
+    path.endsWith('watchProgress') ? new Promise(() => undefined) : undefined;
+  const listDocuments = jest.spyOn(services.database, 'listDocuments');
+
+  await renderApp('/', services);
+
+  const progressQuery = expect.objectContaining({ filters: [['issueId', '==', issue.id]] });
+  await waitFor(() => expect(listDocuments).toHaveBeenCalledWith(progressQuery));
+  expect(screen.queryByRole('button', { name: 'Start lesson 1' })).toBeNull();
 });
 
 it('lists only unfinished videos under Continue watching', async () => {

@@ -39,5 +39,5 @@ export function IssueTile({ issue, isCurrent }: { issue: Issue; isCurrent: boole
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: spacing.xs, borderRadius: radii.small },
-  caption: { flexGrow: 1, minHeight: 28, marginTop: spacing.xs },
+  caption: { flexGrow: 1, alignContent: 'center', minHeight: 28, marginTop: spacing.xs },
 });

@@ -1,10 +1,8 @@
 import { ListCard, SectionHeader } from '@/components/ui';
 import { magazineDictionary } from '@/constants/i18n/magazine';
 import type { Issue } from '@/domain/content/issue';
-import { getSuggestedLesson } from '@/domain/progress/issueProgress';
 import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
-import { useLessonPrefetch } from '@/hooks/useLessonPrefetch';
 
 import { LessonRow } from './LessonRow';
 import { useIssueProgress } from './useIssueProgress';
@@ -12,8 +10,7 @@ import { useIssueProgress } from './useIssueProgress';
 export function LessonList({ issue }: { issue: Issue }) {
   const strings = useDictionary(magazineDictionary);
   const isLocked = useAccess().state === 'denied';
-  const { lessons, nextLesson } = useIssueProgress(issue);
-  useLessonPrefetch(getSuggestedLesson(issue, nextLesson, isLocked)?.id ?? null);
+  const { lessons } = useIssueProgress(issue);
 
   return (
     <>

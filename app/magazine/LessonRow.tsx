@@ -7,6 +7,7 @@ import type { LessonProgress } from '@/domain/progress/issueProgress';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayout } from '@/hooks/useLayout';
+import { useLessonPrefetch } from '@/hooks/useLessonPrefetch';
 
 export function LessonRow({ progress, isLocked }: { progress: LessonProgress; isLocked: boolean }) {
   const { lesson, status, positionFraction } = progress;
@@ -16,6 +17,7 @@ export function LessonRow({ progress, isLocked }: { progress: LessonProgress; is
   const { isNarrow } = useLayout();
   const lockedState = lesson.hasPreview ? 'preview' : 'locked';
   const state = isLocked ? lockedState : status;
+  useLessonPrefetch(state === 'locked' ? null : lesson.id);
 
   const indicators = {
     notStarted: <Icon name="play-circle-outline" size={24} color="mutedText" />,

@@ -8,9 +8,9 @@ import { useSession } from '@/hooks/useSession';
 const MAX_RECORD_COUNT = 50;
 
 /** Home, the library and the Issue screen share this query. Until it loads, no lesson counts as started. */
-export function useIssueProgress(issue: Issue): IssueProgress {
+export function useIssueProgress(issue: Issue): IssueProgress & { isLoading: boolean } {
   const { user } = useSession();
-  const { data: records = [] } = useDocumentList(
+  const { data: records, error } = useDocumentList(
     {
       collectionPath: getRecordCollectionPath(user.uid, 'watchProgress'),
       filters: [['issueId', '==', issue.id]],
@@ -18,5 +18,5 @@ export function useIssueProgress(issue: Issue): IssueProgress {
     },
     watchProgressSchema,
   );
-  return getIssueProgress(issue.lessons, records);
+  return { ...getIssueProgress(issue.lessons, records ?? []), isLoading: !records && !error };
 }
