@@ -1,0 +1,41 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+
+import { Badge, Card, ListRow } from '@/components/ui';
+import { reviewDictionary } from '@/constants/i18n/review';
+import { useDictionary } from '@/hooks/useDictionary';
+import { useIsForeground } from '@/hooks/useIsForeground';
+
+import { countCardsByKind } from './cardKinds';
+import { formatDueCount } from './cardQueries';
+import { useReviewQueue } from './useReviewQueue';
+
+/** Home's row. It costs one read, and caches any missing due cards once the learner has left Home. */
+export function ReviewRow() {
+  const strings = useDictionary(reviewDictionary);
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const { dueCards, dueCount } = useReviewQueue({
+    fetchPolicy: isFocused && isForeground ? 'never' : 'whenMissing',
+  });
+
+  function getSubtitle(): string {
+    if (dueCount === 0) return strings.idleSubtitle;
+    if (dueCount !== dueCards.length) return strings.dueSubtitle;
+    return countCardsByKind(dueCards)
+      .map(({ kind, count }) => `${strings.kinds[kind]} ${count}`)
+      .join(' · ');
+  }
+
+  return (
+    <Card variant="list">
+      <ListRow
+        illustration="card-index-dividers"
+        title={strings.today}
+        subtitle={getSubtitle()}
+        trailing={dueCount ? <Badge tone="gold" label={strings.dueBadge(formatDueCount(dueCount))} /> : null}
+        onPress={() => navigation.navigate('Review')}
+      />
+    </Card>
+  );
+}

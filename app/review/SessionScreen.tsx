@@ -1,0 +1,80 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { ErrorState, Screen, Skeleton, SkeletonGroup, StateView, useGoBack } from '@/components/ui';
+import { commonDictionary } from '@/constants/i18n/common';
+import { reviewDictionary } from '@/constants/i18n/review';
+import { radii } from '@/constants/layout';
+import { identifierSchema } from '@/domain/identifier';
+import type { ReviewCard } from '@/domain/review/reviewCard';
+import type { Resource } from '@/hooks/data/Resource';
+import { useDictionary } from '@/hooks/useDictionary';
+
+import { Session } from './Session';
+import { useCardsById } from './useCardsById';
+import { useReviewQueue } from './useReviewQueue';
+
+/** The number of items in the longest test paper. */
+const MAX_CARD_ID_COUNT = 200;
+
+/** Runs one session after another over the cards of `resource`. */
+function SessionSeries({ title, resource }: { title: string; resource: Resource<ReviewCard[]> }) {
+  const strings = useDictionary(reviewDictionary);
+  const { done } = useDictionary(commonDictionary);
+  const goBack = useGoBack();
+  const [reviewedCardIds, setReviewedCardIds] = useState<string[]>([]);
+  const [hasStarted, setHasStarted] = useState(false);
+  const { data, error, refetch } = resource;
+  const availableCards = data?.filter(({ id }) => !reviewedCardIds.includes(id)) ?? [];
+  // Ratings remove cards from `availableCards`, which must not unmount the session.
+  if (!hasStarted && availableCards.length > 0) setHasStarted(true);
+
+  if (hasStarted) {
+    return (
+      <Session
+        key={reviewedCardIds.length}
+        title={title}
+        availableCards={availableCards}
+        onContinue={(cardIds) => setReviewedCardIds([...reviewedCardIds, ...cardIds])}
+      />
+    );
+  }
+
+  function renderState() {
+    if (data) {
+      return <StateView illustration="party-popper" title={strings.doneTitle} action={{ label: done, onPress: goBack }} />;
+    }
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    return (
+      <SkeletonGroup>
+        <Skeleton height={360} radius={radii.hero} />
+      </SkeletonGroup>
+    );
+  }
+
+  return (
+    <Screen header="close" title={title} width="narrow">
+      {renderState()}
+    </Screen>
+  );
+}
+
+function DueCardSessions() {
+  const { today } = useDictionary(reviewDictionary);
+  const { data, dueCards, isFetching, ...resource } = useReviewQueue({ fetchPolicy: 'always' });
+  // A cached card may have been reviewed on another device, so a request under way is awaited.
+  const cards = data && !isFetching ? dueCards : undefined;
+  return <SessionSeries title={today} resource={{ ...resource, data: cards }} />;
+}
+
+function SelectedCardSessions({ cardIds }: { cardIds: string[] }) {
+  const { mistakes } = useDictionary(reviewDictionary);
+  return <SessionSeries title={mistakes} resource={useCardsById(cardIds)} />;
+}
+
+/** Reviews the cards with `cardIds`, due or not, or else the cards that are due today. */
+export function SessionScreen({ route }: StaticScreenProps<{ cardIds?: string[] } | undefined>) {
+  const cardIds = identifierSchema.array().safeParse(route.params?.cardIds).data;
+  if (!cardIds) return <DueCardSessions />;
+  return <SelectedCardSessions cardIds={[...new Set(cardIds)].slice(0, MAX_CARD_ID_COUNT)} />;
+}

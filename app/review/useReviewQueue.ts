@@ -1,0 +1,75 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+
+import { isConnectionError } from '@/domain/AppError';
+import type { StoredDocument } from '@/domain/database/documentQuery';
+import { getDueCutoff } from '@/domain/review/dueDates';
+import { type ReviewCard, reviewCardSchema } from '@/domain/review/reviewCard';
+import { SESSION_CARD_COUNT } from '@/domain/review/reviewSession';
+import { applyWritesToList } from '@/domain/sync/queuedWrite';
+import { parseDocuments } from '@/hooks/data/parseDocuments';
+import { getQueryError, type Resource } from '@/hooks/data/Resource';
+import { useQueryWrites } from '@/hooks/data/useQueryWrites';
+import { useNow } from '@/hooks/useNow';
+import { useServices } from '@/hooks/useRuntime';
+import { useSession } from '@/hooks/useSession';
+import { getCountOptions, getListOptions } from '@/services/cache/databaseQueries';
+
+import { getDueCountQuery, getQueueQuery } from './cardQueries';
+
+/** `data` holds the cards that are due soonest, whether or not they are due today. */
+export interface ReviewQueue extends Resource<ReviewCard[]> {
+  dueCards: ReviewCard[];
+  /** Includes the due cards that are not loaded. Undefined until the count or the cards are known. */
+  dueCount: number | undefined;
+  isFetching: boolean;
+}
+
+interface ReviewQueueOptions {
+  /** `always` revalidates on mount; `whenMissing` loads only if the server has due cards that the cache lacks. */
+  fetchPolicy: 'always' | 'whenMissing' | 'never';
+}
+
+/** Reads the head of the queue and the number due today, from the cache first and with unsent writes applied. */
+export function useReviewQueue({ fetchPolicy }: ReviewQueueOptions): ReviewQueue {
+  const { database } = useServices();
+  const { uid } = useSession().user;
+  const cutoff = getDueCutoff(useNow());
+  const query = useMemo(() => getQueueQuery(uid), [uid]);
+  const list = useQuery({ ...getListOptions(database, query), enabled: fetchPolicy === 'always' });
+  const count = useQuery(getCountOptions(database, getDueCountQuery(uid, cutoff)));
+  const { writes } = useQueryWrites(query);
+  const error = getQueryError(list);
+
+  const cards = useMemo(
+    () => parseDocuments(applyWritesToList(list.data ?? [], query, writes), reviewCardSchema),
+    [list.data, query, writes],
+  );
+  const isDue = (card: StoredDocument) => Number(card.dueAt) < cutoff;
+  const dueCards = cards.filter(isDue);
+  const syncedDueCount = list.data?.filter(isDue).length ?? 0;
+  const isListKnown = list.data !== undefined || (isConnectionError(error) && cards.length > 0);
+
+  const loadMissingCards = useEffectEvent(() => {
+    const isMissingCards = syncedDueCount < Math.min(count.data ?? 0, SESSION_CARD_COUNT);
+    if (isMissingCards && !count.isFetching) void list.refetch({ cancelRefetch: false });
+  });
+  useEffect(() => {
+    if (fetchPolicy !== 'never') loadMissingCards();
+  }, [fetchPolicy, count.dataUpdatedAt]);
+
+  function getDueCount(): number | undefined {
+    if (count.data === undefined) return isListKnown || cards.length > 0 ? dueCards.length : undefined;
+    // The server's count does not include unsent writes.
+    return Math.max(0, count.data + dueCards.length - syncedDueCount);
+  }
+
+  return {
+    data: isListKnown ? cards : undefined,
+    error,
+    refetch: list.refetch,
+    dueCards,
+    dueCount: getDueCount(),
+    isFetching: list.isFetching && error === null,
+  };
+}
