@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { getQueueQuery } from '@/domain/review/cardQueries';
 import { createReviewCard, getReviewCardId } from '@/domain/review/createReviewCard';
 import {
   type ReviewCard,
@@ -9,7 +10,7 @@ import {
   type ReviewContent,
 } from '@/domain/review/reviewCard';
 import { getRecordPath } from '@/domain/sync/recordPaths';
-import { getDocumentKey } from '@/services/cache/databaseQueries';
+import { getDocumentKey, getListOptions } from '@/services/cache/databaseQueries';
 
 import { useDocument } from './data/useDocument';
 import { useServices } from './useRuntime';
@@ -23,7 +24,7 @@ interface ReviewCardActions {
 
 export function useReviewCards(): ReviewCardActions {
   const { user, clock, records, writeQueue } = useSession();
-  const { connectivity } = useServices();
+  const { connectivity, database } = useServices();
   const queryClient = useQueryClient();
 
   return useMemo(() => {
@@ -32,7 +33,9 @@ export function useReviewCards(): ReviewCardActions {
       const path = getRecordPath(user.uid, 'reviewCards', cardId);
       const unsentWrite = writeQueue.store.getState().writes.findLast((write) => write.path === path);
       if (unsentWrite) return unsentWrite.operation === 'merge';
-      return !connectivity.getState().isOnline && Boolean(queryClient.getQueryData(getDocumentKey(path)));
+      if (connectivity.getState().isOnline) return false;
+      const queuedCards = queryClient.getQueryData(getListOptions(database, getQueueQuery(user.uid)).queryKey);
+      return Boolean(queryClient.getQueryData(getDocumentKey(path)) ?? queuedCards?.find(({ id }) => id === cardId));
     }
 
     return {
@@ -44,7 +47,7 @@ export function useReviewCards(): ReviewCardActions {
       },
       removeCard: (cardId) => records.deleteRecord('reviewCards', cardId),
     };
-  }, [user.uid, clock, records, writeQueue, connectivity, queryClient]);
+  }, [user.uid, clock, records, writeQueue, connectivity, database, queryClient]);
 }
 
 /** Returns the user's card for `content`, or null while there is none or it is not known yet. */

@@ -1,1 +1,3 @@
-export const gameScreens = {};
+import { GameScreen } from './GameScreen';
+
+export const gameScreens = { Game: { screen: GameScreen, linking: 'issues/:issueId/game' } };

@@ -1,5 +1,6 @@
 import { essayHistory } from '@/app/essay/essayHistory';
 import { testAttemptHistory } from '@/app/exams/testAttemptHistory';
+import { gameHistory } from '@/app/games/gameHistory';
 import { translationHistory } from '@/app/translation/translationHistory';
 
 import type { HistorySource } from './HistorySource';
@@ -19,4 +20,5 @@ export const HISTORY_GROUPS: [HistoryGroup, ...HistoryGroup[]] = [
   { name: 'lessons', sources: [lessonHistory] },
   { name: 'tests', sources: [testAttemptHistory] },
   { name: 'tutor', sources: [translationHistory, essayHistory] },
+  { name: 'games', sources: [gameHistory] },
 ];

@@ -32,7 +32,7 @@ export function CardRow({ card, now, isAnswerHidden, onPress, action }: CardRowP
     <Row gap="xs" testID="review-card-row">
       <Container style={styles.row} {...(onPress && { onPress })}>
         <Illustration name={KIND_ILLUSTRATIONS[content.kind]} size={32} />
-        <Stack flex={1} style={styles.titles}>
+        <Stack flex={1} gap="none">
           <Text variant="label" numberOfLines={2}>
             {getCardTitle(content) || sourceTitle}
           </Text>
@@ -62,5 +62,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.small,
   },
-  titles: { gap: 0 },
 });

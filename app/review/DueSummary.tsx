@@ -7,7 +7,7 @@ import type { ReviewCard } from '@/domain/review/reviewCard';
 import { useDictionary } from '@/hooks/useDictionary';
 
 import { countCardsByKind } from './cardKinds';
-import { formatDueCount } from './cardQueries';
+import { formatDueCount } from '@/domain/review/cardQueries';
 
 export function DueSummary({ dueCount, dueCards }: { dueCount: number; dueCards: ReviewCard[] }) {
   const strings = useDictionary(reviewDictionary);

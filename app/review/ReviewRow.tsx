@@ -6,7 +6,7 @@ import { useDictionary } from '@/hooks/useDictionary';
 import { useIsForeground } from '@/hooks/useIsForeground';
 
 import { countCardsByKind } from './cardKinds';
-import { formatDueCount } from './cardQueries';
+import { formatDueCount } from '@/domain/review/cardQueries';
 import { useReviewQueue } from './useReviewQueue';
 
 /** Home's row. It costs one read, and caches any missing due cards once the learner has left Home. */

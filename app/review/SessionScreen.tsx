@@ -1,14 +1,19 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import { ErrorState, Screen, Skeleton, SkeletonGroup, StateView, useGoBack } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { reviewDictionary } from '@/constants/i18n/review';
 import { radii } from '@/constants/layout';
 import { identifierSchema } from '@/domain/identifier';
+import { getQueueQuery } from '@/domain/review/cardQueries';
 import type { ReviewCard } from '@/domain/review/reviewCard';
 import type { Resource } from '@/hooks/data/Resource';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useServices } from '@/hooks/useRuntime';
+import { useSession } from '@/hooks/useSession';
+import { getListOptions } from '@/services/cache/databaseQueries';
 
 import { Session } from './Session';
 import { useCardsById } from './useCardsById';
@@ -59,7 +64,19 @@ function SessionSeries({ title, resource }: { title: string; resource: Resource<
   );
 }
 
+/** Reviewed cards move down the queue, past cards that are not cached and may be needed offline tomorrow. */
+function useQueueRefetchOnUnmount(): void {
+  const { database } = useServices();
+  const { user, writeQueue } = useSession();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const { queryKey } = getListOptions(database, getQueueQuery(user.uid));
+    return () => void writeQueue.flush().then(() => queryClient.invalidateQueries({ queryKey }));
+  }, [database, user.uid, writeQueue, queryClient]);
+}
+
 function DueCardSessions() {
+  useQueueRefetchOnUnmount();
   const { today } = useDictionary(reviewDictionary);
   const { data, dueCards, isFetching, ...resource } = useReviewQueue({ fetchPolicy: 'always' });
   // A cached card may have been reviewed on another device, so a request under way is awaited.

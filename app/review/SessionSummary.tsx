@@ -25,7 +25,7 @@ function CountTile({ count, label, tone }: { count: number; label: string; tone:
   const { colors } = useTheme();
   const { text, tint } = toneColors[tone];
   return (
-    <Stack flex={1} align="center" style={[styles.tile, { backgroundColor: colors[tint] }]}>
+    <Stack flex={1} gap="none" align="center" style={[styles.tile, { backgroundColor: colors[tint] }]}>
       <Text variant="numeral" size={32} color={text}>
         {count}
       </Text>
@@ -74,6 +74,6 @@ export function SessionSummary({ title, cards, recalledCount, onContinue }: Sess
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 0, padding: spacing.md, borderRadius: radii.card },
+  tile: { padding: spacing.md, borderRadius: radii.card },
   action: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { type ReviewCard, reviewCardSchema } from '@/domain/review/reviewCard';
 import { type PagedResource, useDocumentPages } from '@/hooks/data/useDocumentPages';
 import { useSession } from '@/hooks/useSession';
 
-import { getCardListQuery } from './cardQueries';
+import { getCardListQuery } from '@/domain/review/cardQueries';
 import { useReviewQueue } from './useReviewQueue';
 
 export interface CardSearch extends PagedResource<ReviewCard> {

@@ -15,7 +15,7 @@ import { useServices } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
 import { getCountOptions, getListOptions } from '@/services/cache/databaseQueries';
 
-import { getDueCountQuery, getQueueQuery } from './cardQueries';
+import { getDueCountQuery, getQueueQuery } from '@/domain/review/cardQueries';
 
 /** `data` holds the cards that are due soonest, whether or not they are due today. */
 export interface ReviewQueue extends Resource<ReviewCard[]> {

@@ -8,14 +8,14 @@ import { useDictionary } from '@/hooks/useDictionary';
 import { useLanguage } from '@/hooks/useLanguage';
 
 import { CATEGORY_ARTWORK } from './categoryArtwork';
-import { SearchField } from './SearchField';
+import { SearchField } from '@/components/SearchField';
 import { ThemeVideoList } from './ThemeVideoList';
-import { useThemeSearch } from './useThemeSearch';
+import { useSearchText } from '@/hooks/useSearchText';
 
 export function ThemeCategoryScreen({ route }: StaticScreenProps<{ category: ThemeCategory | 'all' }>) {
   const strings = useDictionary(themesDictionary);
   const language = useLanguage();
-  const search = useThemeSearch();
+  const search = useSearchText();
   // A URL can carry any text. Whatever is not a category lists all videos.
   const category = themeCategorySchema.safeParse(route.params.category).data;
 
@@ -25,7 +25,7 @@ export function ThemeCategoryScreen({ route }: StaticScreenProps<{ category: The
       headerTrailing={
         category && <Illustration name={CATEGORY_ARTWORK[category].illustration} size={sizes.touchTarget} />
       }
-      toolbar={<SearchField search={search} />}
+      toolbar={<SearchField search={search} label={strings.search} placeholder={strings.searchPlaceholder} />}
       body="list"
     >
       <ThemeVideoList category={category} search={search} />

@@ -14,13 +14,13 @@ import { FilterChips } from './FilterChips';
 import { ThemeListSkeleton } from './ThemeListSkeleton';
 import type { ThemeFilters } from './themeQuery';
 import { ThemeVideoRow } from './ThemeVideoRow';
-import type { ThemeSearch } from './useThemeSearch';
+import type { SearchText } from '@/hooks/useSearchText';
 import { type ThemeListItem, useThemeVideos } from './useThemeVideos';
 
 /** Rows stay mounted for this many screen heights, centered on the visible one. */
 const WINDOW_SIZE = 5;
 
-export function ThemeVideoList({ category, search }: { category?: ThemeCategory; search: ThemeSearch }) {
+export function ThemeVideoList({ category, search }: { category?: ThemeCategory; search: SearchText }) {
   const [filters, setFilters] = useState<ThemeFilters>({});
   const videos = useThemeVideos({ ...filters, category }, search.query);
   const isLocked = useAccess().state === 'denied';

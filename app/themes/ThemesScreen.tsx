@@ -5,14 +5,14 @@ import { useDictionary } from '@/hooks/useDictionary';
 
 import { CategoryGrid } from './CategoryGrid';
 import { LatestVideos } from './LatestVideos';
-import { SearchField } from './SearchField';
+import { SearchField } from '@/components/SearchField';
 import { ThemeVideoList } from './ThemeVideoList';
-import { useThemeSearch } from './useThemeSearch';
+import { useSearchText } from '@/hooks/useSearchText';
 
 export function ThemesScreen() {
   const strings = useDictionary(themesDictionary);
   const { tabs } = useDictionary(commonDictionary);
-  const search = useThemeSearch();
+  const search = useSearchText();
   const isSearching = search.query !== '';
 
   return (
@@ -20,7 +20,7 @@ export function ThemesScreen() {
       header="large"
       title={tabs.Themes}
       subtitle={strings.subtitle}
-      toolbar={<SearchField search={search} />}
+      toolbar={<SearchField search={search} label={strings.search} placeholder={strings.searchPlaceholder} />}
       body={isSearching ? 'list' : 'scroll'}
     >
       {isSearching ? (

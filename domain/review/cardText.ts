@@ -3,7 +3,8 @@ import { createSearchTokens } from '@/domain/content/searchTokens';
 import { findSentence } from './findSentence';
 import type { ExamItemContent, ReviewContent } from './reviewCard';
 
-export const MAX_SEARCH_TOKEN_COUNT = 300;
+/** The rules refuse more. */
+const MAX_SEARCH_TOKEN_COUNT = 300;
 const BLANK_PATTERN = /_{3,}/;
 
 /** Returns the right answers of an exam item. An option that is only a picture or a recording has no text. */

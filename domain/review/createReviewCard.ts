@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils';
 
+import { createCardSearchTokens } from './cardText';
 import type { ReviewCard, ReviewCardDraft, ReviewContent } from './reviewCard';
 
 const ID_HASH_LENGTH = 20;
@@ -16,6 +17,7 @@ export function createReviewCard(draft: ReviewCardDraft, now: number): ReviewCar
   return {
     ...draft,
     id: getReviewCardId(draft.content),
+    searchTokens: createCardSearchTokens(draft.content),
     schedule: {
       state: 0,
       stability: 0,

@@ -76,6 +76,7 @@ const reviewCardDraftSchema = z.object({
 /** What a feature supplies to add a card. */
 export type ReviewCardDraft = z.infer<typeof reviewCardDraftSchema>;
 export type ReviewContent = ReviewCardDraft['content'];
+export type ExamItemContent = z.infer<typeof examItemContentSchema>;
 export type WordContent = z.infer<typeof wordContentSchema>;
 
 /** The fields of a ts-fsrs `Card`, other than its two dates. */
@@ -93,6 +94,7 @@ const scheduleSchema = z.object({
 /** `users/{uid}/reviewCards/{id}`. */
 export const reviewCardSchema = reviewCardDraftSchema.extend({
   id: identifierSchema,
+  searchTokens: z.array(z.string()),
   schedule: scheduleSchema,
   dueAt: timestampSchema,
   lastReviewedAt: timestampSchema.nullable(),

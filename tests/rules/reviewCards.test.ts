@@ -71,6 +71,7 @@ describe('validation', () => {
     ['an unknown field', { isPremium: true }],
     ['a kind that differs from the id', { content: { ...word, kind: 'pronunciation' } }],
     ['an oversized term', { content: { ...word, term: 'x'.repeat(201) } }],
+    ['too many search tokens', { searchTokens: Array(301).fill('a') }],
     ['an unknown source', { source: { type: 'url' } }],
     ['an unknown state', { schedule: { ...card.schedule, state: 4 } }],
   ])('refuses %s', (_description, changes) => assertFails(writeAsOwner({ ...card, ...changes })));

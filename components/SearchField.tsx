@@ -1,20 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, TextField } from '@/components/ui';
-import { themesDictionary } from '@/constants/i18n/themes';
+import { searchDictionary } from '@/constants/i18n/search';
 import { sizes, spacing } from '@/constants/layout';
 import { useDictionary } from '@/hooks/useDictionary';
 
-import type { ThemeSearch } from './useThemeSearch';
+import type { SearchText } from '@/hooks/useSearchText';
 
-export function SearchField({ search }: { search: ThemeSearch }) {
-  const strings = useDictionary(themesDictionary);
+interface SearchFieldProps {
+  search: SearchText;
+  label: string;
+  placeholder: string;
+}
+
+export function SearchField({ search, label, placeholder }: SearchFieldProps) {
+  const strings = useDictionary(searchDictionary);
   return (
     <View style={styles.container}>
       <TextField
         isLabelHidden
-        label={strings.search}
-        placeholder={strings.searchPlaceholder}
+        label={label}
+        placeholder={placeholder}
         value={search.text}
         onChangeText={search.setText}
         enterKeyHint="search"

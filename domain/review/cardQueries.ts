@@ -1,7 +1,9 @@
 import type { DocumentQuery } from '@/domain/database/documentQuery';
-import { SESSION_CARD_COUNT } from '@/domain/review/reviewSession';
 import { getRecordCollectionPath } from '@/domain/sync/recordPaths';
-import type { LimitedQuery } from '@/services/cache/databaseQueries';
+
+import { SESSION_CARD_COUNT } from './reviewSession';
+
+type LimitedQuery = DocumentQuery & { limit: number };
 
 /** Firestore bills a count at one read per 1,000 documents. */
 const MAX_DUE_COUNT = 1000;

@@ -5,7 +5,7 @@ import { getQueryTokens } from '@/domain/content/searchTokens';
 
 const SEARCH_DELAY_MS = 250;
 
-export interface ThemeSearch {
+export interface SearchText {
   /** Exactly what the learner typed. */
   text: string;
   setText(text: string): void;
@@ -13,7 +13,7 @@ export interface ThemeSearch {
   query: string;
 }
 
-export function useThemeSearch(): ThemeSearch {
+export function useSearchText(): SearchText {
   const [text, setText] = useState('');
   const [settledText] = useDebounce(text, SEARCH_DELAY_MS);
   const isSearchable = text !== '' && getQueryTokens(settledText).length > 0;

@@ -1,0 +1,6 @@
+import { defineDictionary } from './defineDictionary';
+
+export const searchDictionary = defineDictionary({
+  'zh-TW': { clearSearch: '清除搜尋' },
+  en: { clearSearch: 'Clear search' },
+});
