@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { essayHistory } from '@/app/essay/essayHistory';
 import type { HistorySource } from '@/app/progress/HistorySource';
 import { useLatestRecords } from '@/app/progress/useLatestRecords';
+import { speakingHistory } from '@/app/speaking/speakingHistory';
 import { translationHistory } from '@/app/translation/translationHistory';
 import { ResourceView } from '@/components/ResourceView';
 import { CardsSkeleton } from '@/components/tutor/CardsSkeleton';
@@ -28,7 +29,8 @@ export function RecentWork() {
   const { seeAll } = useDictionary(commonDictionary);
   const translations = useRecentRows(translationHistory, (attempt) => attempt.createdAt);
   const essays = useRecentRows(essayHistory, (essay) => essay.updatedAt);
-  const rows = [translations, essays]
+  const speakingSessions = useRecentRows(speakingHistory, (session) => session.createdAt);
+  const rows = [translations, essays, speakingSessions]
     .flatMap(({ data }) => data ?? [])
     .sort((left, right) => right.time - left.time)
     .slice(0, ROW_COUNT);

@@ -23,20 +23,18 @@ export interface Phrase {
 /** Excludes phrases and patterns such as "used to + V". */
 const SINGLE_WORD_PATTERN = /^[a-z][a-z'’-]*$/i;
 
-const issuePhrasesSchema = ebookIssueSchema
-  .pick({ id: true, wordList: true })
-  .transform(({ id, wordList }) =>
-    wordList
-      .filter(({ word, kk }) => kk !== null && SINGLE_WORD_PATTERN.test(word))
-      .map(({ word, zh, kk, audioKey }): Phrase => ({
-        sourceType: 'issue',
-        sourceId: id,
-        text: word,
-        zh,
-        kk,
-        audioKey,
-      })),
-  );
+const issuePhrasesSchema = ebookIssueSchema.pick({ id: true, wordList: true }).transform(({ id, wordList }) =>
+  wordList
+    .filter(({ word, kk }) => kk !== null && SINGLE_WORD_PATTERN.test(word))
+    .map(({ word, zh, kk, audioKey }): Phrase => ({
+      sourceType: 'issue',
+      sourceId: id,
+      text: word,
+      zh,
+      kk,
+      audioKey,
+    })),
+);
 
 const sentenceSetPhrasesSchema = sentenceSetSchema.transform(({ id, sentences }) =>
   sentences.map(({ en, zh, audioKey }): Phrase => ({
@@ -50,18 +48,16 @@ const sentenceSetPhrasesSchema = sentenceSetSchema.transform(({ id, sentences })
 );
 
 function createCuePhrasesSchema(sourceType: PhraseSourceType) {
-  return z
-    .object({ id: identifierSchema, cues: z.array(pairedCueSchema) })
-    .transform(({ id, cues }) =>
-      cues.map(({ en, zh }): Phrase => ({
-        sourceType,
-        sourceId: id,
-        text: en,
-        zh: zh || null,
-        kk: null,
-        audioKey: null,
-      })),
-    );
+  return z.object({ id: identifierSchema, cues: z.array(pairedCueSchema) }).transform(({ id, cues }) =>
+    cues.map(({ en, zh }): Phrase => ({
+      sourceType,
+      sourceId: id,
+      text: en,
+      zh: zh || null,
+      kk: null,
+      audioKey: null,
+    })),
+  );
 }
 
 /** Where each type of source is stored, and the schema that reads its document as phrases. */
@@ -74,4 +70,11 @@ export const PHRASE_SOURCES: Record<PhraseSourceType, { collection: string; sche
 
 export function getPhraseMode(sourceType: PhraseSourceType): 'word' | 'repeat' {
   return sourceType === 'issue' ? 'word' : 'repeat';
+}
+
+/** Puts phrases that are not in `recentTexts` first, then the least recent. `recentTexts` is newest first. */
+export function orderPhrases(phrases: readonly Phrase[], recentTexts: readonly string[]): Phrase[] {
+  const getRecency = ({ text }: Phrase) =>
+    recentTexts.includes(text) ? recentTexts.length - recentTexts.indexOf(text) : 0;
+  return [...phrases].sort((left, right) => getRecency(left) - getRecency(right));
 }

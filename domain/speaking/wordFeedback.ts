@@ -62,3 +62,9 @@ export function createPronunciationCards(session: SpeakingSession, turns = sessi
     }),
   );
 }
+
+/** A word that was mispronounced several times counts once, as it has one review card. */
+export function countMispronouncedWords({ turns }: SpeakingSession): number {
+  const words = listLearnerTurns(turns).flatMap(listMispronouncedWords);
+  return new Set(words.map(({ text }) => stripPunctuation(text).toLowerCase())).size;
+}

@@ -1,0 +1,27 @@
+import { Badge, ProgressRing, Text, useAnnouncement } from '@/components/ui';
+import { speakingDictionary } from '@/constants/i18n/speaking';
+import { useDictionary } from '@/hooks/useDictionary';
+
+import { getScoreAppearance } from './scoreAppearance';
+
+export function ScoreRing({ score }: { score: number }) {
+  const strings = useDictionary(speakingDictionary);
+  const { tone, verdict } = getScoreAppearance(score);
+  useAnnouncement(`${strings.score(score)}. ${strings.verdicts[verdict]}`);
+  return (
+    <ProgressRing value={score / 100} label={strings.score(score)} tone={tone} size={124}>
+      <Text variant="numeral" maxFontSizeMultiplier={1.1}>
+        {score}
+      </Text>
+      <Text variant="caption" color="mutedText" maxFontSizeMultiplier={1.1}>
+        {strings.verdicts[verdict]}
+      </Text>
+    </ProgressRing>
+  );
+}
+
+export function ScoreBadge({ score }: { score: number | null }) {
+  const strings = useDictionary(speakingDictionary);
+  if (score === null) return <Badge tone="neutral" label={strings.unfinished} />;
+  return <Badge tone={getScoreAppearance(score).tone} label={strings.score(score)} />;
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { StyleSheet } from 'react-native';
+
+import { QuotaBadge } from '@/components/tutor/QuotaBadge';
+import { TutorNotice } from '@/components/tutor/TutorNotice';
+import { Card, Illustration, Row, Screen, SectionHeader, Text } from '@/components/ui';
+import { speakingDictionary } from '@/constants/i18n/speaking';
+import { spacing } from '@/constants/layout';
+import { topicSchema } from '@/domain/speaking/speakingPrompts';
+import { useDictionary } from '@/hooks/useDictionary';
+
+import { usePrompts } from '../conversation/usePrompts';
+import { MissingPromptsScreen, ModeGate } from '../modes/ModeGate';
+
+function TopicGrid() {
+  const navigation = useNavigation();
+  const strings = useDictionary(speakingDictionary);
+  const topics = usePrompts('topic', topicSchema);
+  if (!topics.data?.length) return <MissingPromptsScreen mode="free" resource={topics} />;
+
+  return (
+    <Screen title={strings.modes.free.title} width="narrow" headerTrailing={<QuotaBadge />}>
+      <TutorNotice />
+      <SectionHeader title={strings.chooseTopic} />
+      <Row wrap gap="md" align="stretch">
+        {topics.data.map(({ id, picture, title, titleZh }) => (
+          <Card
+            key={id}
+            style={styles.topic}
+            onPress={() => navigation.navigate('FreeTalk', { topicId: id, sessionId: randomUUID() })}
+          >
+            <Illustration name={picture} size={48} />
+            <Text variant="label" font="display" align="center" style={styles.title}>
+              {title}
+            </Text>
+            <Text variant="caption" color="mutedText" align="center">
+              {titleZh}
+            </Text>
+          </Card>
+        ))}
+      </Row>
+    </Screen>
+  );
+}
+
+export function TopicsScreen() {
+  return (
+    <ModeGate mode="free">
+      <TopicGrid />
+    </ModeGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  topic: { flexGrow: 1, flexBasis: 136, alignItems: 'center', padding: spacing.md },
+  title: { marginTop: spacing.sm },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Badge, Card, Icon, Illustration, ProgressBar, Row, Stack, Text } from '@/components/ui';
+import { speakingDictionary } from '@/constants/i18n/speaking';
+import { REQUIRED_PASS_COUNT, type SpeakingMode } from '@/domain/speaking/modes';
+import { useDictionary } from '@/hooks/useDictionary';
+
+import { MODE_ILLUSTRATIONS, MODE_ROUTES } from './modeAppearance';
+import { useUnlockRequirement } from './useUnlockRequirement';
+
+export function ModeCard({ mode }: { mode: SpeakingMode }) {
+  const navigation = useNavigation();
+  const strings = useDictionary(speakingDictionary);
+  const requirement = useUnlockRequirement(mode);
+  const { title, summary } = strings.modes[mode];
+
+  return (
+    <Card
+      aria-label={requirement ? `${title}, ${strings.locked}, ${requirement.hint}` : `${title}, ${summary}`}
+      onPress={() => navigation.navigate(MODE_ROUTES[mode])}
+    >
+      <Stack gap="sm">
+        <Row gap="lg">
+          <Stack style={requirement && { opacity: 0.45 }}>
+            <Illustration name={MODE_ILLUSTRATIONS[mode]} size={56} />
+          </Stack>
+          <Stack gap="none" flex={1}>
+            <Text variant="subheading">{title}</Text>
+            <Text variant="secondary" color="mutedText">
+              {summary}
+            </Text>
+          </Stack>
+          {requirement ? (
+            <Badge
+              tone="gold"
+              icon="lock-closed"
+              label={`${requirement.passCount} / ${REQUIRED_PASS_COUNT}`}
+            />
+          ) : (
+            <Icon name="chevron-forward" color="mutedText" />
+          )}
+        </Row>
+        {requirement && (
+          <Stack gap="xs">
+            <ProgressBar
+              tone="gold"
+              value={requirement.passCount / REQUIRED_PASS_COUNT}
+              label={strings.unlockProgress(title)}
+            />
+            <Text variant="caption" color="mutedText">
+              {requirement.hint}
+            </Text>
+          </Stack>
+        )}
+      </Stack>
+    </Card>
+  );
+}

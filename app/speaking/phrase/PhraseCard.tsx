@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+
+import { Card, Row, Stack, Text } from '@/components/ui';
+import { speakingDictionary } from '@/constants/i18n/speaking';
+import { spacing } from '@/constants/layout';
+import type { Phrase } from '@/domain/speaking/phrases';
+import { useDictionary } from '@/hooks/useDictionary';
+
+import { PlayButton } from '../playback/playButtons';
+
+export type PhraseContent = Pick<Phrase, 'text' | 'zh' | 'kk' | 'audioKey'>;
+
+const MAX_LARGE_TEXT_LENGTH = 12;
+
+/** The style of a phrase, plain or assessed. */
+export function getPhraseTextProps(text: string) {
+  return {
+    variant: 'title',
+    font: 'display',
+    align: 'center',
+    size: text.length > MAX_LARGE_TEXT_LENGTH ? 24 : 38,
+  } as const;
+}
+
+interface PhraseCardProps {
+  phrase: PhraseContent;
+  /** The learner's recording of it. */
+  recordingKey?: string;
+  /** Replaces the plain text. */
+  children?: ReactNode;
+}
+
+export function PhraseCard({ phrase, recordingKey, children }: PhraseCardProps) {
+  const strings = useDictionary(speakingDictionary);
+  const { text, zh, kk } = phrase;
+  return (
+    <Card variant="hero">
+      <Stack>
+        <Stack gap="xs" style={{ paddingVertical: children ? spacing.xs : spacing.xl }}>
+          {children ?? (
+            <Text role="heading" aria-level={2} {...getPhraseTextProps(text)}>
+              {text}
+            </Text>
+          )}
+          {kk && <Text font="phonetic" size={18} color="mutedText" align="center">{`[${kk}]`}</Text>}
+          {zh && (
+            <Text variant="secondary" color="mutedText" align="center">
+              {zh}
+            </Text>
+          )}
+        </Stack>
+        <Row wrap>
+          <PlayButton clip={phrase} label={strings.model} />
+          {recordingKey && (
+            <PlayButton clip={{ text, audioKey: recordingKey }} icon="person" label={strings.myRecording} />
+          )}
+        </Row>
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,91 @@
+import { use, useEffect, type ReactNode } from 'react';
+
+import { useCanRequestTutor } from '@/components/tutor/TutorNotice';
+import { Notice, Row, Stack, Text } from '@/components/ui';
+import { speakingDictionary } from '@/constants/i18n/speaking';
+import { MAX_RECORDING_SEC } from '@/domain/speaking/recordingLimits';
+import { useDictionary } from '@/hooks/useDictionary';
+import { useHaptics } from '@/hooks/useHaptics';
+
+import { usePlayback } from '../playback/PlaybackProvider';
+import { LevelMeter } from './LevelMeter';
+import { ReportDenialContext } from './MicrophoneGate';
+import { RecordButton } from './RecordButton';
+import { SubmissionNotice } from './SubmissionNotice';
+import { useRecorder } from './useRecorder';
+import type { Submission } from './useSubmission';
+
+interface RecordBarProps {
+  submission: Submission;
+  onRecorded(audioBase64: string): void;
+  /** True in a conversation that has already taken its quota unit. */
+  isUnitHeld?: boolean;
+  /** The recording also ends when this reaches zero. */
+  remainingSec?: number;
+  /** Buttons beside the microphone. They are hidden while it is busy. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function RecordBar(props: RecordBarProps) {
+  const { submission, onRecorded, isUnitHeld = false, remainingSec = Infinity, leading, trailing } = props;
+  const strings = useDictionary(speakingDictionary);
+  const { phase, levels, durationSec, problem, start, stop } = useRecorder();
+  const { setIsSuspended } = usePlayback();
+  const { playSelection } = useHaptics();
+  const onDenied = use(ReportDenialContext);
+  const canRequest = useCanRequestTutor(isUnitHeld);
+  const isRecording = phase === 'recording';
+  const isMicrophoneOpen = phase !== 'idle';
+  const isIdle = !isMicrophoneOpen && !submission.isPending;
+
+  useEffect(() => {
+    if (!isMicrophoneOpen) return;
+    setIsSuspended(true);
+    return () => setIsSuspended(false);
+  }, [isMicrophoneOpen, setIsSuspended]);
+
+  useEffect(() => {
+    if (remainingSec <= 0) stop();
+  }, [remainingSec, stop]);
+
+  function toggleRecording(): void {
+    playSelection();
+    if (isRecording) stop();
+    else void start({ maxDurationSec: MAX_RECORDING_SEC, onRecorded, onDenied });
+  }
+
+  function getHint(): string {
+    if (submission.isPending) return strings.scoring;
+    if (submission.rejectionReason) return strings.rejectionAdvice[submission.rejectionReason];
+    return submission.session?.isFinished ? strings.recordAgainHint : strings.recordHint;
+  }
+
+  return (
+    <Stack gap="sm">
+      {isIdle && problem && <Notice tone="error" message={strings.recorderProblems[problem]} />}
+      {isIdle && !problem && <SubmissionNotice submission={submission} isUnitHeld={isUnitHeld} />}
+      {isRecording ? (
+        <LevelMeter levels={levels} durationSec={durationSec} maxDurationSec={MAX_RECORDING_SEC} />
+      ) : (
+        canRequest && (
+          <Text variant="secondary" color="mutedText" align="center">
+            {getHint()}
+          </Text>
+        )
+      )}
+      <Row>
+        <Row flex={1}>{isIdle && leading}</Row>
+        <RecordButton
+          isRecording={isRecording}
+          isBusy={!isIdle && !isRecording}
+          isDisabled={isIdle && !canRequest}
+          onPress={toggleRecording}
+        />
+        <Row flex={1} justify="flex-end">
+          {isIdle && trailing}
+        </Row>
+      </Row>
+    </Stack>
+  );
+}

@@ -1,0 +1,95 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+
+import { RecordGate } from '@/components/tutor/RecordGate';
+import { Button, Notice, ProgressBar, Screen } from '@/components/ui';
+import { speakingDictionary } from '@/constants/i18n/speaking';
+import { createStepTurn, findStep, getReplyCountRange } from '@/domain/speaking/rolePlay';
+import { listLearnerTurns } from '@/domain/speaking/session';
+import { scoreReplyCallable } from '@/domain/speaking/speakingCallables';
+import { scenarioSchema, type Scenario, type ScenarioStep } from '@/domain/speaking/speakingPrompts';
+import { useDictionary } from '@/hooks/useDictionary';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useServices } from '@/hooks/useRuntime';
+
+import { TurnList } from '../conversation/TurnList';
+import { useConversation } from '../conversation/useConversation';
+import { ModeGate } from '../modes/ModeGate';
+import { UnlockNotice } from '../modes/unlockViews';
+import { RecordBar } from '../recorder/RecordBar';
+import { useSubmission } from '../recorder/useSubmission';
+import { useSourceDocument } from '../useSourceDocument';
+import { ReplyChoices } from './ReplyChoices';
+
+type RolePlayParams = { scenarioId: string; sessionId: string };
+
+interface RolePlayProps {
+  scenario: Scenario;
+  firstStep: ScenarioStep;
+  sessionId: string;
+}
+
+function RolePlay({ scenario, firstStep, sessionId }: RolePlayProps) {
+  const strings = useDictionary(speakingDictionary);
+  const { functions } = useServices();
+  const submission = useSubmission();
+  const { session, turns, scrollRef, openSummary } = useConversation(sessionId, createStepTurn(firstStep));
+  const goal = useLanguage() === 'en' ? scenario.goal : scenario.goalZh;
+  const step = session?.isFinished ? undefined : findStep(scenario.steps, session?.stepName ?? null);
+  const replyCount = listLearnerTurns(turns).length;
+  const remainingCount = step ? getReplyCountRange(scenario.steps, step).max : 0;
+
+  function submitRecording(stepName: string, audioBase64: string): void {
+    const request = { sessionId, turnId: randomUUID(), sourceId: scenario.id, stepName, audioBase64 };
+    submission.submit(() => functions.call(scoreReplyCallable, request));
+  }
+
+  const footer = step ? (
+    <RecordBar
+      submission={submission}
+      isUnitHeld={session !== null}
+      onRecorded={(audioBase64) => submitRecording(step.name, audioBase64)}
+    />
+  ) : (
+    <Button label={strings.seeSummary} onPress={openSummary} />
+  );
+
+  return (
+    <Screen
+      title={scenario.title}
+      subtitle={scenario.character}
+      width="narrow"
+      scrollRef={scrollRef}
+      toolbar={
+        <ProgressBar value={replyCount / (replyCount + remainingCount)} label={strings.replyProgress} />
+      }
+      footer={footer}
+    >
+      <Notice icon="flag" message={strings.goal(goal)} />
+      <TurnList turns={turns} picture={scenario.picture} />
+      {step && <ReplyChoices key={step.name} step={step} />}
+      <UnlockNotice mode="roleplay" />
+    </Screen>
+  );
+}
+
+function ScenarioLoader({ scenarioId, sessionId }: RolePlayParams) {
+  const { title } = useDictionary(speakingDictionary).modes.roleplay;
+  return (
+    <RecordGate title={title} resource={useSourceDocument('tutorPrompts', scenarioId, scenarioSchema)}>
+      {(scenario) =>
+        scenario.steps[0] && (
+          <RolePlay scenario={scenario} firstStep={scenario.steps[0]} sessionId={sessionId} />
+        )
+      }
+    </RecordGate>
+  );
+}
+
+export function RolePlayScreen({ route }: StaticScreenProps<RolePlayParams>) {
+  return (
+    <ModeGate mode="roleplay">
+      <ScenarioLoader {...route.params} />
+    </ModeGate>
+  );
+}

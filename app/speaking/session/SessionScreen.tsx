@@ -1,0 +1,50 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+
+import { RecordGate } from '@/components/tutor/RecordGate';
+import { Button, Screen } from '@/components/ui';
+import { speakingDictionary } from '@/constants/i18n/speaking';
+import { speakingSessionSchema, type SpeakingSession } from '@/domain/speaking/session';
+import { useRecord } from '@/hooks/data/useRecord';
+import { useDictionary } from '@/hooks/useDictionary';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { PhraseResult } from '../phrase/PhraseResult';
+import { PlaybackProvider } from '../playback/PlaybackProvider';
+import { ConversationSummary } from './ConversationSummary';
+
+function SessionDetails({ session }: { session: SpeakingSession }) {
+  const navigation = useNavigation();
+  const strings = useDictionary(speakingDictionary);
+  const { formatMonthDay, formatTime } = useFormatters();
+  const { id, mode, sourceId, stepName, createdAt } = session;
+  const resumeRolePlay = () =>
+    navigation.dispatch(StackActions.replace('RolePlay', { scenarioId: sourceId, sessionId: id }));
+
+  return (
+    <Screen
+      title={strings.modes[mode].title}
+      subtitle={`${formatMonthDay(createdAt)} ${formatTime(createdAt)}`}
+      width="narrow"
+      footer={stepName !== null && <Button label={strings.resume} onPress={resumeRolePlay} />}
+    >
+      {mode === 'word' || mode === 'repeat' ? (
+        <PhraseResult session={session} />
+      ) : (
+        <ConversationSummary session={session} />
+      )}
+    </Screen>
+  );
+}
+
+/** A stored session with its recordings. It needs no subscription. */
+export function SessionScreen({ route }: StaticScreenProps<{ sessionId: string }>) {
+  const { sessionTitle } = useDictionary(speakingDictionary);
+  const resource = useRecord('speakingSessions', route.params.sessionId, speakingSessionSchema);
+  return (
+    <PlaybackProvider>
+      <RecordGate title={sessionTitle} resource={resource}>
+        {(session) => <SessionDetails session={session} />}
+      </RecordGate>
+    </PlaybackProvider>
+  );
+}
