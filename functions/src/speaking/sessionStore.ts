@@ -14,7 +14,7 @@ import { getProfilePath } from '@/domain/sync/recordPaths';
 
 import { parseDocument, serializeDocument } from '../core/documents';
 import type { FunctionDependencies } from '../core/FunctionDependencies';
-import { reserveQuotaUnit } from '../quota/quota';
+import { reserveQuotaUnit, runQuotaTransaction } from '../quota/quota';
 
 export function getSessionAudioPrefix(uid: string, sessionId: string): string {
   return `${getRecordingsPrefix(uid)}${sessionId}/`;
@@ -43,7 +43,7 @@ export function commitTurn(
   const sessionReference = firestore.doc(getSessionPath(session.userId, session.id));
   const profileReference = firestore.doc(getProfilePath(session.userId));
 
-  return firestore.runTransaction(async (transaction) => {
+  return runQuotaTransaction(firestore, async (transaction) => {
     const [sessionSnapshot, profileSnapshot] = await Promise.all([
       transaction.get(sessionReference),
       transaction.get(profileReference),

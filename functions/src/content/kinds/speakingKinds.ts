@@ -19,7 +19,7 @@ function checkPronunciations(text: string, path: FieldPath, { reportProblem }: B
   });
 }
 
-function getTitle({ title, titleZh }: { title: string; titleZh: string }): string {
+function joinTitles({ title, titleZh }: { title: string; titleZh: string }): string {
   return `${title}｜${titleZh}`;
 }
 
@@ -31,7 +31,7 @@ const sentenceSetKind = defineContentKind({
   name: 'speakingSentences',
   ownerCollection: 'tutorPrompts',
   sourceSchema: sentenceSetSourceSchema,
-  getTitle,
+  getTitle: (source) => joinTitles(source),
   async build(source, context) {
     source.sentences.forEach(({ en }, index) => checkPronunciations(en, ['sentences', index, 'en'], context));
     return buildPrompt('sentenceSet', source, context);
@@ -42,7 +42,7 @@ const scenarioKind = defineContentKind({
   name: 'speakingScenarios',
   ownerCollection: 'tutorPrompts',
   sourceSchema: scenarioSourceSchema,
-  getTitle,
+  getTitle: (source) => joinTitles(source),
   async build(source, context) {
     findScenarioProblems(source.steps).forEach(({ path, message }) => context.reportProblem(path, message));
     source.steps.forEach(({ replies }, stepIndex) =>
@@ -58,7 +58,7 @@ const topicKind = defineContentKind({
   name: 'speakingTopics',
   ownerCollection: 'tutorPrompts',
   sourceSchema: topicSourceSchema,
-  getTitle,
+  getTitle: (source) => joinTitles(source),
   async build(source, context) {
     source.reactions.forEach(({ keywords }, index) =>
       checkPronunciations(keywords.join(' '), ['reactions', index, 'keywords'], context),
