@@ -68,7 +68,7 @@ export function chooseReply(
   ]);
   if (question) return joinLines(comment, question);
 
-  const newQuestion = findUnused(sortedTopics.flatMap(({ opening, questions }) => [...questions, opening]));
+  const newQuestion = findUnused(sortedTopics.flatMap(({ opening, questions }) => [opening, ...questions]));
   if (newQuestion) return joinLines(comment, findUnused(TUTOR_LINES.transition), newQuestion);
   return { text: CLOSING_LINES.exhausted, isClosing: true };
 }
