@@ -357,5 +357,10 @@ service cloud.firestore {
       allow create, update: if canSyncRecord(uid, 'gameResults', resultId) && isValidResult(request.resource.data);
       allow delete: if canDeleteRecord(uid, 'gameResults', resultId);
     }
+
+    // Only functions write a session, and only they delete one, because its recordings go with it.
+    match /users/{uid}/speakingSessions/{sessionId} {
+      allow read: if isOwner(uid);
+    }
   }
 }
