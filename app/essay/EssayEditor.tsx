@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { QuotaBadge } from '@/components/tutor/QuotaBadge';
 import { TutorNotice, useCanRequestTutor } from '@/components/tutor/TutorNotice';
@@ -8,20 +9,15 @@ import { commonDictionary } from '@/constants/i18n/common';
 import { essayDictionary } from '@/constants/i18n/essay';
 import { getErrorCode } from '@/domain/AppError';
 import { SECOND_MS } from '@/domain/time/duration';
-import {
-  findEssayProblem,
-  getEssayStatus,
-  MAX_DRAFT_LENGTH,
-  MAX_ESSAY_TITLE_LENGTH,
-  type Essay,
-} from '@/domain/writing/essay';
+import { findEssayProblem, getEssayStatus, MAX_DRAFT_LENGTH, type Essay } from '@/domain/writing/essay';
 import { MAX_ESSAY_WORD_COUNT, MIN_ESSAY_WORD_COUNT } from '@/domain/writing/writingLimits';
 import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useNow } from '@/hooks/useNow';
 import { useStudyTimer } from '@/hooks/useStudyTimer';
 
-import { PromptCard } from './PromptCard';
+import { EssayTopic } from './EssayTopic';
 import { useDraftEditing } from './useDraftEditing';
 import { useEssayGrading } from './useEssayGrading';
 import { WordCounter } from './WordCounter';
@@ -29,13 +25,16 @@ import { WordCounter } from './WordCounter';
 export function EssayEditor({ essay }: { essay: Essay }) {
   const navigation = useNavigation();
   const strings = useDictionary(essayDictionary);
-  const { retry } = useDictionary(commonDictionary);
+  const { retry, done } = useDictionary(commonDictionary);
   const access = useAccess();
   const { draft, title, edit, saveNow } = useDraftEditing(essay);
   const grading = useEssayGrading(essay.id);
   const isUnitHeld = essay.quotaDate !== null;
   const canRequest = useCanRequestTutor(isUnitHeld);
   const status = getEssayStatus(essay, useNow(essay.status === 'grading' ? SECOND_MS : undefined));
+  const [isTextFocused, setIsTextFocused] = useState(false);
+  // The on-screen keyboard leaves room for the text and its counter only.
+  const isTypingEssay = useIsKeyboardVisible() && isTextFocused;
   useStudyTimer();
 
   const isGrading = grading.isPending || status === 'grading';
@@ -51,6 +50,7 @@ export function EssayEditor({ essay }: { essay: Essay }) {
     else grading.mutate(draft);
   }
 
+  const doneButton = <Button variant="tinted" size="small" label={done} onPress={Keyboard.dismiss} />;
   const footer = (
     <>
       {hasFailed && <Notice tone="error" message={strings.failed} />}
@@ -67,19 +67,19 @@ export function EssayEditor({ essay }: { essay: Essay }) {
   );
 
   return (
-    <Screen title={strings.title} headerTrailing={<QuotaBadge />} footer={footer}>
-      {essay.promptId === null ? (
-        <TextField
-          label={strings.topic}
-          value={title}
-          editable={!isGrading}
-          onChangeText={(nextTitle) => edit({ title: nextTitle })}
-          error={
-            title.length > MAX_ESSAY_TITLE_LENGTH ? strings.topicTooLong(MAX_ESSAY_TITLE_LENGTH) : undefined
-          }
+    <Screen
+      title={strings.title}
+      body="fixed"
+      headerTrailing={isTypingEssay ? doneButton : <QuotaBadge />}
+      footer={isTypingEssay ? <WordCounter text={draft.text} /> : footer}
+    >
+      {!isTypingEssay && (
+        <EssayTopic
+          essay={essay}
+          title={title}
+          isEditable={!isGrading}
+          onChangeTitle={(nextTitle) => edit({ title: nextTitle })}
         />
-      ) : (
-        <PromptCard title={essay.title} prompt={essay.prompt} />
       )}
       <TextField
         label={strings.text}
@@ -91,10 +91,13 @@ export function EssayEditor({ essay }: { essay: Essay }) {
         value={draft.text}
         editable={!isGrading}
         onChangeText={(text) => edit({ text })}
-        style={styles.text}
+        onFocus={() => setIsTextFocused(true)}
+        onBlur={() => setIsTextFocused(false)}
+        containerStyle={styles.field}
+        style={styles.input}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ text: { minHeight: 380 } });
+const styles = StyleSheet.create({ field: { flex: 1 }, input: { minHeight: 0 } });
