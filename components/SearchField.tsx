@@ -4,7 +4,6 @@ import { Icon, IconButton, TextField } from '@/components/ui';
 import { searchDictionary } from '@/constants/i18n/search';
 import { sizes, spacing } from '@/constants/layout';
 import { useDictionary } from '@/hooks/useDictionary';
-
 import type { SearchText } from '@/hooks/useSearchText';
 
 interface SearchFieldProps {

@@ -34,8 +34,12 @@ export function useReviewCards(): ReviewCardActions {
       const unsentWrite = writeQueue.store.getState().writes.findLast((write) => write.path === path);
       if (unsentWrite) return unsentWrite.operation === 'merge';
       if (connectivity.getState().isOnline) return false;
-      const queuedCards = queryClient.getQueryData(getListOptions(database, getQueueQuery(user.uid)).queryKey);
-      return Boolean(queryClient.getQueryData(getDocumentKey(path)) ?? queuedCards?.find(({ id }) => id === cardId));
+      const queuedCards = queryClient.getQueryData(
+        getListOptions(database, getQueueQuery(user.uid)).queryKey,
+      );
+      return Boolean(
+        queryClient.getQueryData(getDocumentKey(path)) ?? queuedCards?.find(({ id }) => id === cardId),
+      );
     }
 
     return {

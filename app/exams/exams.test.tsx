@@ -151,6 +151,13 @@ describe('Results', () => {
     await waitFor(() => expect(services.database.get(ATTEMPT_PATH)).toBeNull());
   });
 
+  test('“Practise my mistakes” opens a review session of the wrong items', async () => {
+    const { press } = await openResults();
+    await press('Practise my mistakes');
+    expect(await screen.findByText('0 of 2 done')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'B, umbrella' })).toBeOnTheScreen();
+  });
+
   test('“Practise my mistakes” also queues skipped items, with the other blanks solved', async () => {
     const { press, services } = await openResults({ answers: { ...correctAnswers, q3: null } });
     await press('Practise my mistakes');

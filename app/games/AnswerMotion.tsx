@@ -31,6 +31,8 @@ export function AnswerMotion({ result, style, children }: AnswerMotionProps) {
   }, [result, isMotionReduced, progress]);
 
   const transform =
-    result === 'incorrect' ? [{ translateX: progress.interpolate(SHAKE) }] : [{ scale: progress.interpolate(PULSE) }];
+    result === 'incorrect'
+      ? [{ translateX: progress.interpolate(SHAKE) }]
+      : [{ scale: progress.interpolate(PULSE) }];
   return <Animated.View style={[style, { transform }]}>{children}</Animated.View>;
 }

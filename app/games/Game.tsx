@@ -14,7 +14,12 @@ export function Game({ issue }: { issue: EbookIssue }) {
   if (!round) return <GameMenu issue={issue} onStart={startRound} />;
   if (round.isFinished) {
     return (
-      <RoundResult issue={issue} round={round} onPlayAgain={() => startRound(round.mode)} onChangeMode={closeRound} />
+      <RoundResult
+        issue={issue}
+        round={round}
+        onPlayAgain={() => startRound(round.mode)}
+        onChangeMode={closeRound}
+      />
     );
   }
   return round.mode === 'matching' ? (

@@ -39,7 +39,11 @@ function ModeCard({ issueId, mode, onPress }: { issueId: string; mode: GameMode;
         <Row wrap>
           <Text variant="heading">{strings.modes[mode]}</Text>
           {bestResult && (
-            <Badge tone="gold" icon="trophy" label={strings.bestScore(`${bestResult.score}/${bestResult.wordCount}`)} />
+            <Badge
+              tone="gold"
+              icon="trophy"
+              label={strings.bestScore(`${bestResult.score}/${bestResult.wordCount}`)}
+            />
           )}
         </Row>
         <Text variant="secondary" color="mutedText">

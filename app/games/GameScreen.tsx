@@ -21,7 +21,10 @@ export function GameScreen({ route }: StaticScreenProps<{ issueId: string }>) {
   const navigation = useNavigation();
   const access = useAccess();
   const issueId = identifierSchema.safeParse(route.params.issueId).data;
-  const content = useDocument(issueId && access.hasAccess ? `ebookIssues/${issueId}` : null, ebookIssueSchema);
+  const content = useDocument(
+    issueId && access.hasAccess ? `ebookIssues/${issueId}` : null,
+    ebookIssueSchema,
+  );
   const issue = content.data;
   if (access.hasAccess && issue && issue.wordList.length > 0) return <Game key={issue.id} issue={issue} />;
 
@@ -37,7 +40,8 @@ export function GameScreen({ route }: StaticScreenProps<{ issueId: string }>) {
     // The rules deny an issue that is missing or withdrawn.
     if (!issueId || issue === null || getErrorCode(content.error) === 'accessDenied')
       return <ErrorState error={NOT_FOUND_ERROR} action={browse} />;
-    if (issue) return <EmptyState title={strings.noWordsTitle} message={strings.noWordsMessage} action={browse} />;
+    if (issue)
+      return <EmptyState title={strings.noWordsTitle} message={strings.noWordsMessage} action={browse} />;
     const { error, refetch } = access.hasAccess ? content : access;
     if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
     return (

@@ -32,7 +32,14 @@ export function LetterSlots({ word, result }: LetterSlotsProps) {
   }
 
   return (
-    <Row accessible role="img" aria-label={result ? word : strings.letterHint(letterCount, word.charAt(0))} gap="md" justify="center" wrap>
+    <Row
+      accessible
+      role="img"
+      aria-label={result ? word : strings.letterHint(letterCount, word.charAt(0))}
+      gap="md"
+      justify="center"
+      wrap
+    >
       {word.split(' ').map((part, partIndex) => (
         <Row key={partIndex} style={styles.word}>
           {[...part].map((character, index) => renderSlot(character, index, partIndex === 0))}

@@ -73,7 +73,11 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radii.card,
   },
   idle: { borderColor: colors.border, boxShadow: shadows.card },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint, boxShadow: `0 0 0 1px ${colors.accent}` },
+  selected: {
+    borderColor: colors.accent,
+    backgroundColor: colors.accentTint,
+    boxShadow: `0 0 0 1px ${colors.accent}`,
+  },
   correct: { borderColor: 'transparent', backgroundColor: colors.successTint },
   incorrect: { borderColor: colors.error, backgroundColor: colors.errorTint },
   resultIcon: { position: 'absolute', top: 6, right: 6, pointerEvents: 'none' },

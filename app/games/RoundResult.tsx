@@ -3,7 +3,22 @@ import { StyleSheet } from 'react-native';
 
 import { getScoreTone } from '@/app/exams/scoreDisplay';
 import { PronounceButton } from '@/components/PronounceButton';
-import { Badge, Button, Card, FadeIn, Illustration, ListCard, ListRow, ProgressRing, Row, Screen, SectionHeader, Stack, Text, useAnnouncement } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  FadeIn,
+  Illustration,
+  ListCard,
+  ListRow,
+  ProgressRing,
+  Row,
+  Screen,
+  SectionHeader,
+  Stack,
+  Text,
+  useAnnouncement,
+} from '@/components/ui';
 import { gamesDictionary } from '@/constants/i18n/games';
 import { spacing } from '@/constants/layout';
 import type { EbookIssue, WordListEntry } from '@/domain/content/ebookIssue';
@@ -48,7 +63,9 @@ function RoundScoreCard({ round }: { round: Round }) {
         <Text role="heading" aria-level={2} variant="heading">
           {strings.headlines[rank]}
         </Text>
-        {round.missedWords.length > 0 && <Badge tone="gold" icon="bookmark" label={strings.addedToReview(round.missedWords.length)} />}
+        {round.missedWords.length > 0 && (
+          <Badge tone="gold" icon="bookmark" label={strings.addedToReview(round.missedWords.length)} />
+        )}
       </Stack>
     </Card>
   );
@@ -89,7 +106,12 @@ export function RoundResult({ issue, round, onPlayAgain, onChangeMode }: RoundRe
       width="narrow"
       footer={
         <Row gap="md">
-          <Button variant="secondary" label={strings.changeMode} onPress={onChangeMode} style={styles.action} />
+          <Button
+            variant="secondary"
+            label={strings.changeMode}
+            onPress={onChangeMode}
+            style={styles.action}
+          />
           <Button label={strings.playAgain} onPress={onPlayAgain} style={styles.action} />
         </Row>
       }
@@ -99,7 +121,10 @@ export function RoundResult({ issue, round, onPlayAgain, onChangeMode }: RoundRe
       </FadeIn>
       {missedWords.length > 0 && (
         <>
-          <SectionHeader title={strings.missedWords} action={{ label: strings.reviewMissed, onPress: reviewMissedWords }} />
+          <SectionHeader
+            title={strings.missedWords}
+            action={{ label: strings.reviewMissed, onPress: reviewMissedWords }}
+          />
           <WordRows words={missedWords} />
         </>
       )}

@@ -46,7 +46,12 @@ export function SpellingPrompt({ entry, result }: SpellingPromptProps) {
         <LetterSlots word={word} result={result} />
       </AnswerMotion>
       {example && (
-        <TermSentence sentence={example.en} term={word} partOfSpeech={partOfSpeech} isTermHidden={result === null} />
+        <TermSentence
+          sentence={example.en}
+          term={word}
+          partOfSpeech={partOfSpeech}
+          isTermHidden={result === null}
+        />
       )}
     </Card>
   );

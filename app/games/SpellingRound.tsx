@@ -78,7 +78,9 @@ export function SpellingRound(props: RoundProps & { wordList: WordListEntry[] })
         style={styles.input}
       />
       <Row gap="md">
-        {!result && <Button variant="secondary" label={strings.skip} onPress={() => showVerdict('incorrect')} />}
+        {!result && (
+          <Button variant="secondary" label={strings.skip} onPress={() => showVerdict('incorrect')} />
+        )}
         <Button
           label={result ? commonStrings.continue : strings.check}
           disabled={!result && isEmpty}
@@ -90,7 +92,12 @@ export function SpellingRound(props: RoundProps & { wordList: WordListEntry[] })
   );
 
   return (
-    <RoundLayout round={round} doneCount={result ? wordIndex + 1 : wordIndex} instruction={strings.spellingInstruction} footer={footer}>
+    <RoundLayout
+      round={round}
+      doneCount={result ? wordIndex + 1 : wordIndex}
+      instruction={strings.spellingInstruction}
+      footer={footer}
+    >
       <FadeIn key={wordIndex}>
         <SpellingPrompt entry={entry} result={result} />
       </FadeIn>

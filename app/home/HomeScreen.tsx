@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { NotificationInvitation } from '@/app/notifications/NotificationInvitation';
 import { StreakBadge } from '@/app/progress/StreakBadge';
+import { ReviewRow } from '@/app/review/ReviewRow';
 import { SubscriptionBanner } from '@/app/subscription/SubscriptionBanner';
 import { PracticeSuggestionRow } from '@/app/tutor/PracticeSuggestionRow';
 import { FadeIn, IconButton, Notice, Screen } from '@/components/ui';
@@ -45,6 +46,7 @@ export function HomeScreen() {
       <FadeIn index={1}>
         <ContinueSection />
       </FadeIn>
+      <ReviewRow />
       <PracticeSuggestionRow />
       <SubscriptionBanner position="bottom" />
       <NotificationInvitation />

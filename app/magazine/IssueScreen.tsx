@@ -15,6 +15,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { getIssuePath } from './issueQueries';
 import { IssueSummary } from './IssueSummary';
 import { LessonList } from './LessonList';
+import { StudyTiles } from './StudyTiles';
 
 const NOT_FOUND_ERROR = new AppError('notFound', 'The issue does not exist or is not published.');
 
@@ -70,6 +71,7 @@ export function IssueScreen({ route }: StaticScreenProps<{ issueId: string }>) {
     >
       <IssueSummary issue={issue} />
       <DownloadTiles issue={issue} />
+      <StudyTiles issueId={issue.id} />
       <LessonList issue={issue} />
     </Screen>
   );

@@ -20,7 +20,9 @@ export function StudyTiles({ issueId }: { issueId: string }) {
         title={strings.title}
         status={status}
         onPress={() =>
-          isLocked ? navigation.navigate('Subscription', { feature: 'game' }) : navigation.navigate('Game', { issueId })
+          isLocked
+            ? navigation.navigate('Subscription', { feature: 'game' })
+            : navigation.navigate('Game', { issueId })
         }
       />
     </Row>

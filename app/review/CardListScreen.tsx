@@ -2,7 +2,17 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SearchField } from '@/components/SearchField';
-import { Button, Card, EmptyState, ErrorState, IconButton, Notice, Screen, ScreenList, Sheet } from '@/components/ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Notice,
+  Screen,
+  ScreenList,
+  Sheet,
+} from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { reviewDictionary } from '@/constants/i18n/review';
 import { spacing } from '@/constants/layout';
@@ -28,7 +38,8 @@ function ListStatus({ cards, isSearching }: { cards: CardSearch; isSearching: bo
   const { loadMore } = useDictionary(commonDictionary);
   const { data, error, refetch, isPartial, hasNextPage, isLoadingNextPage, loadNextPage } = cards;
 
-  if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <CardRowsSkeleton rowCount={6} />;
+  if (!data)
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <CardRowsSkeleton rowCount={6} />;
   if (hasNextPage && !isPartial)
     return <Button variant="text" label={loadMore} isLoading={isLoadingNextPage} onPress={loadNextPage} />;
   if (data.length > 0) return null;

@@ -12,7 +12,12 @@ import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
 import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 
-const RATING_TONES: Record<ReviewRating, Tone> = { again: 'error', hard: 'gold', good: 'success', easy: 'accent' };
+const RATING_TONES: Record<ReviewRating, Tone> = {
+  again: 'error',
+  hard: 'gold',
+  good: 'success',
+  easy: 'accent',
+};
 
 /** The four ratings, each with the time until the card would return. The keys 1 to 4 press them. */
 export function RatingButtons({ card, onRate }: { card: ReviewCard; onRate(rating: ReviewRating): void }) {

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 
 import type { ReviewCard } from '@/domain/review/reviewCard';
-import { type CardReview, countRecalledCards, createCardReview, listRemainingCards, SESSION_CARD_COUNT } from '@/domain/review/reviewSession';
+import {
+  type CardReview,
+  countRecalledCards,
+  createCardReview,
+  listRemainingCards,
+  SESSION_CARD_COUNT,
+} from '@/domain/review/reviewSession';
 import type { ReviewRating } from '@/domain/review/scheduleCard';
 import { useSession } from '@/hooks/useSession';
 import { useStudyTimer } from '@/hooks/useStudyTimer';

@@ -56,7 +56,9 @@ export function SessionCard({ title, card, doneCount, totalCount, onRate, onUndo
 
   function renderFooter() {
     if (!isRevealed) {
-      return <Button label={hasResponse(response) ? strings.check : strings.showAnswer} onPress={revealAnswer} />;
+      return (
+        <Button label={hasResponse(response) ? strings.check : strings.showAnswer} onPress={revealAnswer} />
+      );
     }
     if (verdict === 'incorrect') {
       return (

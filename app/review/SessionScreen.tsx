@@ -47,7 +47,13 @@ function SessionSeries({ title, resource }: { title: string; resource: Resource<
 
   function renderState() {
     if (data) {
-      return <StateView illustration="party-popper" title={strings.doneTitle} action={{ label: done, onPress: goBack }} />;
+      return (
+        <StateView
+          illustration="party-popper"
+          title={strings.doneTitle}
+          action={{ label: done, onPress: goBack }}
+        />
+      );
     }
     if (error) return <ErrorState error={error} onRetry={refetch} />;
     return (

@@ -1,6 +1,18 @@
 import { StyleSheet } from 'react-native';
 
-import { Button, FadeIn, ListCard, Row, Screen, SectionHeader, Stack, StateView, Text, useAnnouncement, useGoBack } from '@/components/ui';
+import {
+  Button,
+  FadeIn,
+  ListCard,
+  Row,
+  Screen,
+  SectionHeader,
+  Stack,
+  StateView,
+  Text,
+  useAnnouncement,
+  useGoBack,
+} from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { reviewDictionary } from '@/constants/i18n/review';
 import { radii, spacing } from '@/constants/layout';
@@ -50,8 +62,15 @@ export function SessionSummary({ title, cards, recalledCount, onContinue }: Sess
       width="narrow"
       footer={
         <Row gap="md">
-          <Button variant={onContinue ? 'secondary' : 'primary'} label={done} onPress={goBack} style={styles.action} />
-          {onContinue && <Button label={strings.continueSession} onPress={onContinue} style={styles.action} />}
+          <Button
+            variant={onContinue ? 'secondary' : 'primary'}
+            label={done}
+            onPress={goBack}
+            style={styles.action}
+          />
+          {onContinue && (
+            <Button label={strings.continueSession} onPress={onContinue} style={styles.action} />
+          )}
         </Row>
       }
     >

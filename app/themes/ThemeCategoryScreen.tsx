@@ -1,16 +1,16 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
+import { SearchField } from '@/components/SearchField';
 import { Illustration, Screen } from '@/components/ui';
 import { themesDictionary } from '@/constants/i18n/themes';
 import { sizes } from '@/constants/layout';
 import { THEME_CATEGORY_LABELS, type ThemeCategory, themeCategorySchema } from '@/domain/content/themeVideo';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useSearchText } from '@/hooks/useSearchText';
 
 import { CATEGORY_ARTWORK } from './categoryArtwork';
-import { SearchField } from '@/components/SearchField';
 import { ThemeVideoList } from './ThemeVideoList';
-import { useSearchText } from '@/hooks/useSearchText';
 
 export function ThemeCategoryScreen({ route }: StaticScreenProps<{ category: ThemeCategory | 'all' }>) {
   const strings = useDictionary(themesDictionary);

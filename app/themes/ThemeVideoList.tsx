@@ -9,12 +9,12 @@ import type { PagedResource } from '@/hooks/data/useDocumentPages';
 import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { SearchText } from '@/hooks/useSearchText';
 
 import { FilterChips } from './FilterChips';
 import { ThemeListSkeleton } from './ThemeListSkeleton';
 import type { ThemeFilters } from './themeQuery';
 import { ThemeVideoRow } from './ThemeVideoRow';
-import type { SearchText } from '@/hooks/useSearchText';
 import { type ThemeListItem, useThemeVideos } from './useThemeVideos';
 
 /** Rows stay mounted for this many screen heights, centered on the visible one. */

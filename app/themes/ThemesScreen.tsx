@@ -1,13 +1,13 @@
+import { SearchField } from '@/components/SearchField';
 import { Screen } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { themesDictionary } from '@/constants/i18n/themes';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useSearchText } from '@/hooks/useSearchText';
 
 import { CategoryGrid } from './CategoryGrid';
 import { LatestVideos } from './LatestVideos';
-import { SearchField } from '@/components/SearchField';
 import { ThemeVideoList } from './ThemeVideoList';
-import { useSearchText } from '@/hooks/useSearchText';
 
 export function ThemesScreen() {
   const strings = useDictionary(themesDictionary);

@@ -8,7 +8,8 @@ export const gamesDictionary = defineDictionary({
     lockedMessage: '用配對和拼字遊戲，把每一期的單字記牢。',
     modes: { matching: '配對', spelling: '拼字' },
     modeDescriptions: { matching: '把英文和中文意思配成一對', spelling: '看意思、聽發音，拼出單字' },
-    roundSummary: (roundCount: number, listCount: number) => `本期 ${listCount} 個單字，每回合 ${roundCount} 題`,
+    roundSummary: (roundCount: number, listCount: number) =>
+      `本期 ${listCount} 個單字，每回合 ${roundCount} 題`,
     bestScore: (score: string) => `最佳 ${score}`,
     reviewNote: '答錯的單字會自動加入複習。',
     noWordsTitle: '這一期沒有單字表',
@@ -47,14 +48,15 @@ export const gamesDictionary = defineDictionary({
   en: {
     title: 'Vocabulary game',
     ebook: 'Interactive e-book',
-    locked: 'For subscribers',
+    locked: 'Subscribers only',
     lockedMessage: "Make each issue's words stick with matching and spelling games.",
     modes: { matching: 'Matching', spelling: 'Spelling' },
     modeDescriptions: {
       matching: 'Pair each word with its meaning',
       spelling: 'Read the meaning, listen, and spell',
     },
-    roundSummary: (roundCount, listCount) => `${formatCount(listCount, 'word')} in this issue, ${roundCount} a round`,
+    roundSummary: (roundCount, listCount) =>
+      `${formatCount(listCount, 'word')} in this issue, ${roundCount} a round`,
     bestScore: (score) => `Best ${score}`,
     reviewNote: 'Words you miss are added to your review.',
     noWordsTitle: 'This issue has no word list',
@@ -66,7 +68,8 @@ export const gamesDictionary = defineDictionary({
     matchingInstruction: 'Tap a word, then its meaning',
     matched: 'Matched',
     spellingInstruction: 'Spell this word',
-    letterHint: (letterCount, firstLetter) => `${formatCount(letterCount, 'letter')}, starting with ${firstLetter}`,
+    letterHint: (letterCount, firstLetter) =>
+      `${formatCount(letterCount, 'letter')}, starting with ${firstLetter}`,
     listen: 'Listen',
     yourSpelling: 'Type the word',
     check: 'Check',

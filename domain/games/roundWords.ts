@@ -1,5 +1,3 @@
-import { shuffler } from 'd3-array';
-
 import type { EbookIssue, WordListEntry } from '@/domain/content/ebookIssue';
 import type { ReviewCardDraft } from '@/domain/review/reviewCard';
 import { normalizeTypedAnswer } from '@/domain/typedAnswer';
@@ -10,7 +8,10 @@ export const ROUND_WORD_COUNT = 10;
 export type RandomSource = () => number;
 
 export function shuffleItems<Item>(items: readonly Item[], random: RandomSource): Item[] {
-  return shuffler(random)([...items]);
+  return items
+    .map((item) => ({ item, sortKey: random() }))
+    .sort((left, right) => left.sortKey - right.sortKey)
+    .map(({ item }) => item);
 }
 
 function listSenses({ zh }: WordListEntry): string[] {

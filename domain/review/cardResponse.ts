@@ -15,7 +15,10 @@ export function hasResponse({ optionIndexes, text }: CardResponse): boolean {
 }
 
 /** Returns null where only the learner can tell: a sentence has more right forms than the stored one. */
-export function checkResponse(content: ReviewContent, response: CardResponse): 'correct' | 'incorrect' | null {
+export function checkResponse(
+  content: ReviewContent,
+  response: CardResponse,
+): 'correct' | 'incorrect' | null {
   if (content.kind === 'correction') {
     // The comparison ignores case and final punctuation, which may be the very mistake.
     const needsExactMatch = isTypedAnswerAccepted(content.original, [content.corrected]);

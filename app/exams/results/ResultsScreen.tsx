@@ -5,6 +5,7 @@ import { examResultsDictionary } from '@/constants/i18n/examResults';
 import { type Attempt, hasUngradedWriting } from '@/domain/exams/attempt';
 import { createMistakeCards } from '@/domain/exams/mistakeCards';
 import type { Question } from '@/domain/exams/question';
+import { getReviewCardId } from '@/domain/review/createReviewCard';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useReviewCards } from '@/hooks/useReviewCards';
 
@@ -28,7 +29,9 @@ function MainAction({ attempt, questions }: { attempt: Attempt; questions: Quest
 
   function practiseMistakes(): void {
     addCards(mistakeCards);
-    navigation.navigate('ExamReview', { attemptId, filter: 'wrong' });
+    navigation.navigate('ReviewSession', {
+      cardIds: mistakeCards.map(({ content }) => getReviewCardId(content)),
+    });
   }
 
   if (mistakeCards.length > 0) return <Button label={strings.practiseMistakes} onPress={practiseMistakes} />;

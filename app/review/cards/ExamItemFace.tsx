@@ -31,7 +31,9 @@ export function ExamItemFace({ content, isRevealed, input }: FaceProps<'examItem
   return (
     <>
       {hasClip && <ListeningClip audioKey={audioKey} />}
-      {imageKey !== null && <ExamPicture imageKey={imageKey} alt={examStrings.picture} style={styles.picture} />}
+      {imageKey !== null && (
+        <ExamPicture imageKey={imageKey} alt={examStrings.picture} style={styles.picture} />
+      )}
       {passage && !isPassageShown ? (
         <Button
           variant="text"

@@ -9,7 +9,11 @@ interface ResponseFieldProps {
 }
 
 /** Spelling is part of the answer, so the keyboard offers no corrections. */
-export function ResponseField({ label, input: { response, onChange, onSubmit }, isRevealed }: ResponseFieldProps) {
+export function ResponseField({
+  label,
+  input: { response, onChange, onSubmit },
+  isRevealed,
+}: ResponseFieldProps) {
   if (isRevealed && response.text.trim() === '') return null;
   return (
     <TextField

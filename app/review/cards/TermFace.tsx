@@ -43,7 +43,10 @@ export function TermFace({ content, sentence, isRevealed, input }: FaceProps<'wo
                 [{kk}]
               </Text>
             )}
-            <PronounceButton term={term} onPress={() => pronounce({ term, audioKey: word?.audioKey ?? null })} />
+            <PronounceButton
+              term={term}
+              onPress={() => pronounce({ term, audioKey: word?.audioKey ?? null })}
+            />
           </>
         )}
       </Stack>
