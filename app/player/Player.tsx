@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import type { WatchProgress } from '@/domain/progress/watchProgress';
 
@@ -6,14 +6,18 @@ import { ControlBar } from './controls/ControlBar';
 import type { PlayableVideo } from './PlayableVideo';
 import { createPlaybackStore } from './playback/createPlaybackStore';
 import { PlaybackEffects } from './playback/PlaybackEffects';
+import { useHasVideoLoaded } from './playback/useHasVideoLoaded';
 import { useWatchProgress } from './playback/useWatchProgress';
 import { PlayerContext } from './PlayerContext';
 import { PlayerLayout } from './PlayerLayout';
 import { StudyPanel, type StudyTab } from './study/StudyPanel';
+import { StudySkeleton } from './study/StudySkeleton';
 import { WordLookupProvider } from './study/WordLookup';
 import { useFullscreen } from './useFullscreen';
 import { VideoStage } from './video/VideoStage';
 import { VideoDetails } from './VideoDetails';
+
+const MAX_STUDY_DELAY_MS = 600;
 
 interface PlayerProps {
   video: PlayableVideo;
@@ -34,12 +38,23 @@ export function Player({ video, startSec, progress }: PlayerProps) {
   );
 }
 
+/** The transcript is the costliest part to render, so it waits for the video, unless that is slow to load. */
+function useIsStudyMounted(): boolean {
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  const hasVideoLoaded = useHasVideoLoaded();
+  useEffect(() => {
+    if (hasVideoLoaded) return;
+    const timer = setTimeout(() => setHasTimedOut(true), MAX_STUDY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasVideoLoaded]);
+  return useDeferredValue(hasVideoLoaded || hasTimedOut);
+}
+
 /** Memoized, so that a new `progress` after each save does not render the player again. */
 const PlayerView = memo(function PlayerView() {
   const { isFullscreen, toggleFullscreen } = useFullscreen();
   const [tab, setTab] = useState<StudyTab>('transcript');
-  // The transcript is the costliest part to render, so it follows once the video has started to load.
-  const isStudyMounted = useDeferredValue(true, false);
+  const isStudyMounted = useIsStudyMounted();
 
   return (
     <WordLookupProvider>
@@ -47,7 +62,7 @@ const PlayerView = memo(function PlayerView() {
       <PlayerLayout
         isFullscreen={isFullscreen}
         stage={<VideoStage isFullscreen={isFullscreen} onToggleFullscreen={toggleFullscreen} />}
-        study={isStudyMounted && <StudyPanel tab={tab} onTabChange={setTab} />}
+        study={isStudyMounted ? <StudyPanel tab={tab} onTabChange={setTab} /> : <StudySkeleton />}
         details={<VideoDetails />}
         footer={<ControlBar />}
       />

@@ -5,9 +5,9 @@ import type { ThemeCategory } from '@/domain/content/themeVideo';
 export const CATEGORY_ARTWORK: Record<ThemeCategory, { illustration: IllustrationName; color: CoverColor }> =
   {
     travel: { illustration: 'high-speed-train', color: 'indigo' },
-    food: { illustration: 'steaming-bowl', color: 'red' },
+    food: { illustration: 'dumpling', color: 'red' },
     technology: { illustration: 'robot', color: 'purple' },
     nature: { illustration: 'parrot', color: 'teal' },
     culture: { illustration: 'red-paper-lantern', color: 'amber' },
-    work: { illustration: 'briefcase', color: 'indigo' },
+    work: { illustration: 'laptop', color: 'indigo' },
   };

@@ -5,7 +5,7 @@ import { type StoreApi, useStore } from 'zustand';
 
 import { Button, EmptyState } from '@/components/ui';
 import { playerDictionary } from '@/constants/i18n/player';
-import { radii, spacing } from '@/constants/layout';
+import { radii, sizes, spacing } from '@/constants/layout';
 import type { PairedCue } from '@/domain/subtitles/cue';
 import { SECOND_MS } from '@/domain/time/duration';
 import { useDictionary } from '@/hooks/useDictionary';
@@ -81,6 +81,6 @@ function DelayedReturnButton({ onPress }: { onPress: () => void }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { paddingBottom: spacing.xl },
+  content: { paddingBottom: sizes.touchTarget + spacing.xl },
   returnButton: { position: 'absolute', bottom: spacing.md, alignSelf: 'center', borderRadius: radii.pill },
 });

@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { connectVideoPlayer, startTimeUpdates } from '../playback/connectVideoPlayer';
+import { useHasVideoLoaded } from '../playback/useHasVideoLoaded';
 import { usePlayer } from '../PlayerContext';
 import { Poster } from './Poster';
 
@@ -11,7 +12,7 @@ export function VideoSurface({ url }: { url: string }) {
   const { video, store } = usePlayer();
   const [source] = useState({ uri: url, metadata: { title: video.title, artist: 'Moonread' } });
   const player = useVideoPlayer(source);
-  const [hasFrame, setHasFrame] = useState(false);
+  const hasLoaded = useHasVideoLoaded();
 
   // A layout effect is cleaned up before useVideoPlayer releases the player, which then throws when used.
   useLayoutEffect(() => startTimeUpdates(player), [player]);
@@ -29,10 +30,9 @@ export function VideoSurface({ url }: { url: string }) {
         allowsVideoFrameAnalysis={false}
         // Android's default SurfaceView ignores rounded corners and screen transitions.
         surfaceType="textureView"
-        onFirstFrameRender={() => setHasFrame(true)}
         style={styles.video}
       />
-      {!hasFrame && <Poster mediaKey={video.thumbnailKey} />}
+      {!hasLoaded && <Poster mediaKey={video.thumbnailKey} />}
     </>
   );
 }
