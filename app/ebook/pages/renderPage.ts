@@ -1,0 +1,34 @@
+import type { EbookIssue } from '@/domain/content/ebookIssue';
+import type { ReaderPage } from '@/domain/ebook/readerPages';
+
+import type { PageContext } from './PageContext';
+import { renderArticle } from './renderArticle';
+import { renderContents } from './renderContents';
+import { renderClosing, renderCover } from './renderCovers';
+import { renderQuiz } from './renderQuiz';
+import { renderWordList } from './renderWordList';
+
+/** Returns the HTML of `page`. */
+export function renderPage(page: ReaderPage, pageIndex: number, context: PageContext): string {
+  switch (page.type) {
+    case 'cover':
+      return renderCover(pageIndex, context).html;
+    case 'contents':
+      return renderContents(pageIndex, context).html;
+    case 'article':
+      return renderArticle(page, pageIndex, context).html;
+    case 'quiz':
+      return renderQuiz(page, pageIndex, context).html;
+    case 'wordList':
+      return renderWordList(pageIndex, context).html;
+    case 'closing':
+      return renderClosing(context).html;
+  }
+}
+
+/** Returns the storage keys of the pictures on `page`. */
+export function listPictureKeys(page: ReaderPage, ebook: EbookIssue): string[] {
+  if (page.type === 'cover' || page.type === 'closing') return [ebook.coverKey];
+  const picturedPages = page.type === 'contents' ? ebook.pages : [page];
+  return picturedPages.flatMap((each) => (each.type === 'article' && each.pictureKey) || []);
+}
