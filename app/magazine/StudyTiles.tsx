@@ -16,6 +16,16 @@ export function StudyTiles({ issueId }: { issueId: string }) {
   return (
     <Row gap="md" align="stretch" wrap>
       <ActionTile
+        leading={<Illustration name="open-book" size={36} />}
+        title={strings.ebook}
+        status={status}
+        onPress={() =>
+          isLocked
+            ? navigation.navigate('Subscription', { feature: 'ebook' })
+            : navigation.navigate('Ebook', { issueId })
+        }
+      />
+      <ActionTile
         leading={<Illustration name="puzzle-piece" size={36} />}
         title={strings.title}
         status={status}

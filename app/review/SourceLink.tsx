@@ -31,6 +31,7 @@ export function SourceLink({ card, onOpen }: { card: ReviewCard; onOpen?: () => 
       case 'themeVideo':
         return navigation.navigate('ThemeVideo', { videoId: source.videoId, startSec: source.startSec });
       case 'ebook':
+        return navigation.navigate('Ebook', { issueId: source.issueId });
       case 'game':
         return navigation.navigate('Issue', { issueId: source.issueId });
       case 'testAttempt':
