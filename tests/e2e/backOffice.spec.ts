@@ -33,6 +33,8 @@ const BIG5_WORD_CSV = Buffer.from(
 
 /** Fills a new issue's form, and returns the issue's id. Old months keep it off other tests' Home. */
 async function fillIssue(page: Page, title: string, month: string): Promise<string> {
+  // Uploading nine files takes long on a busy machine.
+  test.slow();
   await page.goto(BACK_OFFICE_URL);
   await getButton(page, 'New').click();
   await page.getByLabel('English title').fill(title);

@@ -26,7 +26,7 @@ export interface ContentKind<Source = unknown> {
   /** Excludes `id` and `publishAt`. Its output must be valid as its input, because editors reopen it. */
   sourceSchema: z.ZodType<Source>;
   /** The name of the item in the back office. */
-  getTitle(source: Source): string;
+  getTitle(source: NoInfer<Source>): string;
   /** Defaults to the time of first publication. */
   getDefaultPublishAt?(source: Source): number;
   /** A value that no two items may share, and the field to blame when they do. */
