@@ -13,10 +13,26 @@ export interface FieldProps {
   hint?: string;
 }
 
+const MAX_ROW_COUNT = 16;
+/** About what fits on a line of a half-width field. */
+const CHARACTERS_PER_ROW = 50;
+
+/** Returns the height at which a text area shows all of `text`, since it does not grow by itself. */
+function estimateRowCount(text: string): number {
+  return Math.min(MAX_ROW_COUNT, text.split('\n').length + Math.ceil(text.length / CHARACTERS_PER_ROW));
+}
+
 export function StringField({ name, isMultiline, ...labels }: FieldProps & { isMultiline?: boolean }) {
-  const { value, setValue, error } = useField<string>(name);
+  const { value, setValue, error } = useField<string | undefined>(name);
   return (
-    <TextField {...labels} multiline={isMultiline} value={value} onChangeText={setValue} error={error} />
+    <TextField
+      {...labels}
+      multiline={isMultiline}
+      numberOfLines={isMultiline ? estimateRowCount(value ?? '') : undefined}
+      value={value}
+      onChangeText={setValue}
+      error={error}
+    />
   );
 }
 
@@ -59,5 +75,13 @@ function parseLines(text: string): string[] {
 export function LinesField({ name, label, hint }: FieldProps) {
   const strings = useDictionary(formDictionary);
   const inputProps = useParsedField(name, parseLines, (lines) => lines.join('\n'));
-  return <TextField label={label} hint={hint ?? strings.onePerLine} multiline {...inputProps} />;
+  return (
+    <TextField
+      label={label}
+      hint={hint ?? strings.onePerLine}
+      multiline
+      numberOfLines={Math.min(MAX_ROW_COUNT, inputProps.value.split('\n').length + 1)}
+      {...inputProps}
+    />
+  );
 }
