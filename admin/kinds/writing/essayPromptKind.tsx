@@ -1,4 +1,4 @@
-import { PromptCard } from '@/app/essay/PromptCard';
+import { ReviewNote } from '@/app/exams/results/ReviewNote';
 import { essayPromptSchema, essayPromptSourceSchema } from '@/domain/writing/writingPrompts';
 import { useDictionary } from '@/hooks/useDictionary';
 
@@ -34,8 +34,8 @@ function EssayPromptPreview({ documents }: PreviewProps) {
   if (!prompt) return null;
   return (
     <>
-      <PromptCard title={prompt.title} prompt={prompt.prompt} />
-      <PromptCard title={prompt.titleZh} prompt={prompt.promptZh} />
+      <ReviewNote icon="create-outline" tone="accent" title={prompt.title} text={prompt.prompt} />
+      <ReviewNote icon="create-outline" tone="accent" title={prompt.titleZh} text={prompt.promptZh} />
     </>
   );
 }
