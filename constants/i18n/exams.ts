@@ -53,7 +53,7 @@ export const examsDictionary = defineDictionary({
   },
   en: {
     title: 'Exam Bank',
-    subtitle: 'Real exam formats, with every answer explained',
+    subtitle: 'Real formats, every answer explained',
     exams: {
       gsat: { name: 'GSAT', description: 'General Scholastic Ability Test' },
       unified: { name: 'Unified Test', description: 'Technical college entrance' },

@@ -18,6 +18,8 @@ const sectionScoreSchema = z.object({
   skill: skillSchema,
   correct: z.number(),
   total: z.number(),
+  /** False while any of its written work awaits grading. */
+  isGraded: z.boolean(),
   points: z.number(),
   maxPoints: z.number(),
 });

@@ -46,6 +46,7 @@ export function totalScore(questions: Question[], itemPoints: ItemPoints, scale:
       skill: section.skill,
       correct: items.filter((item) => getItemOutcome(item, itemPoints) === 'correct').length,
       total: items.length,
+      isGraded: gradedItems.length === items.length,
       points: sumPoints(gradedItems.map((item) => itemPoints[item.id] ?? 0)),
       maxPoints: sumPoints(gradedItems.map((item) => item.points)),
     };

@@ -184,3 +184,15 @@ test('exams: written items', async ({ page, signIn, backend, language }) => {
     await capture(page, `exams-review-${name}`);
   }
 });
+
+test('exams: picture review', CONTENT, async ({ page, signIn, backend }) => {
+  const { uid } = await signIn({ subscription: 'value' });
+  const attemptId = await writeSampleAttempt(backend, uid, {
+    paperId: 'listening-short-1',
+    isFinished: true,
+    answers: { q1: 2 },
+  });
+  await page.goto(`/tests/${attemptId}/review`);
+  await expect(page.getByRole('radio').locator('img')).toHaveCount(4);
+  await capture(page, 'exams-review-pictures');
+});

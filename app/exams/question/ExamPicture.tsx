@@ -5,19 +5,19 @@ import { Icon } from '@/components/ui';
 import { radii } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
-/** A picture over a placeholder, which shows while it loads. */
-export function ExamPicture({
-  imageKey,
-  alt,
-  style,
-}: {
+interface ExamPictureProps {
   imageKey: string;
   alt?: string;
+  /** Without it, the picture fills the width at 3:2. */
+  height?: number;
   style?: StyleProp<ViewStyle>;
-}) {
+}
+
+/** A picture over a placeholder, which shows while it loads. */
+export function ExamPicture({ imageKey, alt, height, style }: ExamPictureProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, height === undefined ? styles.proportional : { height }, style]}>
       <Icon name="image-outline" size={28} color="mutedText" />
       <MediaImage mediaKey={imageKey} alt={alt} contentFit="contain" style={StyleSheet.absoluteFill} />
     </View>
@@ -25,9 +25,8 @@ export function ExamPicture({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  proportional: { width: '100%', aspectRatio: 3 / 2 },
   frame: {
-    width: '100%',
-    aspectRatio: 3 / 2,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -25,7 +25,8 @@ const MAX_COMPACT_LENGTH = 12;
 
 export function OptionList({ question: { item, group }, answers, onToggle, answerIndexes }: OptionListProps) {
   const strings = useDictionary(mockTestDictionary);
-  const { isNarrow } = useLayout();
+  const { isNarrow, isMedium } = useLayout();
+  const pictureHeight = isMedium ? 200 : 104;
   const options = getItemOptions(item, group);
   const selectedIndexes = getSelectedIndexes(answers[item.id]);
   const isBank = options === group.optionBank;
@@ -44,7 +45,8 @@ export function OptionList({ question: { item, group }, answers, onToggle, answe
   }
 
   function renderTrailing({ imageKey }: ExamOption, optionIndex: number) {
-    if (imageKey !== null) return <ExamPicture imageKey={imageKey} />;
+    if (imageKey !== null)
+      return <ExamPicture imageKey={imageKey} height={pictureHeight} style={styles.picture} />;
     if (!isBank || answerIndexes) return null;
     const otherItem = group.items.find((other) => other !== item && answers[other.id] === optionIndex);
     return (
@@ -76,7 +78,7 @@ export function OptionList({ question: { item, group }, answers, onToggle, answe
           result={getResult(optionIndex)}
           trailing={renderTrailing(option, optionIndex)}
           onPress={onToggle && (() => onToggle(optionIndex))}
-          style={[hasTwoColumns && styles.cell, hasPictures && styles.pictureCell]}
+          style={[hasTwoColumns && styles.cell, hasPictures && { paddingBottom: pictureHeight + spacing.lg }]}
         />
       ))}
     </View>
@@ -93,6 +95,6 @@ const styles = StyleSheet.create({
     columnGap: 0,
   },
   cell: { width: '49%', minHeight: 46, gap: spacing.sm, padding: spacing.sm },
-  // The picture is as wide as the card, so it wraps under the option's letter.
-  pictureCell: { flexWrap: 'wrap' },
+  // The picture sits in the card's bottom padding, under the row of the letter and the result.
+  picture: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
 });

@@ -13,10 +13,9 @@ function SectionRow({ name, score, hasPoints }: { name: string; score: SectionSc
   const ratio = getScoreRatio(score);
   // Written work earns a share of its points and is not right or wrong.
   const count = score.skill === 'writing' ? '' : `${score.correct}/${score.total}`;
-  const points =
-    score.maxPoints === 0
-      ? strings.outcomes.ungraded
-      : strings.formatSectionPoints(roundForDisplay(score.points), score.maxPoints);
+  const points = score.isGraded
+    ? strings.formatSectionPoints(roundForDisplay(score.points), score.maxPoints)
+    : strings.outcomes.ungraded;
   const countLabel = count && strings.formatCorrect(score.correct, score.total);
 
   return (
