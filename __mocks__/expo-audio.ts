@@ -1,4 +1,4 @@
-import type { AudioSource, AudioStatus } from 'expo-audio';
+import type { AudioSource, AudioStatus, AudioStreamBuffer } from 'expo-audio';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
 type FakeStatus = Pick<
@@ -73,3 +73,38 @@ export function useAudioPlayerStatus(player: FakeAudioPlayer): FakeStatus {
 }
 
 export const setAudioModeAsync = jest.fn(async (_mode: object) => undefined);
+
+type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+
+/** The device's microphone. `promptAnswer` is what the user chooses in the permission prompt. */
+export const fakeMicrophone = {
+  permission: 'undetermined' as PermissionStatus,
+  promptAnswer: 'granted' as PermissionStatus,
+  isStreaming: false,
+  listeners: new Set<(buffer: AudioStreamBuffer) => void>(),
+};
+
+export const getRecordingPermissionsAsync = async () => ({
+  status: fakeMicrophone.permission,
+  granted: fakeMicrophone.permission === 'granted',
+});
+
+export const requestRecordingPermissionsAsync = jest.fn(() => {
+  fakeMicrophone.permission = fakeMicrophone.promptAnswer;
+  return getRecordingPermissionsAsync();
+});
+
+const stream = {
+  async start() {
+    fakeMicrophone.isStreaming = true;
+  },
+  stop() {
+    fakeMicrophone.isStreaming = false;
+  },
+  addListener(_eventName: string, listener: (buffer: AudioStreamBuffer) => void) {
+    fakeMicrophone.listeners.add(listener);
+    return { remove: () => fakeMicrophone.listeners.delete(listener) };
+  },
+};
+
+export const useAudioStream = () => ({ stream });

@@ -1,6 +1,7 @@
 import type { Assessment, WordAssessment } from '@/domain/speaking/assessment';
 import type { LearnerTurn, SpeakingSession } from '@/domain/speaking/session';
 import type { Scenario, ScenarioStep, SentenceSet, Topic } from '@/domain/speaking/speakingPrompts';
+import type { WritingError } from '@/domain/writing/writingError';
 
 const PUBLISHED = { isPublished: true, publishAt: 0 };
 
@@ -130,3 +131,13 @@ export function createSpeakingSession(overrides: Partial<SpeakingSession> = {}):
     ...overrides,
   };
 }
+
+/** The error in a sentence that begins "Yesterday I go". */
+export const tenseError: WritingError = {
+  span: { start: 12, end: 14 },
+  original: 'go',
+  fix: 'went',
+  ruleId: 'pastTimeCue',
+  category: 'tense',
+  reason: { 'zh-TW': '「Yesterday」指過去的時間，動詞要用過去式。', en: '“Yesterday” needs the past tense.' },
+};
