@@ -1,6 +1,7 @@
 import type { EditorKind } from './EditorKind';
 import { examPaperKind } from './examPaper/examPaperKind';
 import { issueKind } from './issue/issueKind';
+import { speakingKinds } from './speaking/speakingKinds';
 import { themeVideoKind } from './video/themeVideoKind';
 import { essayPromptKind } from './writing/essayPromptKind';
 import { translationPromptKind } from './writing/translationPromptKind';
@@ -11,6 +12,7 @@ export const EDITOR_KINDS: EditorKind[] = [
   examPaperKind,
   translationPromptKind,
   essayPromptKind,
+  ...speakingKinds,
 ];
 
 export function findEditorKind(name: string): EditorKind | undefined {

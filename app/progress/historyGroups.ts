@@ -1,6 +1,7 @@
 import { essayHistory } from '@/app/essay/essayHistory';
 import { testAttemptHistory } from '@/app/exams/testAttemptHistory';
 import { gameHistory } from '@/app/games/gameHistory';
+import { speakingHistory } from '@/app/speaking/speakingHistory';
 import { translationHistory } from '@/app/translation/translationHistory';
 
 import type { HistorySource } from './HistorySource';
@@ -19,6 +20,6 @@ export interface HistoryGroup {
 export const HISTORY_GROUPS: [HistoryGroup, ...HistoryGroup[]] = [
   { name: 'lessons', sources: [lessonHistory] },
   { name: 'tests', sources: [testAttemptHistory] },
-  { name: 'tutor', sources: [translationHistory, essayHistory] },
+  { name: 'tutor', sources: [translationHistory, essayHistory, speakingHistory] },
   { name: 'games', sources: [gameHistory] },
 ];

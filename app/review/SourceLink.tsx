@@ -44,7 +44,7 @@ export function SourceLink({ card, onOpen }: { card: ReviewCard; onOpen?: () => 
       case 'essay':
         return navigation.navigate('Essay', { essayId: source.essayId });
       case 'speakingSession':
-        return navigation.navigate('Tabs', { screen: 'Tutor' });
+        return navigation.navigate('SpeakingSession', { sessionId: source.sessionId });
     }
   }
 

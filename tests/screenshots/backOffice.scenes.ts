@@ -116,7 +116,14 @@ test.describe('on a computer', () => {
     await capture(page, 'back-office-paper-preview');
   });
 
-  for (const kind of ['themeVideos', 'translationPrompts', 'essayPrompts']) {
+  for (const kind of [
+    'themeVideos',
+    'translationPrompts',
+    'essayPrompts',
+    'speakingSentences',
+    'speakingScenarios',
+    'speakingTopics',
+  ]) {
     test(`back office ${kind}`, async ({ page, signIn, language }) => {
       const strings = contentDictionary[language];
       await signIn({ isEditor: true });
