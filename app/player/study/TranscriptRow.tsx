@@ -49,7 +49,7 @@ export const TranscriptRow = memo(function TranscriptRow({ cue, index }: { cue: 
             {cue.zh}
           </Text>
         )}
-        {isActive && <SentenceActions />}
+        {isActive && <SentenceActions cueIndex={index} />}
       </View>
       <Touchable aria-label={strings.playFrom(clock)} onPress={playCue} style={styles.time}>
         <Text
