@@ -3,13 +3,13 @@ import * as ExpoVideo from 'expo-video';
 
 import type * as ExpoVideoMock from '@/__mocks__/expo-video';
 
-const { MockVideoPlayer } = ExpoVideo as unknown as typeof ExpoVideoMock;
+const expoVideoMock = ExpoVideo as unknown as typeof ExpoVideoMock;
 export type MockVideoPlayer = ExpoVideoMock.MockVideoPlayer;
 
 const REPORT_INTERVAL_SEC = 0.5;
 
 export function listVideoPlayers(): MockVideoPlayer[] {
-  return MockVideoPlayer.instances;
+  return expoVideoMock.MockVideoPlayer.instances;
 }
 
 export async function emitVideoEvent(player: MockVideoPlayer, eventName: string, payload?: object) {
