@@ -18,6 +18,7 @@ export function useOpenPractice(): (practice: PracticeSuggestion) => void {
     if (state === 'denied') navigation.navigate('Subscription', { feature: 'tutor' });
     else if (practice.type === 'translation')
       navigation.navigate('Translate', practice.focus ? { focus: practice.focus } : undefined);
-    else navigation.navigate(practice.type === 'essay' ? 'EssayPrompts' : 'Speaking');
+    else if (practice.type === 'essay') navigation.navigate('EssayPrompts');
+    else navigation.navigate('Speaking');
   };
 }
