@@ -5,6 +5,7 @@ import { FadeIn, Row } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { gamesDictionary } from '@/constants/i18n/games';
 import type { WordListEntry } from '@/domain/content/ebookIssue';
+import { getItemAt } from '@/domain/games/getItemAt';
 import { createBoards, isBoardComplete, matchPair } from '@/domain/games/matchingBoard';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useHaptics } from '@/hooks/useHaptics';
@@ -31,7 +32,7 @@ export function MatchingRound({ round, recordAnswer, finishRound }: RoundProps) 
   const [boards, setBoards] = useState(() => createBoards(round.words, Math.random));
   const [boardIndex, setBoardIndex] = useState(0);
   const [selection, setSelection] = useState<Selection>({});
-  const board = boards[boardIndex]!;
+  const board = getItemAt(boards, boardIndex);
   const isWrongPair = Boolean(selection.word && selection.meaning);
   const isComplete = isBoardComplete(board);
 
@@ -85,7 +86,7 @@ export function MatchingRound({ round, recordAnswer, finishRound }: RoundProps) 
         <FadeIn key={word.word} index={index} style={styles.row}>
           <Row gap="md" align="stretch" style={styles.tiles}>
             {renderTile('word', word)}
-            {renderTile('meaning', board.meanings[index]!)}
+            {renderTile('meaning', getItemAt(board.meanings, index))}
           </Row>
         </FadeIn>
       ))}

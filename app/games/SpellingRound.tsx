@@ -6,6 +6,7 @@ import { commonDictionary } from '@/constants/i18n/common';
 import { gamesDictionary } from '@/constants/i18n/games';
 import type { WordListEntry } from '@/domain/content/ebookIssue';
 import { checkSpelling, type SpellingVerdict } from '@/domain/games/checkSpelling';
+import { getItemAt } from '@/domain/games/getItemAt';
 import { useDictionary } from '@/hooks/useDictionary';
 
 import { RoundLayout } from './RoundLayout';
@@ -23,7 +24,7 @@ export function SpellingRound(props: RoundProps & { wordList: WordListEntry[] })
   const [wordIndex, setWordIndex] = useState(0);
   const [text, setText] = useState('');
   const [verdict, setVerdict] = useState<SpellingVerdict | null>(null);
-  const entry = round.words[wordIndex]!;
+  const entry = getItemAt(round.words, wordIndex);
   const result = verdict === 'correct' || verdict === 'incorrect' ? verdict : null;
   const isEmpty = text.trim() === '';
 

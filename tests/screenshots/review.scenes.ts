@@ -1,0 +1,154 @@
+import type { Page } from '@playwright/test';
+
+import { commonDictionary } from '@/constants/i18n/common';
+import { gamesDictionary } from '@/constants/i18n/games';
+import { reviewDictionary } from '@/constants/i18n/review';
+import { DAY_MS } from '@/domain/time/duration';
+import { capture } from '@/tests/support/browser/capture';
+import { expect, test } from '@/tests/support/browser/fixtures';
+import { disruptServers, setOffline } from '@/tests/support/browser/network';
+import {
+  completeBoard,
+  GAME_ISSUE_ID,
+  GAME_PATH,
+  pressPair,
+  readBoardWords,
+  readGameWords,
+} from '@/tests/support/browser/playGame';
+import {
+  CORRECTION_CONTENT,
+  createCard,
+  createCardDocuments,
+  createWordContent,
+  EXAM_ITEM_CONTENT,
+  PRONUNCIATION_CONTENT,
+} from '@/tests/support/reviewFixtures';
+
+const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).last().click();
+
+function createSampleCards() {
+  const now = Date.now();
+  return [
+    createCard(createWordContent('lantern', '天燈；燈籠', 'ˈlæntɚn'), {
+      sentence: { en: 'Hundreds of lanterns rise into the night sky.', zh: '數百盞天燈升上夜空。' },
+      dueAt: now - 4,
+    }),
+    createCard(EXAM_ITEM_CONTENT, {
+      source: { type: 'testAttempt', attemptId: 'attempt-1' },
+      sourceTitle: '一分鐘快測',
+      dueAt: now - 3,
+    }),
+    createCard(CORRECTION_CONTENT, {
+      sentence: { en: 'He goes to school by bus.', zh: '他搭公車上學。' },
+      source: { type: 'translationAttempt', attemptId: 'attempt-1' },
+      sourceTitle: '他搭公車上學。',
+      dueAt: now - 2,
+    }),
+    createCard(PRONUNCIATION_CONTENT, { dueAt: now - 1 }),
+    createCard(createWordContent('homesick', '想家的'), { dueAt: now + 4 * DAY_MS }),
+  ];
+}
+
+test('review: a session', { tag: '@content' }, async ({ page, signIn, backend, language }) => {
+  test.slow();
+  const strings = reviewDictionary[language];
+  const { uid } = await signIn({ subscription: 'value' });
+  await backend.writeDocuments(createCardDocuments(uid, createSampleCards()));
+  await page.goto('/');
+  await expect(page.getByText(strings.dueBadge('4'))).toBeVisible();
+  await capture(page, 'review-home-row');
+  await pressButton(page, strings.today);
+  await expect(page.getByText(strings.upNext)).toBeVisible();
+  await capture(page, 'review');
+
+  await pressButton(page, strings.start(4));
+  await expect(page.getByText(strings.instructions.word)).toBeVisible();
+  await capture(page, 'review-word');
+  await pressButton(page, strings.showAnswer);
+  await capture(page, 'review-word-answer');
+  await pressButton(page, `${strings.ratings.good},`);
+
+  await page.getByRole('radio', { name: 'onion' }).click();
+  await pressButton(page, strings.check);
+  await capture(page, 'review-exam-item');
+  await pressButton(page, commonDictionary[language].continue);
+
+  await page.getByRole('textbox').fill('He goes to school by bus.');
+  await pressButton(page, strings.check);
+  await capture(page, 'review-correction');
+  await pressButton(page, `${strings.ratings.easy},`);
+
+  await pressButton(page, strings.showAnswer);
+  await capture(page, 'review-pronunciation');
+  await pressButton(page, `${strings.ratings.good},`);
+  await page.getByRole('radio', { name: 'umbrella' }).click();
+  await pressButton(page, strings.check);
+  await pressButton(page, `${strings.ratings.good},`);
+  await capture(page, 'review-summary');
+
+  await pressButton(page, commonDictionary[language].done);
+  await expect(page.getByText(strings.doneTitle)).toBeVisible();
+  await capture(page, 'review-done');
+  await pressButton(page, strings.allCards);
+  await expect(page.getByRole('button', { name: strings.deleteCard('lantern') })).toBeVisible();
+  await capture(page, 'review-cards');
+  await page.getByRole('button', { name: /^lantern/ }).click();
+  await capture(page, 'review-card-sheet');
+});
+
+test('review: states', async ({ page, signIn, language }) => {
+  const strings = reviewDictionary[language];
+  await signIn();
+  await page.goto(GAME_PATH);
+  await expect(page.getByText(commonDictionary[language].lockedTitle)).toBeVisible();
+  await capture(page, 'game-locked');
+
+  await disruptServers(page, 'unresponsive', ['firestore']);
+  await page.goto('/review');
+  await expect(page.getByRole('heading', { name: strings.title })).toBeVisible();
+  await capture(page, 'review-loading');
+  await setOffline(page, true);
+  await page.reload();
+  await expect(page.getByText(commonDictionary[language].errors.offline)).toBeVisible();
+  await capture(page, 'review-offline');
+});
+
+test('review: no cards', async ({ page, signIn, language }) => {
+  await signIn();
+  await page.goto('/review');
+  await expect(page.getByText(reviewDictionary[language].emptyTitle)).toBeVisible();
+  await capture(page, 'review-empty');
+});
+
+test('games: both rounds', { tag: '@content' }, async ({ page, signIn, backend, language }) => {
+  test.slow();
+  const strings = gamesDictionary[language];
+  await signIn({ subscription: 'value' });
+  const wordList = await readGameWords(backend);
+  await page.goto(`/issues/${GAME_ISSUE_ID}`);
+  await expect(page.getByRole('button', { name: strings.title })).toBeVisible();
+  await capture(page, 'game-issue-tiles');
+  await pressButton(page, strings.title);
+
+  await pressButton(page, strings.modeDescriptions.matching);
+  const [firstWord, secondWord, thirdWord, fourthWord] = await readBoardWords(page, wordList);
+  await pressPair(page, firstWord!);
+  await pressPair(page, secondWord!);
+  await page.getByTestId('word-tile').getByText(thirdWord!.word).click();
+  await capture(page, 'game-matching');
+  await page.getByTestId('meaning-tile').getByText(fourthWord!.zh, { exact: true }).click();
+  await capture(page, 'game-matching-miss');
+  await completeBoard(page, wordList);
+  await completeBoard(page, wordList);
+  await expect(page.getByText(strings.missedWords)).toBeVisible();
+  await capture(page, 'game-result');
+
+  await pressButton(page, strings.changeMode);
+  await expect(page.getByText(strings.bestScore('9/10'))).toBeVisible();
+  await capture(page, 'game-menu');
+  await pressButton(page, strings.modeDescriptions.spelling);
+  await page.getByRole('textbox').fill('lantren');
+  await capture(page, 'game-spelling');
+  await pressButton(page, strings.check);
+  await capture(page, 'game-spelling-miss');
+});
