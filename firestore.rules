@@ -239,57 +239,7 @@ service cloud.firestore {
       allow delete: if canDeleteRecord(uid, 'essays', essayId);
     }
 
-    match /users/{uid}/reviewCards/{cardId} {
-      function isOptionalText(value, maxLength) {
-        return value == null || isText(value, maxLength);
-      }
 
-      function isValidContent(content) {
-        return content.kind in ['word', 'examItem', 'correction', 'pronunciation']
-          && cardId.matches(content.kind + '-[0-9a-f]{20}')
-          && content.size() <= 12
-          && isText(content.get('term', ''), 200)
-          && isText(content.get('zh', ''), 500)
-          && isText(content.get('stem', ''), 5000)
-          && isOptionalText(content.get('passage', null), 20000)
-          && isText(content.get('explanation', ''), 5000)
-          && isText(content.get('original', ''), 10000)
-          && isText(content.get('corrected', ''), 10000)
-          && content.get('options', []).size() <= 26
-          && content.get('reasons', []).size() <= 100;
-      }
-
-      function isValidSchedule(schedule) {
-        return schedule.keys().hasOnly(['state', 'stability', 'difficulty', 'scheduledDayCount', 'learningStepIndex', 'reviewCount', 'lapseCount'])
-          && isIntegerBetween(schedule.state, 0, 3)
-          && schedule.stability is number
-          && schedule.difficulty is number
-          && schedule.scheduledDayCount is int
-          && schedule.learningStepIndex is int
-          && schedule.reviewCount is int
-          && schedule.lapseCount is int;
-      }
-
-      function isValidCard(card) {
-        return hasOnlyFields(['content', 'sentence', 'source', 'sourceTitle', 'schedule', 'dueAt', 'lastReviewedAt', 'createdAt', 'updatedAt'])
-          && isValidContent(card.content)
-          && (card.sentence == null || (isText(card.sentence.en, 10000) && isOptionalText(card.sentence.zh, 10000)))
-          && card.source.type in ['lesson', 'themeVideo', 'ebook', 'game', 'testAttempt', 'translationAttempt', 'essay', 'speakingSession']
-          && card.source.size() <= 3
-          && isText(card.sourceTitle, 1000)
-          && isValidSchedule(card.schedule)
-          && card.dueAt is timestamp
-          && (card.lastReviewedAt == null || isEventTime(card.lastReviewedAt))
-          && isEventTime(card.createdAt);
-      }
-
-      allow read: if isOwner(uid);
-      // createdAt is fixed, so a device that adds a card without knowing it exists cannot reset its schedule.
-      allow create, update: if canSyncRecord(uid, 'reviewCards', cardId)
-        && isValidCard(request.resource.data)
-        && (resource == null || request.resource.data.createdAt == resource.data.createdAt);
-      allow delete: if canDeleteRecord(uid, 'reviewCards', cardId);
-    }
 
     // The catalog shows titles, covers and previews. A document that is scheduled or withdrawn is hidden.
     function isCatalogReadable() {
