@@ -34,12 +34,13 @@ function activatePage(index) {
 }
 
 function replacePage(page, html) {
+  const isOpenPageUpdate = renderedHtml.has(page) && page === pager.children[pageIndex];
   const oldFeedbackIds = [...page.querySelectorAll('.feedback')].map(({ id }) => id);
   renderedHtml.set(page, html);
   page.innerHTML = html;
-  if (page !== pager.children[pageIndex] || !document.hasFocus()) return;
+  if (!isOpenPageUpdate) return;
   const feedback = [...page.querySelectorAll('.feedback')].find(({ id }) => !oldFeedbackIds.includes(id));
-  (feedback ?? page).focus({ preventScroll: true });
+  if (document.hasFocus()) (feedback ?? page).focus({ preventScroll: true });
   feedback?.scrollIntoView({ block: 'nearest' });
 }
 

@@ -6,7 +6,7 @@ export const baseStyles = `
 * { box-sizing: border-box; margin: 0; padding: 0; -webkit-tap-highlight-color: transparent; }
 html {
   --regular: '${fontNames.regular}', '${fontNames.phonetic}', sans-serif;
-  --bold: '${fontNames.bold}', sans-serif;
+  --bold: '${fontNames.bold}', '${fontNames.phonetic}', sans-serif;
   --display: '${fontNames.display}', '${fontNames.bold}', serif;
   --phonetic: '${fontNames.phonetic}', sans-serif;
   --gutter: clamp(16px, 5.6vw, 32px);

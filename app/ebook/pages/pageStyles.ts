@@ -1,11 +1,14 @@
 import { columnWidths, radii, sizes } from '@/constants/layout';
 
 const coverStyles = `
-.full-bleed { position: relative; isolation: isolate; display: flex; flex-grow: 1; flex-direction: column; align-items: center; justify-content: center; gap: 20px; padding: 20px var(--gutter); color: var(--onMedia); text-align: center; }
+.full-bleed { position: relative; isolation: isolate; display: flex; flex-grow: 1; flex-direction: column; align-items: center; justify-content: center; gap: 20px; padding: 20px var(--gutter); color: var(--onMedia); text-align: center; text-wrap: balance; }
 .full-bleed .eyebrow, .full-bleed small { color: var(--onMediaSecondary); }
 .full-bleed :focus-visible { outline-color: var(--onMedia); }
 .backdrop { position: absolute; z-index: -1; inset: 0; overflow: hidden; background: var(--media); }
-.backdrop .picture { position: absolute; inset: -120px; opacity: 0.5; filter: blur(48px) saturate(1.4); }
+.backdrop .picture { height: 100%; opacity: 0.45; filter: saturate(1.3); }
+/* One magnified corner of the cover tints the page in the issue's color. */
+.backdrop img { object-fit: fill; transform: scale(40); transform-origin: 98% 98%; filter: blur(2px); }
+.backdrop::after { content: ''; position: absolute; top: -32vmin; right: -28vmin; width: 90vmin; height: 90vmin; border-radius: 50%; background: var(--mediaGlow); opacity: 0.4; }
 .cover-art .picture { width: clamp(132px, (100vh - 190px) * 0.75, 80vw); aspect-ratio: 3 / 4; border-radius: 4px ${radii.small}px ${radii.small}px 4px; box-shadow: 0 16px 40px var(--backdrop); }
 .cover-text { display: flex; flex-direction: column; align-items: center; gap: 2px; }
 .cover-text .button { margin-top: 14px; }
@@ -15,6 +18,10 @@ const coverStyles = `
 .totals { display: flex; margin: 8px 0; padding: 14px 0; border-block: 1px solid var(--mediaGlow); font-size: 0.8125rem; }
 .totals li { flex: 1; }
 .totals b { display: block; font: 700 2rem/1.25 var(--display); }
+@media (max-height: 520px) {
+  .closing { gap: 8px; padding-block: 12px; }
+  .closing > .icon { display: none; }
+}
 @media (max-width: 719.98px) {
   /* The cover art shows the title, so the heading is for screen readers only. */
   .cover h1 { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }

@@ -1,0 +1,112 @@
+import type { Page } from '@playwright/test';
+
+import {
+  getOpenPage,
+  getReaderFrame,
+  readSampleEbook,
+  SAMPLE_EBOOK_URL,
+} from '@/tests/support/browser/ebook';
+import { expect, test } from '@/tests/support/browser/fixtures';
+
+const getHeading = (page: Page) => getOpenPage(page).getByRole('heading', { level: 1 });
+
+async function swipeLeft(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 360, y: 300 }] });
+  for (const x of [320, 240, 160, 80, 30]) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y: 300 }] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('ebook: a learner saves a word, answers a quiz and returns to the same page', async ({
+  page,
+  signIn,
+  backend,
+}) => {
+  const { uid } = await signIn({ subscription: 'value' });
+  const openPage = getOpenPage(page);
+  await page.goto(SAMPLE_EBOOK_URL);
+  await openPage.getByRole('button', { name: 'Start reading' }).click();
+  await openPage.getByRole('button', { name: 'A Wish in the Sky' }).click();
+
+  await openPage.getByText('lanterns', { exact: true }).first().click();
+  await expect(page.getByTestId('word-card')).toContainText('天燈');
+  await page.getByRole('button', { name: 'Save to review' }).click();
+  await expect
+    .poll(() => backend.listDocuments(`users/${uid}/reviewCards`))
+    .toMatchObject([{ content: { term: 'lantern' }, source: { type: 'ebook' } }]);
+
+  await page.getByRole('button', { name: 'Next page' }).click();
+  await openPage.getByRole('button', { name: 'Robbers were coming.' }).click();
+  await expect(openPage.getByText('The answer is B')).toBeVisible();
+
+  await page.reload();
+  await expect(openPage.getByText('The answer is B')).toBeInViewport();
+});
+
+test('ebook: the closing page is still open on return from the game', async ({ page, signIn }) => {
+  await signIn({ subscription: 'value' });
+  await page.goto(SAMPLE_EBOOK_URL);
+  await page.getByRole('button', { name: 'Contents' }).click();
+  await page.getByRole('button', { name: 'Wrap-up' }).click();
+  const gameButton = getOpenPage(page).getByRole('button', { name: 'Play the word game' });
+  await gameButton.press('Enter');
+  await expect(page).toHaveURL(/\/game$/);
+
+  await page.goBack();
+
+  await expect(gameButton).toBeInViewport();
+});
+
+test('ebook: a swipe turns the page', async ({ page, signIn }) => {
+  await signIn({ subscription: 'value' });
+  await page.goto(SAMPLE_EBOOK_URL);
+  await getOpenPage(page).getByRole('button', { name: 'Start reading' }).hover();
+
+  await swipeLeft(page);
+
+  await expect(page.getByRole('progressbar', { name: /^Page 2 of/ })).toBeVisible();
+  await expect(getHeading(page)).toHaveText('In this issue');
+});
+
+test('ebook: arrow keys turn the page with the focus outside or inside the frame', async ({
+  page,
+  signIn,
+}) => {
+  await signIn({ subscription: 'value' });
+  await page.goto(SAMPLE_EBOOK_URL);
+  await expect(getHeading(page)).toContainText('Lights Over Pingxi');
+
+  await page.keyboard.press('ArrowRight');
+  await getOpenPage(page).getByRole('heading', { name: 'In this issue' }).click();
+  await page.keyboard.press('ArrowRight');
+
+  await expect(getHeading(page)).toContainText('A Wish in the Sky');
+  await expect(getHeading(page)).toBeInViewport();
+});
+
+test('ebook: markup in a title is shown as text', async ({ page, signIn, backend }) => {
+  const title = '<i>Fish</i> & "Chips"';
+  const { uid } = await signIn({ subscription: 'value' });
+  const issueId = `markup-${uid}`;
+  await backend.writeDocument(`ebookIssues/${issueId}`, {
+    ...(await readSampleEbook(backend)),
+    issueId,
+    title,
+  });
+
+  await page.goto(`/issues/${issueId}/ebook`);
+
+  await expect(getHeading(page)).toContainText(title);
+});
+
+test("ebook: the frame does not share the app's origin", async ({ page, signIn }) => {
+  await signIn({ subscription: 'value' });
+  await page.goto(SAMPLE_EBOOK_URL);
+  await expect(getHeading(page)).toContainText('Lights Over Pingxi');
+
+  const body = getReaderFrame(page).locator('body');
+  expect(await body.evaluate(() => window.origin)).toBe('null');
+  await expect(body.evaluate(() => localStorage.length)).rejects.toThrow(/sandboxed/);
+});
