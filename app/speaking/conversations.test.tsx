@@ -60,7 +60,7 @@ describe('role-play', () => {
 
   test('translates a line on request', async () => {
     await openScenario();
-    await pressButton('Show Chinese');
+    await pressButton(/Show Chinese/);
     expect(screen.getByText('第 0 句。')).toBeVisible();
   });
 

@@ -5,11 +5,11 @@ export const speakingDictionary = defineDictionary({
     title: '口說練習',
     headline: '從一個字，說到一段對話',
     unlockRule: (passCount: number, score: number) =>
-      `每個模式拿到 ${passCount} 次 ${score} 分以上，就能解鎖下一個。`,
+      `拿到 ${passCount} 次 ${score} 分以上，解鎖下一個模式。`,
     modes: {
       word: { title: '單字發音', summary: '唸一個字，看每個音準不準' },
       repeat: { title: '跟讀', summary: '聽一句、說一句，逐字比對' },
-      roleplay: { title: '角色扮演', summary: '走進真實情境，用英文完成任務' },
+      roleplay: { title: '角色扮演', summary: '在情境中用英文完成任務' },
       free: { title: '自由對話', summary: '挑個話題，和 AI 聊 10 分鐘' },
     },
     locked: '尚未解鎖',

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import * as ExpoAudio from 'expo-audio';
 
 import type * as AudioMock from '@/__mocks__/expo-audio';
 import { ALL_SPEAKING_MODES_UNLOCKED } from '@/dev/accounts/testLogins';
@@ -9,7 +10,7 @@ import { createTestServices, type TestServicesOptions } from './createTestServic
 import { pressButton } from './openLesson';
 import { createSpeakingSession, speakingDocuments } from './speakingFixtures';
 
-export const audioMock = jest.requireMock<typeof AudioMock>('expo-audio');
+export const audioMock = ExpoAudio as unknown as typeof AudioMock;
 
 export function resetMicrophone(): void {
   Object.assign(audioMock.fakeMicrophone, { permission: 'undetermined', promptAnswer: 'granted' });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, Illustration, Row, Stack, Text, type IllustrationName } from '@/components/ui';
+import { Illustration, Row, Text, Touchable, type IllustrationName } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { radii, spacing } from '@/constants/layout';
 import type { TutorTurn } from '@/domain/speaking/session';
@@ -10,38 +10,34 @@ import { useDictionary } from '@/hooks/useDictionary';
 
 import { PlayIconButton } from '../playback/playButtons';
 
-export function TutorBubble({ turn, picture }: { turn: TutorTurn; picture: IllustrationName }) {
+function TranslatableLine({ text, zh }: { text: string; zh: string }) {
   const styles = useStyles();
-  const strings = useDictionary(speakingDictionary);
+  const { translate } = useDictionary(speakingDictionary);
   const [isTranslated, setIsTranslated] = useState(false);
+  return (
+    <Touchable
+      aria-expanded={isTranslated}
+      style={styles.text}
+      onPress={() => setIsTranslated(!isTranslated)}
+    >
+      <Text>{text}</Text>
+      <Text variant="secondary" color={isTranslated ? 'mutedText' : 'accent'}>
+        {isTranslated ? zh : translate}
+      </Text>
+    </Touchable>
+  );
+}
 
+export function TutorBubble({ turn: { text, zh }, picture }: { turn: TutorTurn; picture: IllustrationName }) {
+  const styles = useStyles();
   return (
     <Row align="flex-start">
       <View style={styles.avatar}>
         <Illustration name={picture} size={26} />
       </View>
       <Row align="flex-start" gap="none" style={styles.bubble}>
-        <Stack gap="xs" style={styles.text}>
-          <Text>{turn.text}</Text>
-          {isTranslated && (
-            <Text variant="secondary" color="mutedText">
-              {turn.zh}
-            </Text>
-          )}
-        </Stack>
-        <Stack gap="none">
-          <PlayIconButton clip={{ text: turn.text, audioKey: null }} />
-          {turn.zh && (
-            <IconButton
-              variant="plain"
-              icon="language"
-              color={isTranslated ? 'accent' : 'mutedText'}
-              label={strings.translate}
-              aria-expanded={isTranslated}
-              onPress={() => setIsTranslated(!isTranslated)}
-            />
-          )}
-        </Stack>
+        {zh ? <TranslatableLine text={text} zh={zh} /> : <Text style={styles.text}>{text}</Text>}
+        <PlayIconButton clip={{ text, audioKey: null }} />
       </Row>
     </Row>
   );

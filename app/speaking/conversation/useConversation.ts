@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { speakingSessionSchema, type Turn } from '@/domain/speaking/session';
@@ -23,13 +23,16 @@ export function useConversation(sessionId: string, openingTurn: Turn) {
   useStudyTimer();
   useAutoplay({ text: tutorText, audioKey: null });
 
-  useEffect(() => {
-    if (turns.length === 1) return;
-    // The new turns have no size until the next frame.
-    const frameId = requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
-    return () => cancelAnimationFrame(frameId);
+  const showLatestTurn = useCallback(() => {
+    if (turns.length > 1) scrollRef.current?.scrollToEnd();
   }, [turns.length]);
 
+  useEffect(() => {
+    // The new turns have no size until the next frame.
+    const frameId = requestAnimationFrame(showLatestTurn);
+    return () => cancelAnimationFrame(frameId);
+  }, [showLatestTurn]);
+
   const openSummary = () => navigation.dispatch(StackActions.replace('SpeakingSession', { sessionId }));
-  return { session, turns, scrollRef, openSummary };
+  return { session, turns, scrollRef, showLatestTurn, openSummary };
 }

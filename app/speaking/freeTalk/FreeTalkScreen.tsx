@@ -20,7 +20,7 @@ type FreeTalkParams = { topicId: string; sessionId: string };
 
 function FreeTalk({ topic, sessionId }: { topic: Topic; sessionId: string }) {
   const strings = useDictionary(speakingDictionary);
-  const { session, turns, scrollRef, openSummary } = useConversation(
+  const { session, turns, scrollRef, showLatestTurn, openSummary } = useConversation(
     sessionId,
     createTutorTurn(topic.opening),
   );
@@ -31,7 +31,11 @@ function FreeTalk({ topic, sessionId }: { topic: Topic; sessionId: string }) {
       width="narrow"
       scrollRef={scrollRef}
       headerTrailing={!session?.isFinished && <TalkTimer session={session} />}
-      footer={<TalkControls topicId={topic.id} sessionId={sessionId} session={session} onEnd={openSummary} />}
+      footer={
+        <Stack gap="sm" onLayout={showLatestTurn}>
+          <TalkControls topicId={topic.id} sessionId={sessionId} session={session} onEnd={openSummary} />
+        </Stack>
+      }
     >
       <Stack gap="sm" align="center" style={{ paddingVertical: spacing.md }}>
         <Illustration name={topic.picture} size={72} />

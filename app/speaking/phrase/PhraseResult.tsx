@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { FadeIn, ProgressBar, Row, Stack, Text } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
+import { spacing } from '@/constants/layout';
 import type { Assessment } from '@/domain/speaking/assessment';
 import { listLearnerTurns, type SpeakingSession } from '@/domain/speaking/session';
 import { findWeakestWordIndex } from '@/domain/speaking/wordFeedback';
@@ -50,7 +51,7 @@ export function PhraseResult({ session, phrase }: { session: SpeakingSession; ph
   return (
     <FadeIn>
       <Stack>
-        <Row justify="center" gap="xl">
+        <Row justify="center" gap="xl" style={{ paddingVertical: spacing.xs }}>
           <ScoreRing score={assessment.score} />
           {!isWord && <CriteriaBars assessment={assessment} />}
         </Row>

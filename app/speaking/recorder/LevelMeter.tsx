@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Row, Text } from '@/components/ui';
 import { radii } from '@/constants/layout';
+import { MAX_RECORDING_SEC } from '@/domain/speaking/recordingLimits';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { formatClock } from '@/hooks/useFormatters';
 
@@ -13,11 +14,10 @@ const MAX_BAR_HEIGHT = 32;
 interface LevelMeterProps {
   levels: number[];
   durationSec: number;
-  maxDurationSec: number;
 }
 
 /** The recent loudness and the elapsed time. The screen stays on while it shows. */
-export function LevelMeter({ levels, durationSec, maxDurationSec }: LevelMeterProps) {
+export function LevelMeter({ levels, durationSec }: LevelMeterProps) {
   const styles = useStyles();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const recentLevels = Array.from({ length: BAR_COUNT }, (_, index) => levels.at(index - BAR_COUNT) ?? 0);
@@ -30,7 +30,7 @@ export function LevelMeter({ levels, durationSec, maxDurationSec }: LevelMeterPr
         ))}
       </View>
       <Text role="timer" variant="secondary" font="bold" color="mutedText">
-        {`${formatClock(durationSec)} / ${formatClock(maxDurationSec)}`}
+        {`${formatClock(durationSec)} / ${formatClock(MAX_RECORDING_SEC)}`}
       </Text>
     </Row>
   );

@@ -3,7 +3,6 @@ import { use, useEffect, type ReactNode } from 'react';
 import { useCanRequestTutor } from '@/components/tutor/TutorNotice';
 import { Notice, Row, Stack, Text } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
-import { MAX_RECORDING_SEC } from '@/domain/speaking/recordingLimits';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useHaptics } from '@/hooks/useHaptics';
 
@@ -52,7 +51,7 @@ export function RecordBar(props: RecordBarProps) {
   function toggleRecording(): void {
     playSelection();
     if (isRecording) stop();
-    else void start({ maxDurationSec: MAX_RECORDING_SEC, onRecorded, onDenied });
+    else void start({ onRecorded, onDenied });
   }
 
   function getHint(): string {
@@ -66,7 +65,7 @@ export function RecordBar(props: RecordBarProps) {
       {isIdle && problem && <Notice tone="error" message={strings.recorderProblems[problem]} />}
       {isIdle && !problem && <SubmissionNotice submission={submission} isUnitHeld={isUnitHeld} />}
       {isRecording ? (
-        <LevelMeter levels={levels} durationSec={durationSec} maxDurationSec={MAX_RECORDING_SEC} />
+        <LevelMeter levels={levels} durationSec={durationSec} />
       ) : (
         canRequest && (
           <Text variant="secondary" color="mutedText" align="center">

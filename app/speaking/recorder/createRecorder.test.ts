@@ -10,7 +10,7 @@ async function startRecorder(sampleRate = 16_000) {
   const start = jest.fn<Promise<void>, Parameters<Microphone['start']>>();
   const onRecorded = jest.fn();
   const recorder = createRecorder({ start });
-  await recorder.getState().start({ maxDurationSec: 60, onRecorded, onDenied: jest.fn() });
+  await recorder.getState().start({ onRecorded, onDenied: jest.fn() });
   const [onBuffer, signal] = start.mock.calls[0]!;
 
   return {
@@ -71,6 +71,6 @@ test('a stream that stops delivering, as in a call, is an interruption', async (
 test('a microphone that another app holds is reported as unavailable', async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const recorder = createRecorder({ start: () => Promise.reject(new Error('The microphone is in use.')) });
-  await recorder.getState().start({ maxDurationSec: 60, onRecorded: jest.fn(), onDenied: jest.fn() });
+  await recorder.getState().start({ onRecorded: jest.fn(), onDenied: jest.fn() });
   expect(recorder.getState()).toMatchObject({ phase: 'idle', problem: 'unavailable' });
 });

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { getErrorCode } from '@/domain/AppError';
-import { MIN_RECORDING_SEC } from '@/domain/speaking/recordingLimits';
+import { MAX_RECORDING_SEC, MIN_RECORDING_SEC } from '@/domain/speaking/recordingLimits';
 import { logError } from '@/services/logError';
 
 import { encodeRecording } from './encodeRecording';
@@ -12,7 +12,6 @@ const BUFFER_TIMEOUT_MS = 3000;
 const SILENCE_DECIBELS = -55;
 
 interface RecordingOptions {
-  maxDurationSec: number;
   onRecorded(audioBase64: string): void;
   onDenied(): void;
 }
@@ -52,7 +51,7 @@ export function createRecorder(microphone: Microphone) {
       bufferTimer = setTimeout(get().interrupt, BUFFER_TIMEOUT_MS);
     }
 
-    async function start({ maxDurationSec, onRecorded, onDenied }: RecordingOptions): Promise<void> {
+    async function start({ onRecorded, onDenied }: RecordingOptions): Promise<void> {
       if (get().phase !== 'idle') return;
       controller = new AbortController();
       isStopRequested = false;
@@ -66,7 +65,7 @@ export function createRecorder(microphone: Microphone) {
         const durationSec = get().durationSec + samples.length / sampleRate;
         set({ durationSec, levels: [...get().levels, measureLevel(samples)] });
         restartBufferTimer();
-        if (durationSec < MIN_RECORDING_SEC || (!isStopRequested && durationSec < maxDurationSec)) return;
+        if (durationSec < MIN_RECORDING_SEC || (!isStopRequested && durationSec < MAX_RECORDING_SEC)) return;
         releaseMicrophone(null);
         onRecorded(encodeRecording(chunks, sampleRate));
       }

@@ -16,7 +16,7 @@ export function useSubmission() {
   const { addCards } = useReviewCards();
   const { playSuccess, playError } = useHaptics();
 
-  const { mutate, reset, variables, data, error, isPending } = useMutation({
+  const { mutate, variables, data, error, isPending } = useMutation({
     mutationFn: (sendRequest: () => Promise<RecordingResult>) => sendRequest(),
     onSuccess(result) {
       if (result.status === 'rejected') return playError();
@@ -30,7 +30,6 @@ export function useSubmission() {
 
   return {
     submit: mutate,
-    reset,
     retry: isRetryable ? () => mutate(variables) : null,
     isPending,
     error,

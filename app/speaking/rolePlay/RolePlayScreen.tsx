@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 
 import { RecordGate } from '@/components/tutor/RecordGate';
-import { Button, Notice, ProgressBar, Screen } from '@/components/ui';
+import { Button, Notice, ProgressBar, Screen, Stack } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { createStepTurn, findStep, getReplyCountRange } from '@/domain/speaking/rolePlay';
 import { listLearnerTurns } from '@/domain/speaking/session';
@@ -33,7 +33,10 @@ function RolePlay({ scenario, firstStep, sessionId }: RolePlayProps) {
   const strings = useDictionary(speakingDictionary);
   const { functions } = useServices();
   const submission = useSubmission();
-  const { session, turns, scrollRef, openSummary } = useConversation(sessionId, createStepTurn(firstStep));
+  const { session, turns, scrollRef, showLatestTurn, openSummary } = useConversation(
+    sessionId,
+    createStepTurn(firstStep),
+  );
   const goal = useLanguage() === 'en' ? scenario.goal : scenario.goalZh;
   const step = session?.isFinished ? undefined : findStep(scenario.steps, session?.stepName ?? null);
   const replyCount = listLearnerTurns(turns).length;
@@ -63,7 +66,7 @@ function RolePlay({ scenario, firstStep, sessionId }: RolePlayProps) {
       toolbar={
         <ProgressBar value={replyCount / (replyCount + remainingCount)} label={strings.replyProgress} />
       }
-      footer={footer}
+      footer={<Stack onLayout={showLatestTurn}>{footer}</Stack>}
     >
       <Notice icon="flag" message={strings.goal(goal)} />
       <TurnList turns={turns} picture={scenario.picture} />

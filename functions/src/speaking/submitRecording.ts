@@ -77,8 +77,13 @@ export async function submitRecording(
   }
   if (!previousSession && !hasQuota)
     throw new AppError('quotaExceeded', `User ${uid} has no unit left today.`);
-  if (previousSession && (previousSession.isFinished || previousSession.sourceId !== sourceId)) {
-    throw new AppError('conflict', `Session "${sessionId}" is finished or is not of sourceId "${sourceId}".`);
+  const isContinuable = (session: SpeakingSession) =>
+    !session.isFinished && session.mode === mode && session.sourceId === sourceId;
+  if (previousSession && !isContinuable(previousSession)) {
+    throw new AppError(
+      'conflict',
+      `Session "${sessionId}" is finished, or is not "${mode}" of "${sourceId}".`,
+    );
   }
 
   const audioBytes = Buffer.from(audioBase64, 'base64');
