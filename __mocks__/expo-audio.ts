@@ -94,11 +94,21 @@ export const requestRecordingPermissionsAsync = jest.fn(() => {
   return getRecordingPermissionsAsync();
 });
 
+let silenceTimer: ReturnType<typeof setInterval> | undefined;
+
+/** A real stream never pauses, so without this a slow test would look like an interruption. */
+function emitSilence(): void {
+  const buffer = { data: new Float32Array(1).buffer, sampleRate: 16_000, channels: 1, timestamp: 0 };
+  fakeMicrophone.listeners.forEach((listener) => listener(buffer));
+}
+
 const stream = {
   async start() {
     fakeMicrophone.isStreaming = true;
+    silenceTimer = setInterval(emitSilence, 1000);
   },
   stop() {
+    clearInterval(silenceTimer);
     fakeMicrophone.isStreaming = false;
   },
   addListener(_eventName: string, listener: (buffer: AudioStreamBuffer) => void) {
