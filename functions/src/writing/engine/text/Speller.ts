@@ -1,29 +1,23 @@
 import type { LanguageModel } from '../model/LanguageModel';
 import type { Lexicon } from '../model/Lexicon';
 import type { Dictionary } from '../model/loadDictionary';
+import { EXTRA_WORDS } from './extraWords';
 import { capitalize, isCapitalized } from './letterCase';
 import { computeSpellingCost } from './spellingCost';
 import { tokenize, type Lexeme } from './tokenize';
 import { createWordSet } from './wordClasses';
 
-/** Current and Taiwanese words, and informal ones, that the dictionary lacks. */
-const EXTRA_WORDS = createWordSet(`
-  covid coronavirus lockdown lockdowns ebook ebooks videogame videogames youtube youtuber youtubers vlog
-  vlogger influencer influencers instagram facebook tiktok netflix google wifi online offline anime animes
-  manga boba oolong tofu mochi ramen udon miso matcha hotpot bento taro longan lychee mahjong erhu pinyin
-  zhuyin hakka cosplay esports livestream livestreaming unfriend teamwork afterschool healthcare
-  lol haha hahaha hehe hmm hmmm umm yeah yep yup nope gonna wanna gotta kinda ok okay tv pc app apps
-  fairytale gamer gamers zumba karaoke learnt leant spelt dreamt de ai etc km kg cm pm vs`);
 const CONTRACTIONS = createWordSet(
   `don't doesn't didn't isn't aren't wasn't weren't haven't hasn't couldn't wouldn't shouldn't you're they're`,
 );
 const MIN_CANDIDATE_COUNT = 3;
 const MAX_WORD_LENGTH = 20;
 const MAX_NEIGHBOR_COST = 1.05;
+const SUFFIX_CHANGE_COST = 0.5;
 const SPLIT_COST = 1.1;
 const MIN_SPLIT_COUNT = 5;
 /** Log probability per unit of spelling cost. */
-const COST_WEIGHT = 6;
+const COST_WEIGHT = 7.5;
 
 interface Candidate {
   word: string;
@@ -115,7 +109,7 @@ export class Speller {
   /** The further a candidate is from what was typed, the more common it has to be. */
   private isPlausible({ word, cost }: Candidate, mayBeName: boolean): boolean {
     if (CONTRACTIONS.has(word)) return cost <= MAX_NEIGHBOR_COST + 0.3;
-    if (word.includes(' ')) return !mayBeName || word.length > 6;
+    if (word.includes(' ')) return !mayBeName || /^(a|in|of|at|for) /.test(word);
     const count = this.lexicon.getCount(word);
     if (this.lexicon.getTagShare(word, 'PROPN') > 0.7) return cost <= 1.1 && count >= 80 && word.length >= 6;
     return count >= (mayBeName ? 40 : MIN_CANDIDATE_COUNT) * Math.max(1, cost) ** 3;
@@ -124,6 +118,7 @@ export class Speller {
   private listCandidates(misspelling: string, maxCost: number): Candidate[] {
     const letterMask = createLetterMask(misspelling);
     const ending = misspelling.slice(-2);
+    const suffix = /(?<=.{4})(d|s|ing|ly)$/.exec(misspelling)?.[0];
     const candidates: Candidate[] = [];
     for (const words of this.wordsByLength.slice(
       Math.max(1, misspelling.length - 2),
@@ -137,7 +132,9 @@ export class Speller {
           word[1] === misspelling[1] ||
           word.endsWith(ending);
         if (!sharesAnEnd) continue;
-        candidates.push({ word, cost: computeSpellingCost(misspelling, word, maxCost) });
+        // A writer who typed an ending such as -ed meant a word with that ending.
+        const suffixCost = suffix && !word.endsWith(suffix) ? SUFFIX_CHANGE_COST : 0;
+        candidates.push({ word, cost: computeSpellingCost(misspelling, word, maxCost) + suffixCost });
       }
     }
     for (const word of CONTRACTIONS) {

@@ -25,6 +25,7 @@ import {
 
 const CLAUSE_OPENERS = createWordSet('but so because when while if although');
 const MIN_VERB_SHARE = 0.02;
+const MIN_NAME_SHARE = 0.15;
 const MIN_TAG_SHARE = 0.01;
 const MIN_RELIABLE_COUNT = 100;
 
@@ -88,10 +89,11 @@ function findForcedTag(token: Token, lexicon: Lexicon): Tag | null {
     lexicon.getTagShare(word, 'ADJ') > 0.7
   )
     return 'ADJ';
+  // The capital of a first word is no sign of a name.
+  const isFirstWordName = tag === 'PROPN' && token.index === 0 && !hasTag(next, 'PROPN');
+  const minShare = isFirstWordName ? MIN_NAME_SHARE : hasTag(token, 'ADJ', 'ADV', 'NOUN') ? MIN_TAG_SHARE : 0;
   const isImplausible =
-    hasTag(token, 'ADJ', 'ADV', 'NOUN') &&
-    lexicon.getCount(word) >= MIN_RELIABLE_COUNT &&
-    lexicon.getTagShare(word, tag) < MIN_TAG_SHARE;
+    lexicon.getCount(word) >= MIN_RELIABLE_COUNT && lexicon.getTagShare(word, tag) < minShare;
   return isImplausible ? (greatest(TAGS, (candidate) => lexicon.getTagCount(word, candidate)) ?? null) : null;
 }
 
@@ -115,7 +117,9 @@ function findHiddenVerb(clause: Token[], lexicon: Lexicon): Token | undefined {
     const subject = findSubject(before);
     const isSpecific =
       subject !== null && (hasTag(subject.start, 'PROPN', 'PRON', 'DET') || isWord(subject.start, 'last'));
-    return isSpecific && !isLemmaIn(before, TIME_NOUNS) && !isWord(token.next, 'of', 'and', 'or');
+    return (
+      isSpecific && !isLemmaIn(before, TIME_NOUNS) && !isWord(token.next, 'of', 'and', 'or', 'more', 'not')
+    );
   });
   return greatest(candidates, ({ word }) => lexicon.getTagShare(word, 'VERB'));
 }

@@ -30,6 +30,31 @@ function shareTime(first: Predicate, second: Predicate): boolean {
   return listTimes(first).some((time) => listTimes(second).includes(time));
 }
 
+/** A simple tense where every reference needs the continuous, the perfect or "would". */
+function lacksAspect(
+  sourceZh: string,
+  predicate: Predicate,
+  counterparts: Predicate[],
+  { tokens }: Translation,
+): boolean {
+  const { verb, mainVerb, tense } = predicate;
+  if (isWord(verb, 'will'))
+    return /如果|要是|假如/.test(sourceZh) && counterparts.every((other) => isWord(other.verb, 'would'));
+  if (tense !== 'present' || isPerfect(predicate)) return false;
+  if (
+    counterparts.every(isPerfect) &&
+    tokens.some((token) => isWord(token, 'for', 'since', 'already', 'ever', 'never', 'before'))
+  )
+    return true;
+  const isContinuous = (other: Predicate) => hasVerbForm(other.mainVerb, 'gerund');
+  return (
+    /[正在]/.test(sourceZh) &&
+    !isContinuous(predicate) &&
+    !isLemmaIn(mainVerb, STATIVE_VERBS) &&
+    counterparts.every(isContinuous)
+  );
+}
+
 /** The learner's predicates whose time no reference allows. */
 export function findWrongTenses(
   sourceZh: string,
@@ -38,15 +63,16 @@ export function findWrongTenses(
 ): Predicate[] {
   const referencePredicates = references.flatMap(({ predicates }) => predicates);
   return answer.predicates.filter((predicate) => {
+    const counterparts = referencePredicates.filter(
+      ({ mainVerb }) => mainVerb.lemma === predicate.mainVerb.lemma,
+    );
+    if (counterparts.length > 0 && lacksAspect(sourceZh, predicate, counterparts, answer)) return true;
     // Chinese has no tense, so a state with no word for its time can always be read as present.
     const isPresentState =
       predicate.tense === 'present' &&
       predicate.verb.lemma !== 'do' &&
       isLemmaIn(predicate.mainVerb, STATIVE_VERBS);
     if (isPresentState && !CHINESE_TIME_PATTERN.test(sourceZh)) return false;
-    const counterparts = referencePredicates.filter(
-      ({ mainVerb }) => mainVerb.lemma === predicate.mainVerb.lemma,
-    );
     const isPast = (other: Predicate) => listTimes(other).includes('past');
     const isOnlyPast = (other: Predicate) => listTimes(other).length === 1 && isPast(other);
     if (counterparts.length > 0)

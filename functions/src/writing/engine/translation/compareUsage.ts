@@ -2,7 +2,7 @@ import { mean, pairs } from 'd3-array';
 
 import { SENTENCE_BOUNDARY, type LanguageModel } from '../model/LanguageModel';
 import type { Token } from '../text/Token';
-import { hasTag, hasVerbForm } from '../text/tokenQueries';
+import { hasTag } from '../text/tokenQueries';
 import type { Alignment, Difference, Translation } from './alignSentences';
 import { PARALLEL_SIMILARITY, type Comparison, type Mismatch } from './compareMeaning';
 
@@ -19,29 +19,14 @@ function isGrammatical({ removed, added }: Difference): boolean {
       .map(({ verb, noun, word }) => verb?.base ?? noun?.singular ?? word)
       .join(' ');
   const swapsDeterminers = hasTag(removed[0], 'DET') && hasTag(added[0], 'DET');
+  const isEitherPreposition = removed[0]?.word === 'at' && added[0]?.word === 'in';
   return (
-    !swapsDeterminers && removed.length <= 2 && added.length <= 2 && listLemmas(removed) === listLemmas(added)
+    !swapsDeterminers &&
+    !isEitherPreposition &&
+    removed.length <= 2 &&
+    added.length <= 2 &&
+    listLemmas(removed) === listLemmas(added)
   );
-}
-
-/** A bare verb for the reference's past form, where the tense check saw no clause: "What happen?", "I'm exhaust". */
-function lacksPastEnding(
-  { removed: [word, ...otherWords], added }: Difference,
-  { predicates }: Translation,
-): boolean {
-  const [referenceWord] = added;
-  if (
-    !word?.verb ||
-    !referenceWord ||
-    otherWords.length > 0 ||
-    added.length > 1 ||
-    !hasVerbForm(word, 'base')
-  )
-    return false;
-  const isInClause = predicates.some(
-    ({ mainVerb }) => mainVerb === word && mainVerb.previous?.lemma !== 'be',
-  );
-  return !isInClause && [word.verb.past, word.verb.participle].includes(referenceWord.word);
 }
 
 function isAttested(
@@ -86,7 +71,6 @@ export function findUsageMismatches(
   const words = [...listWords(answer.tokens), '.'];
   return differences
     .filter((difference) => {
-      if (lacksPastEnding(difference, answer)) return true;
       if (!isGrammatical(difference) || isAttested(difference, references, languageModel)) return false;
       const start = difference.before ? answer.tokens.indexOf(difference.before) + 1 : 0;
       const score = (tokens: Token[]) =>

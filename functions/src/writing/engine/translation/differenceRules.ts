@@ -72,6 +72,25 @@ export const DIFFERENCE_RULES = {
     '配合其他修改調整句型',
     'The sentence changes here to fit the other corrections',
   ),
+  agreement: defineRule(
+    'translation-agreement',
+    'agreement',
+    '動詞要和主詞的人稱、單複數一致',
+    'The verb must agree with its subject',
+  ),
+  verbForm: defineRule(
+    'translation-verb-form',
+    'verbForm',
+    '動詞的形式不對',
+    'The verb needs another form here',
+  ),
+  plural: defineRule('translation-plural', 'nounNumber', '這個名詞要用複數', 'This noun needs to be plural'),
+  article: defineRule(
+    'translation-article',
+    'article',
+    '單數的可數名詞前面要加冠詞',
+    'A singular countable noun needs an article',
+  ),
   usage: defineRule(
     'translation-usage',
     'wordChoice',

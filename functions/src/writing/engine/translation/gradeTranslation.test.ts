@@ -66,6 +66,26 @@ describe('the right meaning in faulty English', () => {
   });
 });
 
+describe('a form that no reference has', () => {
+  it.each([
+    ['這家店十點開門。', 'This store opens at ten.', 'This store open at ten.'],
+    ['現在正在下雨。', 'It is raining now.', 'It rains now.'],
+    ['我學英文五年了。', 'I have studied English for five years.', 'I study English for five years.'],
+    [
+      '他畢生致力於幫助窮人。',
+      'He devoted his life to helping the poor.',
+      'He devoted his life to help the poor.',
+    ],
+    ['桌上有三顆蘋果。', 'There are three apples on the table.', 'There are three apple on the table.'],
+    ['如果我是你，我會接受。', 'If I were you, I would accept it.', 'If I am you, I will accept it.'],
+  ])('is corrected for %s', (sourceZh, reference, userEn) => {
+    const { verdict, correctedEn } = grade({ sourceZh, references: [reference] }, userEn);
+
+    expect(correctedEn).toBe(reference);
+    expect(verdict).not.toBe('correct');
+  });
+});
+
 it('rejects an unrelated sentence and corrects it to a reference', () => {
   const { verdict, correctedEn } = grade(KEY, 'The weather is lovely today.');
 

@@ -4,14 +4,16 @@ import { AppError } from '@/domain/AppError';
 import type { TranslationGrade } from '@/domain/writing/translationGrade';
 import { applyFixes, type WritingError } from '@/domain/writing/writingError';
 
-import { createWritingError, removeOverlaps } from '../grammar/createWritingError';
+import { createWritingError } from '../grammar/createWritingError';
 import { findErrors } from '../grammar/findErrors';
 import type { EnglishModel } from '../model/loadEnglishModel';
 import { analyzeText } from '../text/analyzeText';
 import { alignSentences, createTranslation, type Alignment } from './alignSentences';
+import { findFormMismatches } from './compareForms';
 import { computeCoverage, findMeaningMismatches, PARALLEL_SIMILARITY, type Mismatch } from './compareMeaning';
 import { findUsageMismatches } from './compareUsage';
 import { createDifferenceFinding, DIFFERENCE_RULES } from './differenceRules';
+import { mergeErrors } from './mergeErrors';
 import type { SourceGlossary } from './SourceGlossary';
 import { WordMatcher } from './WordMatcher';
 
@@ -72,18 +74,12 @@ export function gradeTranslation(
 
   const meaningMismatches = findMeaningMismatches(comparison, alignment);
   const meaningErrors = createMismatchErrors(userEn, completeMismatches(meaningMismatches, alignment));
+  const formErrors = createMismatchErrors(userEn, findFormMismatches(comparison, model));
   const usageErrors = createMismatchErrors(
     userEn,
     findUsageMismatches(comparison, alignment, model.languageModel),
   );
-  // Where a rule makes the same correction as the reference, the rule's reason is the more helpful one.
-  const explainedErrors = meaningErrors.map(
-    (error) =>
-      grammarErrors.find(
-        (grammarError) => applyFixes(userEn, [grammarError]) === applyFixes(userEn, [error]),
-      ) ?? error,
-  );
-  const errors = removeOverlaps([...explainedErrors, ...grammarErrors, ...usageErrors]);
+  const errors = mergeErrors(userEn, { meaningErrors, formErrors, grammarErrors, usageErrors });
 
   const hasLanguageError = errors.some(({ category }) => category !== 'punctuation');
   return {

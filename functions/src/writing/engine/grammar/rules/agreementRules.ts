@@ -1,10 +1,12 @@
 import type { Predicate } from '../../text/findPredicates';
 import { conjugatePast, conjugatePresent } from '../../text/inflection';
-import { hasVerbForm, isWord, joinTokens } from '../../text/tokenQueries';
+import { hasVerbForm, isWord, joinTokens, startsWithDeterminer } from '../../text/tokenQueries';
 import { checkPhrases } from '../checkPhrases';
 import { selectMostFluent } from '../fluency';
 import { checkEachPredicate, replaceToken, type Rule } from '../Rule';
 
+/** A large loss of fluency means that a noun was tagged as the verb. */
+const MIN_FLUENCY_GAIN = -4;
 const MAX_COORDINATION_DISTANCE = 6;
 
 /** "If I were" and "I suggest that he go" are correct. */
@@ -21,6 +23,7 @@ function isSubjunctive({ verb, start }: Predicate, words: string[]): boolean {
 }
 
 function getAgreeingForm({ verb, subject, tense }: Predicate): string | null {
+  if (verb.lemma === 'need' && isWord(verb.next, 'not')) return null;
   if (!verb.verb || !subject || subject.number === 'unknown' || subject.head.index > verb.index) return null;
   if (tense === 'present') return conjugatePresent(verb.verb, subject.number);
   return isWord(verb, 'was', 'were') ? conjugatePast(verb.verb, subject.number) : null;
@@ -63,12 +66,10 @@ const subjectVerbAgreement: Rule = {
         ? subject.head.previous
         : subject.head;
     const cue = joinTokens(head.index < subject.start.index ? head : subject.start, head);
-    return selectMostFluent(
-      [replaceToken(verb, form, cue)],
-      sentence,
-      model,
-      subject.head.tag === 'PRON' || /^(be|have|do)$/.test(verb.lemma) ? -Infinity : -3,
-    );
+    const finding = replaceToken(verb, form, cue);
+    const isOnlyVerb = sentence.predicates.length === 1 && startsWithDeterminer(subject.start);
+    const isCertain = subject.head.tag === 'PRON' || isOnlyVerb || /^(be|have|do)$/.test(verb.lemma);
+    return isCertain ? finding : selectMostFluent([finding], sentence, model, MIN_FLUENCY_GAIN);
   }),
 };
 
@@ -124,6 +125,8 @@ const singularSubject: Rule = {
     ['^ the number of ADJ? @plural [are]', 'is'],
     ['^|and|because that ADV? [make|mean|help|give|sound|show|seem] !$', '$1:thirdPerson'],
     [', which [make|mean] me|it|us|that|them|you', '$1:thirdPerson'],
+    ['VERB|is what [make|matter|happen] me|you|us|them|to|most', '$1:thirdPerson'],
+    ['^ what [happen|matter] if|when|is', '$1:thirdPerson'],
   ]),
 };
 

@@ -88,7 +88,7 @@ const missingThe: Rule = {
     ],
     ['@finiteBe [] most ADJ @singular', 'the'],
     ['one of [] most|best|biggest|largest|greatest|worst ADJ|NOUN', 'the'],
-    ['in|to|from|visit|visited [] united states|kingdom', 'the'],
+    ['in|to|from|visit|visited [] united states|kingdom !NOUN', 'the'],
     ['in|from [] usa|uk|u.s.|philippines|netherlands !NOUN', 'the'],
     ['on|use|using|surf|surfing|from|through [] internet !NOUN', 'the'],
     ['^ [] internet VERB|AUX', 'the'],
@@ -199,7 +199,10 @@ function isBareCountNoun(head: Token, { lexicon }: EnglishModel): boolean {
     return false;
   const { next } = head;
   const continuesPhrase =
-    (isNoun(next) || hasVerbForm(next, 'gerund') || lexicon.getTagShare(next?.word ?? '', 'NOUN') > 0.5) &&
+    (isNoun(next) ||
+      next?.noun?.isPlural === true ||
+      hasVerbForm(next, 'gerund') ||
+      lexicon.getTagShare(next?.word ?? '', 'NOUN') > 0.5) &&
     !isLemmaIn(next, TIME_NOUNS) &&
     !isWord(next, 'everyday');
   if (
@@ -257,6 +260,7 @@ const bareCountNoun: Rule = {
       return null;
     const followsVerb =
       isVerb(governor) &&
+      !(governor.tag === 'AUX' && head.verb && !/^(be|have)$/.test(governor.lemma)) &&
       !(/(ing|ed)$/.test(governor.word) && hasTag(governor.previous, 'DET', 'ADJ', 'ADP'));
     const followsPreposition =
       governor.tag === 'ADP' && !isWord(governor, 'of', 'by', 'per', 'as', 'from', 'after');

@@ -16,7 +16,8 @@ const baseAfterAuxiliary: Rule = {
     en: `Use the base form after “${cue}”: “${fix}”, not “${original}”.`,
   }),
   find: checkPhrases([
-    [`@modal&AUX&!@clitic not? ADV? [${INFLECTED}&!is|was|are]`, '$1:base|be $1'],
+    ['@modal&AUX&!@clitic not? ADV? [VERB&@participle&!@base] $|by|in|to|for|at', '$1:base|be $1'],
+    [`@modal&AUX&!@clitic not? ADV? [${INFLECTED}&!is|was|are]`, '$1:base'],
     ['PRON|NOUN will|would|must|should|may|might not? [is|are|am]', 'be'],
     [`~do not ADV? [${INFLECTED}&!@finiteBe]`, '$1:base'],
     [
@@ -31,6 +32,7 @@ const baseAfterAuxiliary: Rule = {
     ],
     ['had better not? [to] @base', ''],
     ["let 's [VERB&@gerund|@past&!@base]", '$1:base'],
+    ['^|@questionWord does|did DET|@possessive? NOUN|PROPN [has|had|makes|helps|means|needs]', '$1:base'],
   ]),
 };
 
@@ -48,6 +50,7 @@ const participleAfterHave: Rule = {
       '$1:participle',
     ],
     ['have|has|had not [VERB|AUX&@base&!@participle]', '$1:participle'],
+    ['would|could|should|must|might not? have [VERB|AUX&@base&!@participle] DET|PRON|ADP', '$1:participle'],
     [
       '@subject|NOUN|@modal have|has|had [VERB|AUX&@base&!@participle|work|help|love|time|hope|practice|experience|stress|control]',
       '$1:participle|to $1',
@@ -155,6 +158,10 @@ const participleAfterBe: Rule = {
     ['~get [use] to', 'used'],
     [
       '~get [marry|confuse|tire|bore|excite|scare|stress|distract|involve|frustrate|injure] !NOUN',
+      '$1:participle',
+    ],
+    [
+      '~feel|~get ADV|so? [motivate|bully|depress|relax|overwhelm|isolate|infect|vaccinate|disappoint|annoy] $|and|in|by|when|because|with',
       '$1:participle',
     ],
   ]),

@@ -151,6 +151,9 @@ const findClausesWithoutSubject = checkPhrases([
     'it',
   ],
   ['@edge [] is not? ADV|very|so? ADJ to|for|that|because', 'it'],
+  ['because|if|when [] is about|for|like|in|on|time', 'it'],
+  ['^ yes|no|sometimes|now|so|maybe|well ,? [] is|was not? ADV|very|so|too? ADJ|a|an', 'it'],
+  ['^ but|so [] is|was not? ADV|very|so|too? ADJ .|to|for|that|because', 'it'],
 ]);
 
 const doubleVerb: Rule = {

@@ -1,4 +1,4 @@
-import { findPhraseHead, hasTag, isWord, isWordIn, joinTokens } from '../../text/tokenQueries';
+import { findPhraseHead, hasTag, isBoundary, isWord, isWordIn, joinTokens } from '../../text/tokenQueries';
 import type { Token } from '../../text/Token';
 import { createWordSet, PLURAL_NUMBERS, UNCOUNTABLE_NOUNS } from '../../text/wordClasses';
 import { checkPhrases } from '../checkPhrases';
@@ -33,15 +33,17 @@ const pluralAfterQuantifier: Rule = {
       head?.tag !== 'NOUN' ||
       !head.noun ||
       head.noun.isPlural ||
-      isWord(head.next, '-', 'and', 'or') ||
+      isWord(head.next, '-') ||
+      (isWord(head.next, 'and', 'or') && hasTag(head.next?.next?.next, 'NOUN')) ||
       (hasTag(head.next, 'NUM', 'ADJ') && head.next?.next?.tag === 'NOUN')
     )
       return null;
     if (isWordIn(head, UNCOUNTABLE_NOUNS) || isWordIn(head, MEASURE_NOUNS)) return null;
     if (sentence.tokens.slice(quantifier.index, head.index).some(({ noun }) => noun?.isPlural)) return null;
     const finding = replaceToken(head, head.noun.plural, joinTokens(quantifier, quantifier));
-    return model.lexicon.getCount(head.noun.plural) >= 5
-      ? selectMostFluent([finding], sentence, model, 0)
+    const endsPhrase = isBoundary(head.next) || hasTag(head.next, 'ADP', 'AUX');
+    return model.lexicon.getCount(head.noun.plural) >= 3
+      ? selectMostFluent([finding], sentence, model, endsPhrase ? -4 : 0)
       : null;
   }),
 };
@@ -72,7 +74,12 @@ const findPluralPhrases = checkPhrases([
   ],
   [`all kinds|sorts|types of [@singular] ${ENDS_PHRASE}`, '$1:plural', 1],
   [
-    `VERB|AUX|ADP|^|CCONJ|SCONJ some|other|different|most|both|all|more ADJ? [@singular&!@time|way|kind|sort|point|reason|family] ${ENDS_PHRASE}`,
+    `VERB|AUX|ADP|^|CCONJ|SCONJ some|other|different|both|all ADJ? [@singular&!@time|way|kind|sort|point|reason|family] ${ENDS_PHRASE}`,
+    '$1:plural',
+    2,
+  ],
+  [
+    `VERB|AUX|ADP|^|CCONJ|SCONJ most|more [@singular&!@time|way|kind|sort|point|reason|family] ${ENDS_PHRASE}`,
     '$1:plural',
     2,
   ],
@@ -115,6 +122,22 @@ const demonstrativeNumber: Rule = {
     ['^ [this] are', 'these'],
     ['[this] NOUN @plural&!sports .|,|!', 'these', 1],
     ['this|that [kinds|types] of @singular', '$1:singular'],
+  ]),
+};
+
+const apostrophePlural: Rule = {
+  id: 'apostrophe-plural',
+  category: 'nounNumber',
+  explain: ({ original, fix }) => ({
+    'zh-TW': `複數不加撇號，所有格才加：「${original}」應改為「${fix}」。`,
+    en: `A possessive has an apostrophe and a plural has none: “${fix}”, not “${original}”.`,
+  }),
+  find: checkPhrases([
+    [
+      "many|two|three|several|few|these|those|are ADJ|other? [@singular 's] $|ADP|AUX|and|that|who",
+      '$1:plural',
+    ],
+    ['[peoples] lives|opinions|minds|feelings|ideas|advice|life', "people's"],
   ]),
 };
 
@@ -164,11 +187,13 @@ const pluralModifier: Rule = {
     ['NUM [hundreds|thousands|millions] NOUN', '$1:singular'],
     ['a|an NUM -? [years] -? old NOUN', 'year'],
     ['many|the|some|all|of|young|other|most [peoples] !of|NOUN', 'people', -1],
+    ['@possessive|some|many [favorites|extras] @plural', '$1:singular'],
   ]),
 };
 
 export const NOUN_NUMBER_RULES = [
   muchOrMany,
+  apostrophePlural,
   pluralModifier,
   demonstrativeNumber,
   pluralAfterQuantifier,

@@ -56,6 +56,10 @@ describeRules([...ARTICLE_RULES, ...NOUN_NUMBER_RULES, UNCOUNTABLE_PLURAL_RULE],
     fires: ['We have too [many>much] homework.'],
     silent: ['We have many homework assignments.'],
   },
+  'apostrophe-plural': {
+    fires: ["I have many [friend's>friends]."],
+    silent: ["I borrowed my friend's bike."],
+  },
   'plural-modifier': {
     fires: ['I like helping [others>other] people.'],
     silent: ['I like helping others.'],

@@ -22,7 +22,7 @@ const wrongAuxiliary: Rule = {
     [`we|they|you [do] not very? ${ADJECTIVES} ${ENDS_PREDICATE}`, 'are'],
     [`he|she|it [does] not very? ${ADJECTIVES} ${ENDS_PREDICATE}`, 'is'],
     [`^ [do] you ${ADJECTIVES}`, 'are'],
-    ['i|we|you|they [have not] a|an|any|enough|much NOUN|ADJ', "don't have"],
+    ['i|we|you|they [have not&!@clitic] a|an|any|enough|much NOUN|ADJ', "don't have"],
     ['^ where [are] you come from', 'do'],
     ['^ what [means|mean this|that|it] ?', 'does $2 mean'],
     ['^ what [means|mean this|that|the NOUN] ?', 'does $2 $3 mean'],
@@ -44,6 +44,12 @@ const extraVerb: Rule = {
     ['@nominative [was|were] VERB&@past&!@participle|@base', ''],
 
     ['@subject [@clitic&am|are] have|has|do|did|was DET|not|NOUN|to', ''],
+    ['@subject [@finiteBe] should|must|can to', ''],
+    ['@modal&AUX [do] not VERB|have|be', ''],
+    [
+      '@modal&AUX not? [be] keep|have|make|get|go|become|help|need|want|take|give|feel|know|learn|do DET|NOUN|PRON|ADJ|to|@gerund',
+      '',
+    ],
   ]),
 };
 
@@ -63,8 +69,10 @@ const missingVerb: Rule = {
     ['^|because|but|so i [] at|in home|school|the !AUX|VERB|,* .', 'am'],
     ['^|because|but|so he|she|it [] at|in|from|about the|my|PROPN|home !AUX|VERB|,* .', 'is'],
     ['^|but|and|because that|this [] not a|an|the|good|true|easy', 'is'],
-    ['^|but|and|because that|this [] why @subject', 'is'],
+    ['^|but|and|because that|this [] why|how|what @subject', 'is'],
     ['^ my name|hobby|dream [] PROPN|@gerund !AUX|VERB* .', 'is'],
+    ['^|but|and|because|~think it [] because|like|about @subject|a|the', 'is'],
+    ['^|but|and|because there [] no|a|an NOUN|ADJ !AUX|VERB* .', 'is'],
   ]),
 };
 
@@ -153,6 +161,7 @@ const negationWord: Rule = {
     ['i|we|you|they [no] like|have|want|know', "don't"],
     ['he|she [no] like|have|want|know', "doesn't"],
     ['~try|~decide [do not] @plain', 'not to'],
+    ['@plural|people [no] have|like|want|know|need', "don't"],
   ]),
 };
 

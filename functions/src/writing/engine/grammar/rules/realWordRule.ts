@@ -37,7 +37,9 @@ const MIN_FREQUENCY_RATIO = 100;
 function listAlternatives(token: Token, { lexicon, speller }: EnglishModel): string[] {
   const listed = ALTERNATIVES.get(token.word);
   if (listed) return listed.filter((word) => lexicon.getCount(word) >= MIN_TARGET_COUNT);
-  const count = lexicon.getCount(token.word) - lexicon.getTagCount(token.word, 'PROPN');
+  const count =
+    Math.max(lexicon.getCount(token.word), lexicon.getCount(token.verb?.base ?? '')) -
+    lexicon.getTagCount(token.word, 'PROPN');
   if (
     count > MAX_RARE_WORD_COUNT ||
     token.word.length > MAX_RARE_WORD_LENGTH ||

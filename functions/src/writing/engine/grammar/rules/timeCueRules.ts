@@ -117,7 +117,12 @@ const sinceNeedsPerfect: Rule = {
     );
     if (tense !== 'present' || isPerfect(predicate) || !verb.verb || isMilestone || isWord(verb.next, 'not'))
       return null;
-    if ((verb.lemma === 'be' && isWord(subject?.head, 'it')) || isWord(verb.next, 'since')) return null;
+    if (
+      (verb.lemma === 'be' && isWord(subject?.head, 'it')) ||
+      isWord(verb.next, 'since') ||
+      (verb.lemma === 'have' && hasVerbForm(verb.next, 'base'))
+    )
+      return null;
     const isSingular = subject?.number === 'singular' || hasVerbForm(verb, 'thirdPerson');
     return replaceToken(verb, `${isSingular ? 'has' : 'have'} ${verb.verb.participle}`, cue);
   }),

@@ -9,6 +9,7 @@ describeRules([...AGREEMENT_RULES, ...AUXILIARY_RULES, ...COMPLEMENT_RULES], {
     fires: [
       'My sister [like>likes] spicy food.',
       'The students in my class [is>are] friendly.',
+      'My brother [ride>rides] a bike to school.',
       "He [don't>doesn't] eat meat.",
       'People who [exercises>exercise] live longer.',
     ],

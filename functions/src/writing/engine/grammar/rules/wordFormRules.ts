@@ -157,7 +157,7 @@ const wordClass: Rule = {
       [`@possessive|of|~have [${adjective}] .|!|?|is|ADP`, noun, 3] as const,
     ]),
     ['@modal not? [success] !NOUN|is', 'succeed'],
-    ['~want|~need|~try|able|order|how to [success] !NOUN', 'succeed'],
+    ['~want|~need|~try|able|order|how|going to [success] !NOUN', 'succeed'],
     ['@modal|to not? [choice] DET|PRON|to|what', 'choose'],
     ['@modal|to not? [advice] @object|@possessive', 'advise'],
     ['@modal|to not? [effect] @object|@possessive', 'affect'],
