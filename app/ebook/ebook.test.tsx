@@ -245,7 +245,7 @@ describe('reading options', () => {
   test('expand every translation', async () => {
     await openEbook();
     await pressButton('Reading options');
-    fireEvent(screen.getByRole('switch', { name: 'Show all translations' }), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Show all translations'), 'valueChange', true);
     expect(getPageHtml(PAGE_INDEXES.article)).toContain('<details open>');
   });
 });

@@ -62,6 +62,8 @@ test('ebook: reading', { tag: '@content' }, async ({ page, signIn, language }) =
   await capturePage(page, 'ebook-closing');
 
   await pressButton(page, strings.readingOptions);
+  // The pointer would otherwise rest on a control of the sheet and dim it.
+  await page.mouse.move(0, 0);
   await capture(page, 'ebook-options');
 });
 

@@ -57,7 +57,7 @@ const commandHandlers = {
   },
   setPages({ pageCount, htmlByIndex }) {
     if (pager.children.length !== pageCount) {
-      pager.innerHTML = '<section tabindex="0"></section>'.repeat(pageCount);
+      pager.innerHTML = '<section tabindex="0" inert></section>'.repeat(pageCount);
     }
     for (const [index, html] of Object.entries(htmlByIndex)) {
       if (renderedHtml.get(pager.children[index]) !== html) replacePage(pager.children[index], html);
