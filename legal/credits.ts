@@ -21,6 +21,9 @@ const writing = [
   'ErAConD: Xun Yuan, Derek Pham, Sam Davidson, Zhou Yu (MIT)',
   'Tatoeba contributors (CC BY 2.0 FR)',
   'Mozilla Common Voice sentences (CC0)',
+  'CC-CEDICT: MDBG and contributors (CC BY-SA 4.0)',
+  'SCOWL dictionaries: Kevin Atkinson (MIT, BSD)',
+  'wink-nlp: GRAYPE Systems (MIT)',
 ];
 
 export const credits: LegalDocument = {
