@@ -61,6 +61,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     boxShadow: shadows.card,
+    // On phones a view is no stacking context by default, so the gradient would be drawn behind the background.
+    isolation: 'isolate',
   },
   list: { paddingVertical: 0 },
   gradient: { zIndex: -1, pointerEvents: 'none' },

@@ -21,7 +21,6 @@ export function VideoSurface({ url }: { url: string }) {
 
   return (
     <>
-      {' '}
       <VideoView
         player={player}
         nativeControls={false}
