@@ -36,8 +36,11 @@ export function createAppConfig(rootPath: string): ExpoConfig {
         monochromeImage: getIconPath('monochrome-icon'),
         backgroundColor: '#343F8F',
       },
-      // Libraries declare these, but the app keeps its files in its own directory and draws over no other app.
+      // A restored backup would copy the sign-in token and the deviceId, which must be unique, to another phone.
+      allowBackup: false,
+      // Libraries declare these permissions, and the app uses none of them.
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
@@ -54,7 +57,11 @@ export function createAppConfig(rootPath: string): ExpoConfig {
       'expo-apple-authentication',
       [
         'expo-audio',
-        { microphonePermission: 'Moonread records your voice to score your English pronunciation.' },
+        {
+          microphonePermission: 'Moonread records your voice to score your English pronunciation.',
+          // Only expo-video plays in the background, and it has its own service.
+          enableBackgroundPlayback: false,
+        },
       ],
       ['expo-font', { fonts: FONT_NAMES.map((name) => `${rootPath}/assets/fonts/${name}.ttf`) }],
       ['expo-localization', { supportedLocales: ['zh-TW', 'en'] }],
