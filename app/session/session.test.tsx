@@ -69,3 +69,16 @@ test('an account deleted on another device leaves none of its data on this one',
   await screen.findByRole('button', { name: /Google/ });
   await waitFor(() => expect([...services.keyValueStore.values].join()).not.toContain(TEST_UID));
 });
+
+test('an account deleted while the app was closed leaves none of its data on this device', async () => {
+  const services = await visitHome();
+  services.auth.watchUser.mockImplementation((onChange) => {
+    onChange(null);
+    return () => undefined;
+  });
+
+  await restartApp('/', services);
+
+  await screen.findByRole('button', { name: /Google/ });
+  await waitFor(() => expect([...services.keyValueStore.values].join()).not.toContain(TEST_UID));
+});

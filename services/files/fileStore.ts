@@ -13,13 +13,24 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+/** Returns a temporary file for `localPath`. It is deleted with that file, or when the system purges the cache. */
+function prepareTemporaryFile(localPath: string, fileName: string): File {
+  const directory = new Directory(Paths.cache, localPath);
+  directory.create({ intermediates: true, idempotent: true });
+  return new File(directory, fileName);
+}
+
+function deleteTemporaryFiles(localPath: string): void {
+  deleteIfPresent(new Directory(Paths.cache, localPath));
+}
+
 export const fileStore: FileStore = {
   getFreeBytes: async () => Paths.availableDiskSpace,
 
   async downloadFile({ url, localPath, signal, onProgress }) {
     const destination = getFile(localPath);
-    // Android streams into the target, so a kill would leave half a file there. The system purges the cache.
-    const partialFile = new File(Paths.cache, `${destination.name}.partial`);
+    // Android streams into the target, so a kill would leave half a file there.
+    const partialFile = prepareTemporaryFile(localPath, 'download.partial');
     try {
       await File.downloadFileAsync(url, partialFile, {
         idempotent: true,
@@ -44,11 +55,18 @@ export const fileStore: FileStore = {
 
   async shareFile(localPath, fileName) {
     // The receiving app shows the file's name, so it gets a copy with a readable one.
-    const namedCopy = new File(Paths.cache, fileName);
+    const namedCopy = prepareTemporaryFile(localPath, fileName);
     await getFile(localPath).copy(namedCopy, { overwrite: true });
     await Sharing.shareAsync(namedCopy.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 
-  deleteFile: async (localPath) => deleteIfPresent(getFile(localPath)),
-  deleteDirectory: async (localPath) => deleteIfPresent(new Directory(Paths.document, localPath)),
+  async deleteFile(localPath) {
+    deleteIfPresent(getFile(localPath));
+    deleteTemporaryFiles(localPath);
+  },
+
+  async deleteDirectory(localPath) {
+    deleteIfPresent(new Directory(Paths.document, localPath));
+    deleteTemporaryFiles(localPath);
+  },
 };

@@ -31,7 +31,7 @@ export class SessionManager {
   async start(): Promise<void> {
     await this.switchUser(await this.deviceStorage.read(LAST_USER_KEY, authUserSchema));
     this.stopWatchingUser = this.services.auth.watchUser((user) => {
-      this.switchUser(user).catch((error) => logError('Switching the user session', error));
+      this.followAuthUser(user).catch((error) => logError('Switching the user session', error));
     });
   }
 
@@ -48,6 +48,13 @@ export class SessionManager {
     await this.services.auth.signOut();
     await session?.deleteLocalData();
     if (isAccountDeleted) await session?.deletePendingWrites();
+  }
+
+  /** Auth signs a user out by itself once the account has been deleted or disabled, or its token revoked. */
+  private async followAuthUser(user: AuthUser | null): Promise<void> {
+    const { session } = this.store.getState();
+    await this.switchUser(user);
+    if (user === null) await session?.deleteLocalData();
   }
 
   /** Runs transitions one after another, so that two sessions are never open together. */
