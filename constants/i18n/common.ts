@@ -40,7 +40,7 @@ export const commonDictionary = defineDictionary({
       invalidInput: '輸入的內容有誤，請檢查後再試一次。',
       conflict: '這筆資料已在別處更新，請重新整理後再試一次。',
       rateLimited: '嘗試次數太多，請稍後再試。',
-      quotaExceeded: '已達今日 AI 使用上限，午夜重置',
+      quotaExceeded: '已達今日 AI 使用上限，午夜重新計算',
       canceled: '已取消。',
       invalidCredentials: '電子郵件或密碼不正確。',
       emailInUse: '這個電子郵件已經註冊過，請直接登入。',

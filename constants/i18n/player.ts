@@ -29,7 +29,7 @@ export const playerDictionary = defineDictionary({
     noExplanationsMessage: '在「逐句」點任何一個字，就能看到音標和意思。',
     translateAll: '全文翻譯',
     showTranslation: '看翻譯',
-    hideTranslation: '收起翻譯',
+    hideTranslation: '隱藏翻譯',
     lessonNumber: (lessonNumber: number) => `第 ${lessonNumber} 課`,
     wordHint: '點逐句或課文中的任何一個字，查看音標、發音和意思。',
     shortcuts: '空白鍵 播放／暫停　← → 上一句／下一句　R 單句重複　F 全螢幕',
