@@ -4,12 +4,10 @@ import { Card, Icon, Row, Stack, Text } from '@/components/ui';
 import { subscriptionDictionary } from '@/constants/i18n/subscription';
 import { timeDictionary } from '@/constants/i18n/time';
 import { radii } from '@/constants/layout';
-import { DAY_MS } from '@/domain/time/duration';
+import { TRIAL_NOTICE_MS } from '@/domain/notifications/planReminders';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useFormatters } from '@/hooks/useFormatters';
-
-const REMINDER_LEAD_MS = 2 * DAY_MS;
 
 export function TrialTimeline({ trialEndsAt, price }: { trialEndsAt: number; price: string }) {
   const styles = useStyles();
@@ -20,7 +18,7 @@ export function TrialTimeline({ trialEndsAt, price }: { trialEndsAt: number; pri
     { icon: 'lock-open', date: today, text: strings.trialStartStep },
     {
       icon: 'notifications',
-      date: formatMonthDay(trialEndsAt - REMINDER_LEAD_MS),
+      date: formatMonthDay(trialEndsAt - TRIAL_NOTICE_MS),
       text: strings.trialReminderStep,
     },
     { icon: 'card', date: formatMonthDay(trialEndsAt), text: strings.firstChargeStep(price) },

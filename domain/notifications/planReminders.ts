@@ -2,7 +2,7 @@ import type { Subscription } from '@/domain/subscription/subscription';
 import { DAY_MS } from '@/domain/time/duration';
 import type { ProfilePreferences } from '@/domain/user/userProfile';
 
-const TRIAL_NOTICE_MS = 2 * DAY_MS;
+export const TRIAL_NOTICE_MS = 2 * DAY_MS;
 
 export type Reminder =
   | { kind: 'daily'; hour: number; minute: number }
