@@ -107,8 +107,7 @@ export const speakingDictionary = defineDictionary({
   en: {
     title: 'Speaking',
     headline: 'From one word to a conversation',
-    unlockRule: (passCount, score) =>
-      `Score ${score} or more ${passCount} times in a mode to unlock the next.`,
+    unlockRule: (passCount, score) => `${passCount} sessions at ${score} or more unlock the next mode.`,
     modes: {
       word: { title: 'Word', summary: 'Say a word and see how each sound went' },
       repeat: { title: 'Repeat', summary: 'Hear a sentence, say it and compare each word' },
@@ -162,7 +161,7 @@ export const speakingDictionary = defineDictionary({
     next: { word: 'Next', repeat: 'Next' },
     score: (score) => `Score ${score}`,
     verdicts: { excellent: 'Excellent!', good: 'Well done!', fair: 'Almost', poor: 'Try again' },
-    criteria: { accuracy: 'Accuracy', fluency: 'Fluency', completeness: 'Complete' },
+    criteria: { accuracy: 'Accuracy', fluency: 'Fluency', completeness: 'Completeness' },
     wordRatings: {
       correct: 'correct',
       close: 'close',
