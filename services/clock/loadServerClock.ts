@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+import { AppError } from '@/domain/AppError';
 import { SECOND_MS } from '@/domain/time/duration';
 import { getServerTimeCallable } from '@/domain/time/getServerTimeCallable';
 import type { FunctionsClient } from '@/services/functions/FunctionsClient';
 import { loadPersistedStore } from '@/services/storage/loadPersistedStore';
 import type { ScopedStorage } from '@/services/storage/ScopedStorage';
+import { DEFAULT_TIMEOUT_MS } from '@/services/withTimeout';
 
 /** A change of the device clock below this size does not invalidate the measured offset. */
 const CLOCK_JUMP_TOLERANCE_MS = 2 * SECOND_MS;
@@ -36,7 +38,13 @@ export async function loadServerClock(
   let measurement: Promise<void> | null = null;
 
   async function measureOffset(): Promise<void> {
+    const requestedAt = deviceClock.getTime();
     const { now } = await functions.call(getServerTimeCallable, {});
+    // A suspended app handles the response when it resumes, and would count the suspension as an offset.
+    const elapsedMs = deviceClock.getTime() - requestedAt;
+    if (elapsedMs > DEFAULT_TIMEOUT_MS) {
+      throw new AppError('timeout', `The getServerTime response was handled after ${elapsedMs} ms.`);
+    }
     // A cold start delays the request, not the response, so the arrival time is the closest match.
     store.setState({ offsetMs: now - deviceClock.getTime() });
     measuredClockDifference = getClockDifference();
