@@ -28,7 +28,7 @@ export const ebookDictionary = defineDictionary({
     resetQuiz: '再做一次',
     wordListHint: '點單字聽發音，或把它加入複習。',
     closingTitle: '這一期讀完了！',
-    closingMessage: '趁記憶還新，玩個遊戲把本期單字記牢。',
+    closingMessage: '趁記憶還新，用遊戲把單字記牢。',
     totals: { articles: '文章', words: '單字', quizzes: '測驗答對' },
     playGame: '玩單字遊戲',
     backToContents: '回到目錄',
