@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import type { DocumentFilter } from '@/domain/database/documentQuery';
 import type { Level } from '@/domain/level';
 
 import type { Resource } from './data/Resource';
@@ -7,20 +8,17 @@ import { useDocumentList } from './data/useDocumentList';
 
 const MAX_PROMPT_COUNT = 200;
 
-/** Returns the published tutor prompts of one kind and level, in the order of their ids. */
+/** Returns the published tutor prompts of one kind in the order of their ids. A null `level` is any level. */
 export function useTutorPrompts<Prompt>(
   kind: string,
-  level: Level,
+  level: Level | null,
   schema: z.ZodType<Prompt>,
 ): Resource<Prompt[]> {
+  const levelFilters: DocumentFilter[] = level ? [['level', '==', level]] : [];
   return useDocumentList(
     {
       collectionPath: 'tutorPrompts',
-      filters: [
-        ['isPublished', '==', true],
-        ['kind', '==', kind],
-        ['level', '==', level],
-      ],
+      filters: [['isPublished', '==', true], ['kind', '==', kind], ...levelFilters],
       limit: MAX_PROMPT_COUNT,
     },
     schema,

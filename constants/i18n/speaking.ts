@@ -71,7 +71,7 @@ export const speakingDictionary = defineDictionary({
     omittedSound: (symbol: string) => `沒聽到 [${symbol}]。`,
     correctSound: (symbol: string) => `[${symbol}] 唸對了。`,
     omittedWord: '沒聽到這個字。放慢一點，把每個字都說出來。',
-    correctWord: '每個音都很到位。',
+    correctWord: '每個音都很準確。',
     weakWord: '每個音都聽得出來，再多聽幾次示範，模仿它的節奏。',
     addedToReview: (wordCount: number) => `${wordCount} 個唸錯的字已加入複習`,
 

@@ -9,14 +9,14 @@ import { speakingDictionary } from '@/constants/i18n/speaking';
 import { spacing } from '@/constants/layout';
 import { topicSchema } from '@/domain/speaking/speakingPrompts';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useTutorPrompts } from '@/hooks/useTutorPrompts';
 
-import { usePrompts } from '../conversation/usePrompts';
 import { MissingPromptsScreen, ModeGate } from '../modes/ModeGate';
 
 function TopicGrid() {
   const navigation = useNavigation();
   const strings = useDictionary(speakingDictionary);
-  const topics = usePrompts('topic', topicSchema);
+  const topics = useTutorPrompts('topic', null, topicSchema);
   if (!topics.data?.length) return <MissingPromptsScreen mode="free" resource={topics} />;
 
   return (

@@ -10,8 +10,8 @@ import { scenarioSchema, type Scenario } from '@/domain/speaking/speakingPrompts
 import { useDictionary } from '@/hooks/useDictionary';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useProfile } from '@/hooks/useProfile';
+import { useTutorPrompts } from '@/hooks/useTutorPrompts';
 
-import { usePrompts } from '../conversation/usePrompts';
 import { MissingPromptsScreen, ModeGate } from '../modes/ModeGate';
 import { UnlockBadge } from '../modes/unlockViews';
 
@@ -46,7 +46,7 @@ function ScenarioSection({ title, scenarios }: { title: string; scenarios: Scena
 function ScenarioList() {
   const strings = useDictionary(speakingDictionary);
   const { level } = useProfile();
-  const resource = usePrompts('scenario', scenarioSchema);
+  const resource = useTutorPrompts('scenario', null, scenarioSchema);
   const scenarios = LEVELS.flatMap(
     (name) => resource.data?.filter((scenario) => scenario.level === name) ?? [],
   );
