@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, userEvent, within } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { type ComponentProps, type ReactNode, useEffect } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { Button, Chip, DesignSystemProvider, ErrorBoundary, Sheet, Text, useDialog, useToast } from '.';
 
@@ -92,6 +92,18 @@ describe('dialogs', () => {
     act(() => void confirm({ title: 'Delete?' }));
 
     expect(within(screen.UNSAFE_getByType(Sheet)).getByText('Delete?')).toBeOnTheScreen();
+  });
+
+  it('nests a native modal in a sheet only on Android, since iOS cannot dismiss both together', () => {
+    const { confirm } = renderInProvider(
+      <Sheet isVisible title="Options" onClose={jest.fn()}>
+        {null}
+      </Sheet>,
+    );
+
+    act(() => void confirm({ title: 'Delete?' }));
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
   });
 });
 

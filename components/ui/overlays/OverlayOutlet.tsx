@@ -7,7 +7,7 @@ import { Toast } from './Toast';
 
 /**
  * Shows the first queued toast and dialog. A native modal covers the root view, and iOS presents
- * a second modal only from inside the first, so an open sheet's outlet takes over from the root's.
+ * no second modal from the root, so an open sheet's outlet takes over from the root's.
  */
 export function OverlayOutlet({ isInSheet = false }: { isInSheet?: boolean }) {
   const id = useId();
@@ -37,7 +37,7 @@ export function OverlayOutlet({ isInSheet = false }: { isInSheet?: boolean }) {
   return (
     <>
       {toast && <Toast key={toast.message} toast={toast} onDismiss={dismissToast} />}
-      {dialog && <Dialog dialog={dialog} onClose={closeDialog} />}
+      {dialog && <Dialog dialog={dialog} isInSheet={isInSheet} onClose={closeDialog} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -12,6 +12,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { FadeIn } from '../FadeIn';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { OverlayModal } from './OverlayModal';
 import { OverlayOutlet } from './OverlayOutlet';
 import { useOverlayStore } from './overlayStore';
 
@@ -35,11 +36,7 @@ export function Sheet({ isVisible, onClose, title, footer, children }: SheetProp
 
   const paddingBottom = isMedium ? spacing.lg : Math.max(insets.bottom, spacing.lg);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+    <OverlayModal
       aria-label={title}
       // Only on the web is the dialog rendered outside the sheet.
       aria-hidden={Platform.OS === 'web' && isCoveredByDialog}
@@ -66,12 +63,13 @@ export function Sheet({ isVisible, onClose, title, footer, children }: SheetProp
         />
       </KeyboardAvoidingView>
       <OverlayOutlet isInSheet />
-    </Modal>
+    </OverlayModal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  // `isolation` keeps the sheet's zIndex from raising it above the outlet's toast and dialog.
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', isolation: 'isolate' },
   centered: { justifyContent: 'center' },
   backdrop: { backgroundColor: colors.backdrop },
   sheet: {
