@@ -95,6 +95,6 @@ export function MatchingRound({ round, recordAnswer, finishRound }: RoundProps) 
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, maxHeight: 112 },
+  row: { flexGrow: 1, maxHeight: 128 },
   tiles: { flexGrow: 1 },
 });

@@ -19,6 +19,7 @@ interface MatchingTileProps {
 }
 
 const MAX_LARGE_LABEL_LENGTH = 10;
+const LABEL_COLORS = { idle: 'text', selected: 'onAccent', correct: 'success', incorrect: 'text' } as const;
 
 export function MatchingTile({ label, isEnglish, state, onPress }: MatchingTileProps) {
   const styles = useStyles();
@@ -39,9 +40,9 @@ export function MatchingTile({ label, isEnglish, state, onPress }: MatchingTileP
         style={[styles.tile, styles[state]]}
       >
         <Text
-          size={isEnglish && label.length <= MAX_LARGE_LABEL_LENGTH ? 19 : 16}
+          size={label.length <= MAX_LARGE_LABEL_LENGTH ? 19 : 16}
           font={isEnglish ? 'display' : 'regular'}
-          color={state === 'correct' ? 'success' : 'text'}
+          color={LABEL_COLORS[state]}
           align="center"
           maxFontSizeMultiplier={1.3}
         >
@@ -73,11 +74,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: radii.card,
   },
   idle: { borderColor: colors.border, boxShadow: shadows.card },
-  selected: {
-    borderColor: colors.accent,
-    backgroundColor: colors.accentTint,
-    boxShadow: `0 0 0 1px ${colors.accent}`,
-  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
   correct: { borderColor: 'transparent', backgroundColor: colors.successTint },
   incorrect: { borderColor: colors.error, backgroundColor: colors.errorTint },
   resultIcon: { position: 'absolute', top: 6, right: 6, pointerEvents: 'none' },

@@ -99,11 +99,15 @@ export function SpellingRound(props: RoundProps & { wordList: WordListEntry[] })
       instruction={strings.spellingInstruction}
       footer={footer}
     >
-      <FadeIn key={wordIndex}>
+      <FadeIn key={wordIndex} style={styles.prompt}>
         <SpellingPrompt entry={entry} result={result} />
       </FadeIn>
     </RoundLayout>
   );
 }
 
-const styles = StyleSheet.create({ input: { textAlign: 'center' }, mainAction: { flex: 1 } });
+const styles = StyleSheet.create({
+  prompt: { flexGrow: 1, justifyContent: 'center' },
+  input: { textAlign: 'center' },
+  mainAction: { flex: 1 },
+});

@@ -38,19 +38,19 @@ export function RatingButtons({ card, onRate }: { card: ReviewCard; onRate(ratin
   return (
     <Row gap="sm" align="stretch" role="group" aria-label={strings.ratingPrompt}>
       {REVIEW_RATINGS.map((rating) => {
-        const { text, tint } = toneColors[RATING_TONES[rating]];
+        const { text: color, fill } = toneColors[RATING_TONES[rating]];
         const interval = formatInterval(rating);
         return (
           <Touchable
             key={rating}
             aria-label={`${strings.ratings[rating]}, ${interval}`}
             onPress={() => onRate(rating)}
-            style={[styles.button, { backgroundColor: colors[tint], borderColor: colors[text] }]}
+            style={[styles.button, { backgroundColor: colors.card, borderColor: colors[fill] }]}
           >
-            <Text variant="label" align="center" maxFontSizeMultiplier={1.2}>
+            <Text variant="label" color={color} align="center" maxFontSizeMultiplier={1.2}>
               {strings.ratings[rating]}
             </Text>
-            <Text variant="caption" align="center" maxFontSizeMultiplier={1.2}>
+            <Text variant="caption" color="mutedText" align="center" maxFontSizeMultiplier={1.2}>
               {interval}
             </Text>
           </Touchable>
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     minHeight: 60,
     justifyContent: 'center',
     paddingVertical: spacing.sm,
-    borderWidth: 1,
+    borderWidth: 1.5,
     borderRadius: radii.card,
   },
 });

@@ -1,7 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, ErrorState, IconButton, ListCard, Screen, SectionHeader, StateView } from '@/components/ui';
+import {
+  Button,
+  ErrorState,
+  IconButton,
+  ListCard,
+  Screen,
+  SectionHeader,
+  Skeleton,
+  StateView,
+} from '@/components/ui';
 import { reviewDictionary } from '@/constants/i18n/review';
+import { radii } from '@/constants/layout';
 import { countDaysUntilDue } from '@/domain/review/dueDates';
 import { SESSION_CARD_COUNT } from '@/domain/review/reviewSession';
 import { usePullToRefresh } from '@/hooks/data/usePullToRefresh';
@@ -25,7 +35,7 @@ function QueueOverview({ queue, onSeeAll }: { queue: ReviewQueue; onSeeAll: () =
   if (!cards || (dueCount > 0 && dueCards.length === 0)) {
     return (
       <>
-        {summary}
+        {summary || (!error && <Skeleton height={150} radius={radii.hero} />)}
         {error ? (
           <ErrorState error={error} onRetry={refetch} isInline={dueCount > 0} />
         ) : (

@@ -9,7 +9,7 @@ export const KIND_ILLUSTRATIONS: Record<CardKind, IllustrationName> = {
   word: 'bookmark',
   examItem: 'bullseye',
   correction: 'pencil',
-  pronunciation: 'speaking-head',
+  pronunciation: 'studio-microphone',
 };
 
 /** Returns the kinds that occur in `cards`, each with its number of cards. */
