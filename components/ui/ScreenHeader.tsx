@@ -65,6 +65,12 @@ const styles = StyleSheet.create({
   // Both sides grow from the same basis, which centers the title unless the actions need more room.
   side: { flexGrow: 1, minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
   trailing: { alignItems: 'flex-end' },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: {
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
   titles: { flexShrink: 1 },
 });

@@ -57,6 +57,7 @@ export function Touchable({ style, onPressIn, onPressOut, disabled, ...pressable
 const useStyles = createThemedStyles(({ colors }) => ({
   // The browser draws this outline only for keyboard focus.
   focusRing: { outlineColor: colors.accent, outlineOffset: 2 },
-  hovered: { opacity: 0.9 },
+  // Lower opacity would take muted text below a contrast of 4.5.
+  hovered: { filter: 'brightness(0.95)' },
   pressed: { opacity: 0.8 },
 }));
