@@ -18,7 +18,7 @@ export function ReminderTimeRow({ title, value, onChange }: ReminderTimeRowProps
     <DateTimePicker
       testID="reminder-time"
       mode="time"
-      aria-label={title}
+      accessibilityLabel={title}
       themeVariant={scheme}
       // Only the time of day is used. The date is fixed, so that the value is the same on every render.
       value={new Date(2020, 0, 1, hour, minute)}

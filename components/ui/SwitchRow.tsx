@@ -25,7 +25,8 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }: Switc
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // On phones only core views and text map `aria-label`; a native control ignores it.
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={disabled}
           onValueChange={(nextValue) => {

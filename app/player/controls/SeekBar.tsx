@@ -31,6 +31,8 @@ export function SeekBar() {
       </Text>
       <Slider
         role="slider"
+        // The native slider ignores the `aria-*` props, which serve the web.
+        accessibilityLabel={strings.position}
         aria-label={strings.position}
         aria-valuemin={0}
         aria-valuemax={Math.round(video.durationSec)}
