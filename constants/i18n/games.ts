@@ -33,7 +33,7 @@ export const gamesDictionary = defineDictionary({
     correctNotice: '答對了！',
     incorrectNotice: (word: string) => `正確拼法是 ${word}`,
     leaveTitle: '要離開這一回合嗎？',
-    leaveMessage: '這一回合的分數不會保存。',
+    leaveMessage: '這一回合的分數不會保留。',
     leave: '離開',
     keepPlaying: '繼續玩',
     headlines: { perfect: '全部答對！', good: '表現不錯！', low: '再接再厲！' },

@@ -50,7 +50,7 @@ export const reviewDictionary = defineDictionary({
     searchPlaceholder: '搜尋英文或中文',
     noMatches: '找不到符合的卡片',
     noMatchesMessage: '換個英文單字或中文意思試試看。',
-    offlineCards: '目前無法連線，只顯示這台裝置上的卡片。',
+    offlineCards: '目前無法連線，只顯示這部裝置上的卡片。',
     deleteCard: (title: string) => `刪除「${title}」`,
     deleteTitle: '要刪除這張卡片嗎？',
     deleteMessage: '它的複習進度也會從所有裝置上刪除。',
