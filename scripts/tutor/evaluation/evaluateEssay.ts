@@ -1,13 +1,10 @@
 import { shuffler } from 'd3-array';
 import { randomLcg } from 'd3-random';
 
-import { analyzeEssay } from '@/functions/src/writing/engine/essay/analyzeEssay';
-import { countPatterns, measureEssay } from '@/functions/src/writing/engine/essay/essayFeatures';
 import {
   createFeatureVector,
   ESSAY_TARGETS,
   predictScore,
-  type EssayFeatures,
   type EssayTarget,
 } from '@/functions/src/writing/engine/essay/EssayModel';
 import { convertToBandScale, type EssayInput } from '@/functions/src/writing/engine/essay/gradeEssay';
@@ -15,6 +12,7 @@ import type { WritingEngine } from '@/functions/src/writing/engine/loadWritingEn
 import { loadEnglishModel } from '@/functions/src/writing/engine/model/loadEnglishModel';
 
 import { WRITING_MODEL_DIRECTORY } from '../directories';
+import { createEssaySample, type EssaySample } from '../training/createEssaySample';
 import {
   createFeatureSpace,
   fitRegression,
@@ -28,12 +26,10 @@ import { computeQuadraticWeightedKappa } from './quadraticWeightedKappa';
 const FOLD_COUNT = 5;
 const CAP_SAMPLE_INTERVAL = 20;
 
-type Sample = RatedEssay & EssayFeatures;
-
 function crossValidate(
   name: string,
-  samples: Sample[],
-  getGroup: (sample: Sample, index: number) => number,
+  samples: EssaySample[],
+  getGroup: (sample: EssaySample, index: number) => number,
   targets: readonly EssayTarget[],
 ): void {
   const results = targets.map((target) => ({ target, ratings: [] as number[], scores: [] as number[] }));
@@ -88,14 +84,7 @@ function evaluateCaps(engine: WritingEngine, essays: RatedEssay[]): void {
 export function evaluateEssay(engine: WritingEngine, dataDirectory: string): void {
   const model = loadEnglishModel(WRITING_MODEL_DIRECTORY);
   const essays = readRatedEssays(dataDirectory);
-  const samples = essays.map((essay) => {
-    const analyzed = analyzeEssay(essay.text, model);
-    return {
-      ...essay,
-      measurements: measureEssay(analyzed, model),
-      patterns: countPatterns(analyzed, model),
-    };
-  });
+  const samples = essays.map((essay) => createEssaySample(essay, model));
   const prompts = [...new Set(essays.map(({ prompt }) => prompt))];
   crossValidate('Folds by essay', samples, (_, index) => index, ESSAY_TARGETS);
   crossValidate('Folds by prompt', samples, ({ prompt }) => prompts.indexOf(prompt), ['overall']);

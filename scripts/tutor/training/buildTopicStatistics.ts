@@ -1,17 +1,13 @@
 import { RARE_STEM_SHARE, type TopicStatistics } from '@/functions/src/writing/engine/essay/topicRelevance';
 
+import type { EssaySample } from './createEssaySample';
 import { computeDocumentShares } from './essayRegression';
 
 const MIN_TOPIC_SHARE = 0.12;
 const MIN_LIFT = 3;
 const MAX_RELATED_STEM_COUNT = 14;
 
-interface TitledEssay {
-  titleStems: string[];
-  stems: string[];
-}
-
-export function buildTopicStatistics(essays: TitledEssay[]): TopicStatistics {
+export function buildTopicStatistics(essays: EssaySample[]): TopicStatistics {
   const stemShares = new Map(
     computeDocumentShares(
       essays.map(({ stems }) => stems),

@@ -22,8 +22,8 @@ export interface RatedEssay {
 }
 
 const MIN_PATTERN_SHARE = 0.01;
-const MEASUREMENT_PENALTY = 100;
-const PATTERN_PENALTY = 3;
+const MEASUREMENT_PENALTY = 200;
+const PATTERN_PENALTY = 4;
 
 export function readRatedEssays(dataDirectory: string): RatedEssay[] {
   return readJsonLines(path.join(dataDirectory, 'essays.jsonl.gz'));

@@ -1,9 +1,11 @@
-import { deviation, mean, pairs, rollup } from 'd3-array';
+import { deviation, mean, pairs, quantile } from 'd3-array';
 
 import { errorCategorySchema } from '@/domain/writing/writingError';
 
+import { RULES } from '../grammar/allRules';
 import type { EnglishModel } from '../model/loadEnglishModel';
 import type { Sentence } from '../text/analyzeText';
+import { isCapitalized } from '../text/letterCase';
 import { TAGS, type Token } from '../text/Token';
 import { hasTag } from '../text/tokenQueries';
 import { countSentenceWords, type AnalyzedEssay } from './analyzeEssay';
@@ -13,8 +15,6 @@ export type Features = Record<string, number>;
 
 const DIVERSITY_WINDOW = 50;
 const FREQUENCY_BANDS = [30, 100, 300, 1000, 3000];
-/** A word this frequent in the training text says more about grammar than about the topic. */
-const MIN_PATTERN_WORD_COUNT = 1200;
 
 function computeShare<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
   return items.filter(predicate).length / Math.max(1, items.length);
@@ -50,6 +50,14 @@ function measureErrors({ errors, words, sentences }: AnalyzedEssay): Features {
         computeDensity(countCategories(category)),
       ]),
     ),
+    ...Object.fromEntries(
+      RULES.map(({ id }) => [
+        `rule:${id}`,
+        computeDensity(errors.filter(({ ruleId }) => ruleId === id).length),
+      ]),
+    ),
+    correctSentences: Math.sqrt(sentences.filter((sentence) => !hasError(sentence)).length),
+    ruleKinds: Math.sqrt(new Set(errors.map(({ ruleId }) => ruleId)).size),
     grammarErrors: computeDensity(errors.length - countCategories('spelling', 'punctuation')),
     distinctMisspellings: computeDensity(
       new Set(words.filter(({ isRespelled }) => isRespelled).map(({ word }) => word)).size,
@@ -108,6 +116,27 @@ function measureSyntax({ sentences, words }: AnalyzedEssay): Features {
   };
 }
 
+function measureConventions({ sentences, words }: AnalyzedEssay, { lexicon }: EnglishModel): Features {
+  const marks = sentences.flatMap(({ tokens }) => tokens.filter(({ word }) => word === ',' || word === '.'));
+  const hasStrayCapital = (token: Token) =>
+    token.index > 0 &&
+    token.word !== 'i' &&
+    isCapitalized(token.text) &&
+    lexicon.getTagShare(token.word, 'PROPN') < 0.2;
+  const countCommas = (sentence: Sentence) => sentence.words.filter((word) => word === ',').length;
+  return {
+    strayCapitals: Math.sqrt(computeShare(words, hasStrayCapital)),
+    detachedMarks: Math.sqrt(computeShare(marks, ({ start, previous }) => start !== previous?.end)),
+    unterminatedSentences: Math.sqrt(computeShare(sentences, ({ tokens }) => tokens.at(-1)?.kind === 'word')),
+    sentencesWithCommas: computeShare(sentences, (sentence) => countCommas(sentence) > 0),
+    runOnSentences: computeShare(
+      sentences,
+      (sentence) => sentence.predicates.length - countCommas(sentence) > 3,
+    ),
+    contractions: Math.sqrt(computeShare(words, ({ isClitic }) => isClitic)),
+  };
+}
+
 function measureCohesion({ sentences, paragraphs, words }: AnalyzedEssay): Features {
   const connectives = findConnectives(sentences);
   const lemmaSets = sentences.map(
@@ -140,6 +169,15 @@ function measureFluency(
     languageModel.getCount(first) * languageModel.getCount(second) > 2e7;
   return {
     contextGain: mean(contextGains) ?? 0,
+    distinctCollocations: Math.sqrt(
+      new Set(
+        trigrams
+          .filter((trigram) => languageModel.getCount(...trigram) > 0)
+          .map((trigram) => trigram.join(' ')),
+      ).size,
+    ),
+    lowContextGain: quantile(contextGains, 0.1) ?? 0,
+    medianContextGain: quantile(contextGains, 0.5) ?? 0,
     contextGainSpread: deviation(contextGains) ?? 0,
     improbableWords: Math.sqrt(computeShare(contextGains, (gain) => gain < -1.5)),
     veryImprobableWords: Math.sqrt(computeShare(contextGains, (gain) => gain < -3)),
@@ -156,38 +194,8 @@ export function measureEssay(essay: AnalyzedEssay, model: EnglishModel): Feature
     ...measureErrors(essay),
     ...measureVocabulary(essay, model),
     ...measureSyntax(essay),
+    ...measureConventions(essay, model),
     ...measureCohesion(essay),
     ...measureFluency(essay, model),
   };
-}
-
-function describeForm({ tag, word, verb, noun }: Token): string {
-  if (tag === 'NOUN') return noun?.isPlural ? 'NOUNS' : tag;
-  if (tag !== 'VERB' || !verb || word === verb.base) return tag;
-  return word === verb.gerund ? 'VERBING' : word === verb.thirdPerson ? 'VERBS' : 'VERBED';
-}
-
-/** Sparse, unit-length counts of grammatical patterns: runs of one to three function words and word forms. */
-export function countPatterns({ sentences }: AnalyzedEssay, { lexicon }: EnglishModel): Map<string, number> {
-  const patterns = sentences.flatMap(({ tokens }) => {
-    const symbols = [
-      '^',
-      ...tokens.map((token) =>
-        isContentWord(token) || lexicon.getCount(token.word) < MIN_PATTERN_WORD_COUNT
-          ? describeForm(token)
-          : token.word,
-      ),
-    ];
-    const frequentWords = tokens
-      .filter(({ word }) => lexicon.getCount(word) >= MIN_PATTERN_WORD_COUNT / 4)
-      .map(({ word }) => word);
-    const listRuns = (length: number) =>
-      symbols.slice(length - 1).map((_, index) => symbols.slice(index, index + length).join(' '));
-    return [...frequentWords, ...listRuns(2), ...listRuns(3)];
-  });
-  return rollup(
-    patterns,
-    ({ length }) => Math.sqrt(length / patterns.length),
-    (pattern) => pattern,
-  );
 }

@@ -2,7 +2,8 @@ import { MAX_BAND, type EssayCriterion, type EssayGrade } from '@/domain/writing
 
 import type { EnglishModel } from '../model/loadEnglishModel';
 import { analyzeEssay } from './analyzeEssay';
-import { countPatterns, measureEssay } from './essayFeatures';
+import { countPatterns } from './countPatterns';
+import { measureEssay } from './essayFeatures';
 import {
   createFeatureVector,
   MAX_SCORE,

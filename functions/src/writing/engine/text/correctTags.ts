@@ -53,7 +53,13 @@ function findForcedTag(token: Token, lexicon: Lexicon): Tag | null {
   const isInnerTitleCase =
     /^[A-Z][a-z]/.test(token.text) && previous?.kind === 'word' && !isWordIn(previous, NOMINATIVE_PRONOUNS);
   if (isInnerTitleCase && (tag === 'VERB' || word === 'may')) return 'PROPN';
-  if (tag === 'NOUN' && /^[A-Z]/.test(token.text) && !token.isRespelled && lexicon.getCount(word) === 0)
+  if (
+    tag === 'NOUN' &&
+    /^[A-Z]/.test(token.text) &&
+    !token.isRespelled &&
+    !token.noun &&
+    lexicon.getCount(word) === 0
+  )
     return 'PROPN';
   if (
     isWord(token, 'will', 'can', 'might') &&
@@ -91,6 +97,8 @@ function findForcedTag(token: Token, lexicon: Lexicon): Tag | null {
     return 'ADJ';
   // The capital of a first word is no sign of a name.
   const isFirstWordName = tag === 'PROPN' && token.index === 0 && !hasTag(next, 'PROPN');
+  if (isFirstWordName && token.noun?.isPlural && lexicon.getTagShare(token.noun.singular, 'NOUN') > 0.5)
+    return 'NOUN';
   const minShare = isFirstWordName ? MIN_NAME_SHARE : hasTag(token, 'ADJ', 'ADV', 'NOUN') ? MIN_TAG_SHARE : 0;
   const isImplausible =
     lexicon.getCount(word) >= MIN_RELIABLE_COUNT && lexicon.getTagShare(word, tag) < minShare;

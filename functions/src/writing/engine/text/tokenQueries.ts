@@ -70,6 +70,8 @@ export function findPhraseStart(head: Token): Token {
     if (hasTag(token, 'DET') || isWordIn(token, POSSESSIVES))
       return isWord(token, 'that') && head.noun?.isPlural ? start : token;
     if (isWord(token, 'sure', 'glad', 'afraid')) break;
+    if (isWord(token, 'more') && isWord(token.previous, 'and') && isWord(token.previous?.previous, 'more'))
+      return token.previous?.previous ?? token;
     const isCompoundPart =
       isNoun(token) &&
       (isNoun(start) || isPossessiveMarker(start) || (token.tag === 'PROPN' && start.kind === 'number')) &&

@@ -10,6 +10,8 @@ describeRules([...AGREEMENT_RULES, ...AUXILIARY_RULES, ...COMPLEMENT_RULES], {
       'My sister [like>likes] spicy food.',
       'The students in my class [is>are] friendly.',
       'My brother [ride>rides] a bike to school.',
+      'Smartphones [is>are] common in my school.',
+      'More and more young people [has>have] moved away.',
       "He [don't>doesn't] eat meat.",
       'People who [exercises>exercise] live longer.',
     ],
