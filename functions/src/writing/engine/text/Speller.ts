@@ -28,9 +28,9 @@ function createLetterMask(word: string): number {
   return [...word].reduce((mask, letter) => mask | (1 << (letter.charCodeAt(0) - 97)), 0);
 }
 
-function hasAtMostFourBits(mask: number): boolean {
+function hasAtMostBits(mask: number, maxBitCount: number): boolean {
   let rest = mask;
-  for (let bitCount = 0; bitCount < 4; bitCount += 1) rest &= rest - 1;
+  for (let bitCount = 0; bitCount < maxBitCount; bitCount += 1) rest &= rest - 1;
   return rest === 0;
 }
 
@@ -117,6 +117,8 @@ export class Speller {
 
   private listCandidates(misspelling: string, maxCost: number): Candidate[] {
     const letterMask = createLetterMask(misspelling);
+    // One edit changes at most two letters of the set that a word uses, and two such edits cost at least 1.4.
+    const maxChangedLetterCount = maxCost < 1.4 ? 2 : 4;
     const ending = misspelling.slice(-2);
     const suffix = /(?<=.{4})(d|s|ing|ly)$/.exec(misspelling)?.[0];
     const candidates: Candidate[] = [];
@@ -125,7 +127,7 @@ export class Speller {
       misspelling.length + 4,
     )) {
       for (const { word, letterMask: candidateMask } of words ?? []) {
-        if (!hasAtMostFourBits(letterMask ^ candidateMask)) continue;
+        if (!hasAtMostBits(letterMask ^ candidateMask, maxChangedLetterCount)) continue;
         const sharesAnEnd =
           word[0] === misspelling[0] ||
           word[0] === misspelling[1] ||
@@ -134,7 +136,8 @@ export class Speller {
         if (!sharesAnEnd) continue;
         // A writer who typed an ending such as -ed meant a word with that ending.
         const suffixCost = suffix && !word.endsWith(suffix) ? SUFFIX_CHANGE_COST : 0;
-        candidates.push({ word, cost: computeSpellingCost(misspelling, word, maxCost) + suffixCost });
+        const cost = computeSpellingCost(misspelling, word, maxCost) + suffixCost;
+        if (cost <= maxCost) candidates.push({ word, cost });
       }
     }
     for (const word of CONTRACTIONS) {

@@ -20,7 +20,7 @@ const SUBSTITUTION_COSTS = ALPHABET.map((typed) =>
 
 /** The cost of the letter at `index` being present in only one of the two words. */
 function computeGapCost(word: string, index: number, baseCost: number): number {
-  if (word[index] === word[index - 1]) return 0.4;
+  if (index > 0 && word[index] === word[index - 1]) return 0.4;
   return VOWELS.includes(word.charAt(index)) ? baseCost - 0.15 : baseCost;
 }
 
@@ -29,29 +29,35 @@ function computeGapCost(word: string, index: number, baseCost: number): number {
  * wrong vowel, a doubled letter, a similar sound) are cheap. Returns Infinity once it exceeds `maxCost`.
  */
 export function computeSpellingCost(typed: string, intended: string, maxCost: number): number {
-  const omissionCosts = [...intended].map((_, index) => computeGapCost(intended, index, 0.85));
   let olderRow: number[] = [];
   let previousRow = [0];
-  omissionCosts.forEach((cost, index) => previousRow.push((previousRow[index] ?? 0) + cost));
+  const omissionCosts: number[] = [];
+  for (let column = 0; column < intended.length; column += 1) {
+    omissionCosts.push(computeGapCost(intended, column, 0.85));
+    previousRow.push((previousRow[column] ?? 0) + (omissionCosts[column] ?? 0));
+  }
 
   for (let row = 0; row < typed.length; row += 1) {
     const additionCost = computeGapCost(typed, row, 1.05);
     const substitutionCosts = SUBSTITUTION_COSTS[typed.charCodeAt(row) - 97] ?? [];
-    const currentRow = [(previousRow[0] ?? 0) + additionCost];
+    let cost = (previousRow[0] ?? 0) + additionCost;
+    let rowMinimum = cost;
+    const currentRow = [cost];
     for (let column = 0; column < intended.length; column += 1) {
       const isTransposed =
-        row > 0 && typed[row] === intended[column - 1] && typed[row - 1] === intended[column];
-      currentRow.push(
-        Math.min(
-          (previousRow[column] ?? 0) + (substitutionCosts[intended.charCodeAt(column) - 97] ?? 0),
-          (previousRow[column + 1] ?? 0) + additionCost,
-          (currentRow[column] ?? 0) + (omissionCosts[column] ?? 0),
-          isTransposed ? (olderRow[column - 1] ?? 0) + TRANSPOSITION_COST : Infinity,
-        ),
+        row > 0 && column > 0 && typed[row] === intended[column - 1] && typed[row - 1] === intended[column];
+      cost = Math.min(
+        (previousRow[column] ?? 0) + (substitutionCosts[intended.charCodeAt(column) - 97] ?? 0),
+        (previousRow[column + 1] ?? 0) + additionCost,
+        cost + (omissionCosts[column] ?? 0),
+        isTransposed ? (olderRow[column - 1] ?? 0) + TRANSPOSITION_COST : Infinity,
       );
+      currentRow.push(cost);
+      rowMinimum = Math.min(rowMinimum, cost);
     }
-    if (Math.min(...currentRow) > maxCost + TRANSPOSITION_COST) return Infinity;
-    [olderRow, previousRow] = [previousRow, currentRow];
+    if (rowMinimum > maxCost + TRANSPOSITION_COST) return Infinity;
+    olderRow = previousRow;
+    previousRow = currentRow;
   }
   return (previousRow.at(-1) ?? 0) + (typed[0] === intended[0] ? 0 : FIRST_LETTER_COST);
 }
