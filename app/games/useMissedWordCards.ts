@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand';
 
 import { getReviewCardId } from '@/domain/review/createReviewCard';
 import { getDueCutoff } from '@/domain/review/dueDates';
@@ -8,6 +9,20 @@ import { useReviewCards } from '@/hooks/useReviewCards';
 import { useServices } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
 import { getDocumentOptions } from '@/services/cache/databaseQueries';
+import type { WriteQueueState } from '@/services/sync/WriteQueue';
+
+/** Resolves once the server has accepted or refused every write to `path`. */
+function waitUntilAnswered(store: StoreApi<WriteQueueState>, path: string): Promise<void> {
+  const isAnswered = () => store.getState().writes.every((write) => write.path !== path);
+  return new Promise((resolve) => {
+    if (isAnswered()) return resolve();
+    const unsubscribe = store.subscribe(() => {
+      if (!isAnswered()) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
 
 /** Returns a function that makes a missed word due today, by adding its card or advancing the existing one. */
 export function useMissedWordCards(): (draft: ReviewCardDraft) => void {
@@ -17,10 +32,11 @@ export function useMissedWordCards(): (draft: ReviewCardDraft) => void {
   const queryClient = useQueryClient();
 
   async function advanceExistingCard(cardId: string, missedAt: number): Promise<void> {
-    const options = getDocumentOptions(database, getRecordPath(user.uid, 'reviewCards', cardId));
-    await queryClient.prefetchQuery(options);
-    // A write that coalesced with the pending `addCards` write would be refused with it.
-    await writeQueue.flush();
+    const path = getRecordPath(user.uid, 'reviewCards', cardId);
+    const options = getDocumentOptions(database, path);
+    // The Firestore SDK applies a write in flight to its reads, even one that the rules go on to refuse.
+    await waitUntilAnswered(writeQueue.store, path);
+    await queryClient.prefetchQuery({ ...options, staleTime: 0 });
     const card = reviewCardSchema.safeParse(queryClient.getQueryData(options.queryKey)).data;
     if (card && card.updatedAt <= missedAt && card.dueAt >= getDueCutoff(missedAt))
       records.saveRecord('reviewCards', cardId, { dueAt: missedAt });

@@ -1,4 +1,5 @@
 import { useQueries } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import { isConnectionError } from '@/domain/AppError';
 import { type ReviewCard, reviewCardSchema } from '@/domain/review/reviewCard';
@@ -13,12 +14,26 @@ import { getDocumentOptions } from '@/services/cache/databaseQueries';
 
 import { useReviewQueue } from './useReviewQueue';
 
+/** Returns true once the writes that were pending on mount have been sent, or could not be. */
+function useIsQueueFlushed(): boolean {
+  const { writeQueue } = useSession();
+  const [isFlushed, setIsFlushed] = useState(false);
+  useEffect(() => {
+    void writeQueue.flush().then(() => setIsFlushed(true));
+  }, [writeQueue]);
+  return isFlushed;
+}
+
 /** Reads the current version of each card that exists. Without a connection, it returns those on the device. */
 export function useCardsById(cardIds: string[]): Resource<ReviewCard[]> {
   const { database } = useServices();
   const { uid } = useSession().user;
   const paths = cardIds.map((cardId) => getRecordPath(uid, 'reviewCards', cardId));
-  const results = useQueries({ queries: paths.map((path) => getDocumentOptions(database, path)) });
+  // The Firestore SDK applies a write in flight to its reads, so a card that was just added again would read as new.
+  const isFlushed = useIsQueueFlushed();
+  const results = useQueries({
+    queries: paths.map((path) => ({ ...getDocumentOptions(database, path), enabled: isFlushed })),
+  });
   const queuedCards = useReviewQueue({ fetchPolicy: 'never' }).data ?? [];
   const writes = usePendingWrites((path) => paths.includes(path));
   const error = results.map(getQueryError).find((resultError) => resultError !== null) ?? null;
@@ -34,7 +49,7 @@ export function useCardsById(cardIds: string[]): Resource<ReviewCard[]> {
     return cardWrites.reduce(applyWrite, syncedCard) ?? [];
   });
   const cards = parseDocuments(storedDocuments, reviewCardSchema);
-  const isLoaded = results.every((result) => result.isSuccess && !result.isFetching);
+  const isLoaded = isFlushed && results.every((result) => result.isSuccess && !result.isFetching);
   const isUsable = isLoaded || (isConnectionError(error) && cards.length > 0);
   return { data: isUsable ? cards : undefined, error, refetch };
 }

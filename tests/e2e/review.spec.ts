@@ -12,6 +12,7 @@ import {
   readBoardWords,
   readGameWords,
 } from '@/tests/support/browser/playGame';
+import { writeSampleAttempt } from '@/tests/support/browser/sampleAttempts';
 import { readSampleLesson, waitForPosition } from '@/tests/support/browser/video';
 import {
   createCard,
@@ -152,6 +153,28 @@ test('games: missing a word that has a card makes it due today and keeps its his
   await expect
     .poll(async () => (await readCards(backend, uid)).filter(({ dueAt }) => dueAt < getDueCutoff(Date.now())))
     .toMatchObject([{ schedule: { reviewCount: 1 } }]);
+});
+
+test('review: practising a mistake that has a card continues its history', async ({
+  page,
+  signIn,
+  backend,
+}) => {
+  const { uid } = await signIn({ subscription: 'value' });
+  const attemptId = await writeSampleAttempt(backend, uid, {
+    paperId: 'one-minute',
+    isFinished: true,
+    answeredCount: 4,
+    mistakeInterval: 4,
+  });
+  for (const reviewCount of [1, 2]) {
+    await page.goto(`/tests/${attemptId}/results`);
+    await pressButton(page, 'Practise my mistakes');
+    await page.getByRole('radio', { name: 'best' }).click();
+    await pressButton(page, 'Check');
+    await pressButton(page, /^Good,/);
+    await expect.poll(() => readCards(backend, uid)).toMatchObject([{ schedule: { reviewCount } }]);
+  }
 });
 
 test('games: Enter that confirms a Zhuyin composition submits nothing', async ({ page, signIn }) => {
