@@ -11,6 +11,7 @@ import { listDistinctWords, ROUND_WORD_COUNT } from '@/domain/games/roundWords';
 import { getRecordCollectionPath } from '@/domain/sync/recordPaths';
 import { useDocumentList } from '@/hooks/data/useDocumentList';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useLayout } from '@/hooks/useLayout';
 import { useSession } from '@/hooks/useSession';
 
 import { MODE_ILLUSTRATIONS } from './modeIllustrations';
@@ -57,13 +58,14 @@ function ModeCard({ issueId, mode, onPress }: { issueId: string; mode: GameMode;
 
 export function GameMenu({ issue, onStart }: { issue: EbookIssue; onStart(mode: GameMode): void }) {
   const strings = useDictionary(gamesDictionary);
+  const { isNarrow } = useLayout();
   const wordCount = listDistinctWords(issue.wordList).length;
   const modes = GAME_MODES.filter((mode) => mode !== 'matching' || wordCount >= MIN_MATCHING_WORD_COUNT);
 
   return (
     <Screen title={strings.title} width="narrow" headerTrailing={<SoundToggle />}>
       <Stack align="center" gap="xs" style={styles.issue}>
-        <CatalogImage mediaKey={issue.coverKey} aspectRatio={3 / 4} style={styles.cover} />
+        {!isNarrow && <CatalogImage mediaKey={issue.coverKey} aspectRatio={3 / 4} style={styles.cover} />}
         <Text role="heading" aria-level={2} variant="title" font="display" align="center">
           {issue.title}
         </Text>
