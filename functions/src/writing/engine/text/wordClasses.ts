@@ -25,7 +25,6 @@ export const MODALS = createWordSet('can could will would shall should may might
 export const BE_FORMS = createWordSet('be am is are was were been being');
 export const FINITE_BE_FORMS = createWordSet('am is are was were');
 export const DO_FORMS = createWordSet('do does did');
-export const HAVE_FORMS = createWordSet('have has had having');
 
 export const COORDINATORS = createWordSet('and but or so yet');
 export const SUBORDINATORS = createWordSet(`
