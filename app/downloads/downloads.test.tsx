@@ -93,6 +93,18 @@ describe('downloading', () => {
     expect(await screen.findByText('Not enough storage')).toBeOnTheScreen();
   });
 
+  test('a disk that fills during the download is named as the cause', async () => {
+    fakeFileSystem.onDownloadHalfway = async () => {
+      fakeFileSystem.freeBytes = 0;
+      throw new Error('The write failed.');
+    };
+    const { user } = await renderIssue();
+
+    await user.press(await findTile('Download'));
+
+    expect(await screen.findByText('Not enough storage')).toBeOnTheScreen();
+  });
+
   test('an expired user is led to the plans', async () => {
     const { user } = await renderIssue({ subscription: createExpiredSubscription() });
 

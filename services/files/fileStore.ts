@@ -5,6 +5,8 @@ import { AppError } from '@/domain/AppError';
 
 import type { FileStore } from './FileStore.types';
 
+const FULL_DISK_FREE_BYTES = 1_000_000;
+
 function getFile(localPath: string): File {
   return new File(Paths.document, localPath);
 }
@@ -39,8 +41,10 @@ export const fileStore: FileStore = {
           onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
       });
     } catch (error) {
+      // The native errors have no code for a full disk, and deleting the partial file frees space again.
+      const failureCode = Paths.availableDiskSpace < FULL_DISK_FREE_BYTES ? 'notEnoughStorage' : 'offline';
       deleteIfPresent(partialFile);
-      throw new AppError(signal.aborted ? 'canceled' : 'offline', `Downloading ${localPath} failed.`, {
+      throw new AppError(signal.aborted ? 'canceled' : failureCode, `Downloading ${localPath} failed.`, {
         cause: error,
       });
     }
