@@ -23,6 +23,7 @@ import { useRecordDeletion } from './useRecordDeletion';
 import { WeekCard } from './WeekCard';
 
 const PAGE_SIZE = 20;
+const WINDOW_SCREEN_COUNT = 3;
 const SOURCES = HISTORY_GROUPS.flatMap(({ sources }) => sources);
 
 function RowsSkeleton() {
@@ -66,6 +67,7 @@ export function ProgressScreen({ route }: StaticScreenProps<{ collection?: strin
         {...usePullToRefresh()}
         data={records}
         keyExtractor={(record) => `${source.collection}/${source.getId(record)}`}
+        windowSize={WINDOW_SCREEN_COUNT}
         onEndReached={history.loadNextPage}
         contentContainerStyle={styles.list}
         ListHeaderComponent={

@@ -46,6 +46,8 @@ function selectBatch(writes: QueuedWrite[], skippedPaths: ReadonlySet<string>): 
 export class WriteQueue {
   readonly store: StoreApi<WriteQueueState>;
   private readonly unsubscribeConnectivity: () => void;
+  /** Accepted, but not yet reported: reporting after each batch would render a long queue's lists each time. */
+  private readonly acceptedWrites: QueuedWrite[] = [];
   private activeFlush: Promise<void> | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -77,6 +79,7 @@ export class WriteQueue {
     if (!this.canSend()) return;
     this.activeFlush ??= this.sendPendingWrites().finally(() => {
       this.activeFlush = null;
+      this.publishWrites();
       this.scheduleRetry();
     });
     await this.activeFlush;
@@ -93,7 +96,7 @@ export class WriteQueue {
     return (
       !this.isStopped &&
       this.options.connectivity.getState().isOnline &&
-      this.store.getState().writes.length > 0
+      this.options.pendingWrites.list().length > 0
     );
   }
 
@@ -114,7 +117,7 @@ export class WriteQueue {
 
   /** Sends `batch` and returns the writes that got no final answer. */
   private async sendBatch(batch: QueuedWrite[]): Promise<QueuedWrite[]> {
-    const { database, clock, pendingWrites, onAccepted, onRejected } = this.options;
+    const { database, clock, pendingWrites, onRejected } = this.options;
     const sentWrites = batch.map((write) => clampWriteTime(write, clock.getTime()));
     const results = await Promise.allSettled(sentWrites.map((write) => database.sendWrite(write)));
     // After sign-out a refusal only means that the request carried no token.
@@ -129,11 +132,9 @@ export class WriteQueue {
     const acceptedWrites = batch.filter((_, index) => errorCodes[index] === null);
     const answeredWrites = [...acceptedWrites, ...rejectedWrites];
 
-    onAccepted(sentWrites.filter((_, index) => errorCodes[index] === null));
+    this.acceptedWrites.push(...sentWrites.filter((_, index) => errorCodes[index] === null));
     rejectedWrites.forEach((write) => onRejected(write));
-    const removals = answeredWrites.map((write) => pendingWrites.remove(write));
-    this.publishWrites();
-    await Promise.all(removals);
+    await Promise.all(answeredWrites.map((write) => pendingWrites.remove(write)));
     return batch.filter((write) => !answeredWrites.includes(write));
   }
 
@@ -149,6 +150,8 @@ export class WriteQueue {
   }
 
   private publishWrites(): void {
+    if (this.isStopped) return;
+    this.options.onAccepted(this.acceptedWrites.splice(0));
     this.store.setState({ writes: this.options.pendingWrites.list() });
   }
 
