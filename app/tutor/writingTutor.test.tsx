@@ -172,6 +172,26 @@ describe('Essay', () => {
     );
   });
 
+  test('an offline edit of an essay that another device has submitted becomes a revision', async () => {
+    const { services } = await renderEssay();
+    const field = await screen.findByLabelText('Your essay');
+    await setOnline(services, false);
+    fireEvent.changeText(field, 'Typed on the train.');
+    await setAppState('background');
+    services.database.set(`${ESSAYS_PATH}/essay`, createGradedEssay());
+    jest
+      .spyOn(services.database, 'sendWrite')
+      .mockRejectedValueOnce(new AppError('accessDenied', 'Refused.'));
+
+    await setOnline(services, true);
+
+    await waitFor(() =>
+      expect(services.database.list(ESSAYS_PATH)).toContainEqual(
+        expect.objectContaining({ text: 'Typed on the train.', previousEssayId: 'essay' }),
+      ),
+    );
+  });
+
   test('leaving at once saves the last keystrokes', async () => {
     const { services } = await renderEssay();
     fireEvent.changeText(await screen.findByLabelText('Your essay'), 'Just typed.');

@@ -11,11 +11,13 @@ import { persistQueryCache } from '@/services/cache/persistQueryCache';
 import { loadServerClock, type ServerClock } from '@/services/clock/loadServerClock';
 import { DownloadManager } from '@/services/downloads/DownloadManager';
 import { loadAttemptStore, type AttemptStore } from '@/services/exams/loadAttemptStore';
+import { logError } from '@/services/logError';
 import type { CoreServices } from '@/services/Services';
 import { loadPersistedStore } from '@/services/storage/loadPersistedStore';
 import { createUserStorage, type ScopedStorage } from '@/services/storage/ScopedStorage';
 import { loadStudyLog, type StudyLog } from '@/services/study/loadStudyLog';
 import { createRecordWriter, type RecordWriter } from '@/services/sync/createRecordWriter';
+import { keepRefusedDraft } from '@/services/sync/keepRefusedDraft';
 import { PendingWrites } from '@/services/sync/PendingWrites';
 import { WriteQueue } from '@/services/sync/WriteQueue';
 
@@ -78,10 +80,11 @@ export async function openUserSession(
     onAccepted: (writes) => applyWritesToCache(queryClient, writes),
     onRejected(write) {
       attemptStore.keepRefusedAnswers(write);
+      keepRefusedDraft(write, database, records).catch((error) => logError('Keeping a refused draft', error));
       void invalidateCollection(queryClient, splitDocumentPath(write.path).collectionPath);
     },
   });
-  const records = createRecordWriter(user.uid, writeQueue, clock);
+  const records: RecordWriter = createRecordWriter(user.uid, writeQueue, clock);
 
   return {
     user,
