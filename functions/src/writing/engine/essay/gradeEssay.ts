@@ -39,7 +39,9 @@ export function gradeEssay(
 ): EssayGrade {
   const essay = analyzeEssay(text, model);
   const topic = [prompt, ...topicKeywords].join('. ');
-  const cap = findBandCap({ text, topic, essay, statistics: essayModel }, model);
+  // Keywords replace the learned related words: together they would cover almost any essay.
+  const statistics = topicKeywords.length > 0 ? { ...essayModel, relatedStems: [] } : essayModel;
+  const cap = findBandCap({ text, topic, essay, statistics }, model);
   const vector = createFeatureVector(
     { measurements: measureEssay(essay, model), patterns: countPatterns(essay, model) },
     essayModel,
