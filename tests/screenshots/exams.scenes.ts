@@ -89,7 +89,9 @@ test('exams: results and review', CONTENT, async ({ page, signIn, backend, langu
     flags: ['q4', 'q14'],
   });
   await page.goto(`/tests/${attemptId}/results`);
-  await expect(page.getByText(examResultsDictionary[language].reviewTitle)).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: examResultsDictionary[language].reviewTitle }),
+  ).toBeVisible();
   await capture(page, 'exams-results');
   await page.getByRole('button', { name: examResultsDictionary[language].retake }).scrollIntoViewIfNeeded();
   await capture(page, 'exams-results-grid');
