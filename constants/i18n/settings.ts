@@ -6,7 +6,7 @@ export const settingsDictionary = defineDictionary({
     learner: '月讀學員',
     joined: (date: string) => `${date}加入`,
     progress: '學習紀錄',
-    progressSummary: '學習時間、連續天數與歷史紀錄',
+    progressSummary: '時間、連續天數與歷程',
     subscription: '訂閱方案',
     notSubscribed: '尚未訂閱',
     settingsSummary: '程度、外觀、通知與帳號',

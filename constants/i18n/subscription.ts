@@ -32,7 +32,7 @@ export const subscriptionDictionary = defineDictionary({
       tutor: 'AI 翻譯、作文批改與口說練習',
     },
     trialStartStep: '立即使用所有內容，不收費',
-    trialReminderStep: '開啟通知，試用結束前兩天提醒你',
+    trialReminderStep: '開啟通知，到期前兩天提醒你',
     firstChargeStep: (price: string) => `開始每月扣款 ${price}`,
     startTrial: (dayCount: number) => `開始 ${dayCount} 天免費試用`,
     subscribe: (price: string) => `以每月 ${price} 訂閱`,

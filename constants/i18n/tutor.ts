@@ -6,8 +6,8 @@ export const tutorDictionary = defineDictionary({
     lockedMessage: 'AI 家教會批改你的翻譯和作文、為發音評分，並用中文說明每一個錯誤。',
     entries: {
       translation: { title: '中譯英', summary: '一次一句，立刻看到文法修正' },
-      essay: { title: '作文批改', summary: '逐句標出錯誤，給你級分與建議' },
-      speaking: { title: '口說練習', summary: '單字、跟讀、角色扮演與自由對話' },
+      essay: { title: '作文批改', summary: '標出錯誤，給級分與建議' },
+      speaking: { title: '口說練習', summary: '從單字、跟讀到自由對話' },
     },
     locked: '訂閱後解鎖',
     suggestion: (practice: string) => `今日 AI 練習：${practice}`,
