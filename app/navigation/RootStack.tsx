@@ -2,15 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { authScreens, onboardingScreens } from '@/app/auth/authScreens';
-import { downloadScreens } from '@/app/downloads/downloadScreens';
-import { ebookScreens } from '@/app/ebook/ebookScreens';
-import { examScreens, examTabs } from '@/app/exams/examScreens';
-import { gameScreens } from '@/app/games/gameScreens';
+import { examTabs } from '@/app/exams/examScreens';
 import { homeTabs } from '@/app/home/homeScreens';
-import { magazineScreens, magazineTabs } from '@/app/magazine/magazineScreens';
-import { playerScreens } from '@/app/player/playerScreens';
-import { progressScreens } from '@/app/progress/progressScreens';
-import { reviewScreens } from '@/app/review/reviewScreens';
+import { magazineTabs } from '@/app/magazine/magazineScreens';
 import { ProfileLoadingScreen } from '@/app/session/ProfileLoadingScreen';
 import {
   useIsLevelMissing,
@@ -18,18 +12,20 @@ import {
   useIsReady,
   useIsSignedOut,
 } from '@/app/session/useSessionPhase';
-import { legalScreens, settingsScreens } from '@/app/settings/settingsScreens';
-import { speakingScreens } from '@/app/speaking/speakingScreens';
-import { subscriptionScreens } from '@/app/subscription/subscriptionScreens';
-import { themeScreens, themeTabs } from '@/app/themes/themeScreens';
-import { tutorScreens, tutorTabs } from '@/app/tutor/tutorScreens';
+import { legalScreens } from '@/app/settings/settingsScreens';
+import { themeTabs } from '@/app/themes/themeScreens';
+import { tutorTabs } from '@/app/tutor/tutorScreens';
 import { ErrorBoundary } from '@/components/ui';
 import { useLayout } from '@/hooks/useLayout';
 
+import { DetailScreenLayout } from './DetailScreenLayout';
+import { screensByTab } from './screensByTab';
 import { TabBar } from './TabBar';
+import { TabScreenLayout } from './TabScreenLayout';
 
 const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
+  screenLayout: ({ children }) => <TabScreenLayout>{children}</TabScreenLayout>,
   screens: { ...homeTabs, ...magazineTabs, ...themeTabs, ...examTabs, ...tutorTabs },
 }).with(function ResponsiveTabs({ Navigator }) {
   const { isWide } = useLayout();
@@ -40,7 +36,11 @@ export const RootStack = createNativeStackNavigator({
   // A link that was opened while signed out leads to its screen after sign-in.
   UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
   screenOptions: { headerShown: false },
-  screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
+  screenLayout: ({ route, children }) => (
+    <DetailScreenLayout routeName={route.name}>
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </DetailScreenLayout>
+  ),
   groups: {
     SignedOut: { if: useIsSignedOut, screens: authScreens },
     ProfileLoading: {
@@ -54,19 +54,11 @@ export const RootStack = createNativeStackNavigator({
       if: useIsReady,
       screens: {
         Tabs: { screen: Tabs, options: { animation: 'fade' } },
-        ...magazineScreens,
-        ...playerScreens,
-        ...themeScreens,
-        ...examScreens,
-        ...ebookScreens,
-        ...gameScreens,
-        ...reviewScreens,
-        ...tutorScreens,
-        ...speakingScreens,
-        ...subscriptionScreens,
-        ...downloadScreens,
-        ...progressScreens,
-        ...settingsScreens,
+        ...screensByTab.Home,
+        ...screensByTab.Magazines,
+        ...screensByTab.Themes,
+        ...screensByTab.Exams,
+        ...screensByTab.Tutor,
       },
     },
     Public: { screens: legalScreens },

@@ -1,60 +1,32 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 
-import { Illustration, Row, Text } from '@/components/ui';
-import { radii, sizes, spacing } from '@/constants/layout';
+import { radii } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useLayout } from '@/hooks/useLayout';
 
-import { isTabName, TabBarItem } from './TabBarItem';
+import { Sidebar } from './Sidebar';
+import { TabBarItems } from './TabBarItems';
+import { TAB_NAMES, type TabName } from './tabs';
 
 /** A bottom bar, or a sidebar on wide screens, where the navigator sets `tabBarPosition` to `left`. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { isWide } = useLayout();
+  const selectedTab = TAB_NAMES.find((name) => name === state.routes[state.index]?.name);
 
-  const items = state.routes.map((route, index) => {
-    const isSelected = index === state.index;
-    function selectTab() {
-      const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-      if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
-    }
-    return (
-      isTabName(route.name) && (
-        <TabBarItem
-          key={route.key}
-          name={route.name}
-          isSelected={isSelected}
-          isInSidebar={isWide}
-          onPress={selectTab}
-        />
-      )
-    );
-  });
-
-  if (isWide) {
-    const safeArea = { width: sizes.sidebar + insets.left, paddingLeft: insets.left, paddingTop: insets.top };
-    return (
-      <View style={[styles.sidebar, safeArea]}>
-        <Row style={styles.masthead}>
-          <Illustration name="crescent-moon" size={28} />
-          <Text variant="heading" font="display" maxFontSizeMultiplier={1}>
-            Moonread
-          </Text>
-        </Row>
-        <View role="tablist" style={styles.sidebarItems}>
-          {items}
-        </View>
-      </View>
-    );
+  function selectTab(name: TabName) {
+    const route = state.routes.find((candidate) => candidate.name === name);
+    const event = navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+    if (name !== selectedTab && !event.defaultPrevented) navigation.navigate(name, route?.params);
   }
+
+  if (isWide) return <Sidebar selectedTab={selectedTab} onSelect={selectTab} />;
 
   const safeArea = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View style={styles.corners}>
-      <View role="tablist" style={[styles.bar, safeArea]}>
-        {items}
-      </View>
+      <TabBarItems selectedTab={selectedTab} onSelect={selectTab} style={[styles.bar, safeArea]} />
     </View>
   );
 }
@@ -68,7 +40,4 @@ const useStyles = createThemedStyles(({ colors, gradients }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  sidebar: { backgroundColor: colors.card, borderRightWidth: 1, borderRightColor: colors.border },
-  masthead: { padding: spacing.xl },
-  sidebarItems: { gap: spacing.xs, paddingHorizontal: spacing.md },
 }));

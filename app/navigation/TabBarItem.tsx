@@ -7,19 +7,7 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useHaptics } from '@/hooks/useHaptics';
 
-const tabIcons = {
-  Home: 'home',
-  Magazines: 'library',
-  Themes: 'play-circle',
-  Exams: 'school',
-  Tutor: 'sparkles',
-} as const;
-
-type TabName = keyof typeof tabIcons;
-
-export function isTabName(routeName: string): routeName is TabName {
-  return routeName in tabIcons;
-}
+import { tabIcons, type TabName } from './tabs';
 
 interface TabBarItemProps {
   name: TabName;

@@ -3,6 +3,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { useEffect, useState } from 'react';
 
 import { SECOND_MS } from '@/domain/time/duration';
+import { useHiddenSidebar } from '@/hooks/useHiddenSidebar';
 import { useLayout } from '@/hooks/useLayout';
 
 import { enterSystemFullscreen } from './platform/enterSystemFullscreen';
@@ -30,6 +31,7 @@ export function useFullscreen() {
   };
 
   useBackButton(isFullscreen, toggleFullscreen);
+  useHiddenSidebar(isFullscreen);
 
   useEffect(() => {
     const setOptions = (orientation: NativeStackNavigationOptions['orientation'], isImmersive: boolean) =>

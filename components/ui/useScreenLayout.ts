@@ -4,6 +4,7 @@ import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type ColumnWidth, columnWidths, spacing } from '@/constants/layout';
+import { HasSidebarContext } from '@/hooks/SidebarContext';
 import { useLayout } from '@/hooks/useLayout';
 
 /** Returns the centered column and the padding that keeps a screen clear of the system bars. */
@@ -12,7 +13,7 @@ export function useScreenLayout(width: ColumnWidth = 'regular') {
   const { isMedium, isWide } = useLayout();
   const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const isAboveTabBar = isInTabs && !isWide;
-  const isBesideSidebar = isInTabs && isWide;
+  const hasSidebar = useContext(HasSidebarContext);
 
   const columnStyle: ViewStyle = {
     width: '100%',
@@ -22,7 +23,7 @@ export function useScreenLayout(width: ColumnWidth = 'regular') {
   };
   const safeAreaStyle: ViewStyle = {
     paddingTop: insets.top + (isWide ? spacing.lg : spacing.xs),
-    paddingLeft: isBesideSidebar ? 0 : insets.left,
+    paddingLeft: hasSidebar ? 0 : insets.left,
     paddingRight: insets.right,
   };
   return { columnStyle, safeAreaStyle, bottomInset: isAboveTabBar ? 0 : insets.bottom };

@@ -19,7 +19,7 @@ import { usePapers } from '../data/paperQueries';
 import { ExamCard } from './ExamCard';
 import { ResumeCard } from './ResumeCard';
 
-const TWO_COLUMN_WIDTH = 1000;
+const TWO_COLUMN_WIDTH = 784;
 const TWO_COLUMNS = [0, 1].map((column) => EXAMS.filter((_exam, index) => index % 2 === column));
 
 export function ExamBankScreen() {
