@@ -6,6 +6,8 @@ import { fontFamilies, type FontRole, type TextVariant, textVariants } from '@/c
 import { useTextScale } from '@/hooks/useTextScale';
 import { useTheme } from '@/hooks/useTheme';
 
+import { getLineBreakProps } from './getLineBreakProps';
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -39,8 +41,18 @@ export function Text({ variant, color, font, size, align, style, ...textProps }:
   if (font) textStyle.fontFamily = fontFamilies[font];
   if (align) textStyle.textAlign = align;
 
-  const text = (
-    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...textProps} />
+  if (isNested) {
+    return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...textProps} />;
+  }
+  const lineBreakProps = getLineBreakProps(align === 'center');
+  return (
+    <IsNestedContext value>
+      <NativeText
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...lineBreakProps}
+        style={[lineBreakProps.style, textStyle, style]}
+        {...textProps}
+      />
+    </IsNestedContext>
   );
-  return isNested ? text : <IsNestedContext value>{text}</IsNestedContext>;
 }
