@@ -2,8 +2,6 @@ import { createStaticNavigation, DarkTheme, DefaultTheme, type Theme } from '@re
 import * as SplashScreen from 'expo-splash-screen';
 import { useMemo } from 'react';
 
-import { navigationDictionary } from '@/constants/i18n/navigation';
-import { useDictionary } from '@/hooks/useDictionary';
 import { useTheme } from '@/hooks/useTheme';
 
 import { linking } from './linking';
@@ -13,7 +11,6 @@ const StaticNavigation = createStaticNavigation(RootStack);
 
 export function Navigation() {
   const { colors, scheme } = useTheme();
-  const { appName } = useDictionary(navigationDictionary);
   const theme = useMemo<Theme>(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     const { accent: primary, background, card, text, border } = colors;
@@ -24,7 +21,8 @@ export function Navigation() {
     <StaticNavigation
       theme={theme}
       linking={linking}
-      documentTitle={{ formatter: () => appName }}
+      // Each screen sets the title with useDocumentTitle.
+      documentTitle={{ enabled: false }}
       onReady={SplashScreen.hide}
     />
   );

@@ -7,6 +7,7 @@ import { textScales, type TextSize } from '@/constants/typography';
 import type { Language } from '@/domain/language';
 import { type Appearance, AppearanceContext } from '@/hooks/AppearanceContext';
 
+import { applyPageAppearance } from './applyPageAppearance';
 import { loadFonts } from './loadFonts';
 import { OverlayOutlet } from './overlays/OverlayOutlet';
 import { createOverlayStore, OverlayStoreContext } from './overlays/overlayStore';
@@ -39,6 +40,7 @@ export function DesignSystemProvider(props: DesignSystemProviderProps) {
   const isMotionReduced = useSystemReducedMotion();
   const [overlayStore] = useState(createOverlayStore);
   useEffect(loadFonts, []);
+  useEffect(() => applyPageAppearance(language, themes[scheme]), [language, scheme]);
 
   const appearance = useMemo<Appearance>(
     () => ({

@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 
 import { type ColumnWidth, spacing } from '@/constants/layout';
+import { useDocumentTitle } from '@/hooks/useDocumentTitle';
 import { useLayout } from '@/hooks/useLayout';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -52,6 +53,7 @@ export function Screen({
   const { colors } = useTheme();
   const { columnStyle, safeAreaStyle, bottomInset } = useScreenLayout(width);
   const { isMedium } = useLayout();
+  useDocumentTitle(headerProps.title);
   // On a large screen the bottom edge is too far from a short form for its action.
   const isFooterInline = isMedium && width === 'form' && Boolean(footer);
   const paddingBottom = footer ? spacing.md : spacing.lg + bottomInset;
