@@ -22,11 +22,13 @@ interface SheetProps {
   onClose: () => void;
   title: string;
   footer?: ReactNode;
+  /** `list` leaves the scrolling and the padding to a FlatList among the children. */
+  body?: 'scroll' | 'list';
   children: ReactNode;
 }
 
 /** A bottom sheet on phones and a centered panel on larger screens. Its content scrolls. */
-export function Sheet({ isVisible, onClose, title, footer, children }: SheetProps) {
+export function Sheet({ isVisible, onClose, title, footer, body = 'scroll', children }: SheetProps) {
   const styles = useStyles();
   const strings = useDictionary(commonDictionary);
   const insets = useSafeAreaInsets();
@@ -50,9 +52,13 @@ export function Sheet({ isVisible, onClose, title, footer, children }: SheetProp
             </Text>
             <IconButton variant="plain" icon="close" label={strings.close} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {body === 'list' ? (
+            <View style={styles.list}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </FadeIn>
         <Pressable
@@ -83,5 +89,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   panel: { maxWidth: 520, borderRadius: radii.sheet },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
   title: { flex: 1 },
+  list: { flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 }));
