@@ -17,7 +17,12 @@ const reportTargetSchema = z.discriminatedUnion('type', [
     positionSec: z.number().nonnegative(),
   }),
   z.object({ type: z.literal('question'), paperId: identifierSchema, itemId: identifierSchema }),
-  z.object({ type: z.literal('tutorFeedback'), feature: z.enum(['translation', 'essay', 'speaking']) }),
+  z.object({
+    type: z.literal('tutorFeedback'),
+    feature: z.enum(['translation', 'essay', 'speaking']),
+    /** The learner's record that the excerpt quotes. The report is deleted with it. */
+    recordId: identifierSchema.optional(),
+  }),
 ]);
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 

@@ -20,3 +20,12 @@ export async function readErrorHistory(firestore: Firestore, uid: string) {
     transaction.update(reference, { recentErrorCategories });
   };
 }
+
+/** Empties the history. It does not say which text an error came from, so one deletion clears all of it. */
+export function clearErrorHistory(firestore: Firestore, uid: string): Promise<void> {
+  const reference = firestore.doc(getProfilePath(uid));
+  return firestore.runTransaction(async (transaction) => {
+    const profile = await transaction.get(reference);
+    if (profile.exists) transaction.update(reference, { recentErrorCategories: [] });
+  });
+}
