@@ -46,8 +46,8 @@ function translate(userEn = 'We go to the night market yesterday.', overrides = 
   );
 }
 
-function submitEssay(overrides: Partial<EssayDraft> = {}) {
-  return backend.call(gradeEssayCallable, { essayId: 'essay', draft: createDraft(overrides) }, user);
+function submitEssay(overrides: Partial<EssayDraft> = {}, essayId = 'essay') {
+  return backend.call(gradeEssayCallable, { essayId, draft: createDraft(overrides) }, user);
 }
 
 describe.each([
@@ -92,14 +92,40 @@ describe('quota', () => {
     expect(await readUsage()).toBe(1);
   });
 
+  async function listOutcomes(requests: Promise<unknown>[]): Promise<string[]> {
+    const results = await Promise.allSettled(requests);
+    return results.map((result) => (result.status === 'fulfilled' ? 'admitted' : result.reason.code)).sort();
+  }
+
   test('50 concurrent requests at 19 of 20 admit exactly one', async () => {
     await setUsage(19);
-    const results = await Promise.allSettled(Array.from({ length: 50 }, () => translate()));
-    const outcomes = results.map((result) =>
-      result.status === 'fulfilled' ? 'admitted' : result.reason.code,
-    );
-    expect(outcomes.sort()).toEqual(['admitted', ...Array(49).fill('quotaExceeded')]);
+    const outcomes = await listOutcomes(Array.from({ length: 50 }, () => translate()));
+    expect(outcomes).toEqual(['admitted', ...Array(49).fill('quotaExceeded')]);
   }, 180_000);
+
+  test('concurrent translations and essays share the last units', async () => {
+    await setUsage(17);
+    const outcomes = await listOutcomes(
+      ['first', 'second', 'third'].flatMap((essayId) => [translate(), submitEssay({}, essayId)]),
+    );
+    expect(outcomes).toEqual([...Array(3).fill('admitted'), ...Array(3).fill('quotaExceeded')]);
+  });
+
+  test('concurrent copies of one translation share the last unit', async () => {
+    await setUsage(19);
+    const sendCopy = () => translate(undefined, { attemptId: 'attempt' });
+    expect(await listOutcomes([sendCopy(), sendCopy()])).toEqual(['admitted', 'admitted']);
+  });
+
+  test('a translation that fails leaves the last unit to a concurrent one', async () => {
+    await setUsage(19);
+    jest
+      .spyOn(await getWritingEngine(backend.dependencies), 'gradeTranslation')
+      .mockImplementationOnce(() => {
+        throw new Error('The engine failed.');
+      });
+    expect(await listOutcomes([translate(), translate()])).toEqual(['admitted', 'unknown']);
+  });
 });
 
 describe('gradeTranslation', () => {
