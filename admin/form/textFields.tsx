@@ -23,12 +23,12 @@ function estimateRowCount(text: string): number {
 }
 
 export function StringField({ name, isMultiline, ...labels }: FieldProps & { isMultiline?: boolean }) {
-  const { value, setValue, error } = useField<string | undefined>(name);
+  const { value = '', setValue, error } = useField<string | undefined>(name);
   return (
     <TextField
       {...labels}
       multiline={isMultiline}
-      numberOfLines={isMultiline ? estimateRowCount(value ?? '') : undefined}
+      numberOfLines={isMultiline ? estimateRowCount(value) : undefined}
       value={value}
       onChangeText={setValue}
       error={error}

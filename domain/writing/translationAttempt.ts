@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { defineCallable } from '@/domain/Callable';
-import { glossaryEntrySchema } from '@/domain/glossary/glossaryEntry';
 import { identifierSchema } from '@/domain/identifier';
 import { SECOND_MS } from '@/domain/time/duration';
 import { timestampSchema } from '@/domain/time/timestampFields';
 
 import { countWords } from './countWords';
 import { translationGradeSchema } from './translationGrade';
+import { vocabularyTipSchema } from './vocabularyTip';
 import { MAX_TRANSLATION_LENGTH } from './writingLimits';
 
 /** `users/{uid}/translationAttempts/{id}`. */
@@ -17,7 +17,7 @@ export const translationAttemptSchema = translationGradeSchema.extend({
   promptId: identifierSchema,
   sourceZh: z.string(),
   userEn: z.string(),
-  tips: z.array(glossaryEntrySchema),
+  tips: z.array(vocabularyTipSchema),
   createdAt: timestampSchema,
 });
 export type TranslationAttempt = z.infer<typeof translationAttemptSchema>;

@@ -1,10 +1,15 @@
 import { z } from 'zod';
 
 import { publishedDocumentSchema } from '@/domain/content/publication';
-import { glossaryEntrySchema } from '@/domain/glossary/glossaryEntry';
 import { levelSchema } from '@/domain/level';
-import { glossaryEntrySourceSchema, requiredText, titleFields } from '@/domain/publishing/sourceFields';
+import {
+  glossaryEntrySourceSchema,
+  optionalText,
+  requiredText,
+  titleFields,
+} from '@/domain/publishing/sourceFields';
 
+import { vocabularyTipSchema } from './vocabularyTip';
 import { errorCategorySchema } from './writingError';
 import { MAX_TRANSLATION_LENGTH } from './writingLimits';
 
@@ -15,7 +20,10 @@ export const translationPromptSourceSchema = z.strictObject({
   focus: errorCategorySchema,
   hint: requiredText(200),
   references: z.array(requiredText(MAX_TRANSLATION_LENGTH)).min(2).max(20),
-  tips: z.array(glossaryEntrySourceSchema).min(1).max(6),
+  tips: z
+    .array(glossaryEntrySourceSchema.extend({ note: optionalText(200) }))
+    .min(1)
+    .max(6),
 });
 
 /** `tutorPrompts/{id}`. Its references and tips are in the answer key. */
@@ -27,7 +35,7 @@ export type TranslationPrompt = z.infer<typeof translationPromptSchema>;
 /** `answerKeys/{promptId}`, which only the server reads. */
 export const translationKeySchema = z.object({
   references: z.array(z.string()),
-  tips: z.array(glossaryEntrySchema),
+  tips: z.array(vocabularyTipSchema),
 });
 
 export const essayPromptSourceSchema = z.strictObject({

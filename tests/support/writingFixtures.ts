@@ -107,6 +107,7 @@ export function createTranslationAttempt(overrides: Partial<TranslationAttempt> 
         zh: '夜市',
         forms: [],
         audioKey: null,
+        note: '「在夜市」說 at the night market。',
       },
     ],
     createdAt: 1,

@@ -37,10 +37,11 @@ function TranslationPromptForm() {
           name="tips"
           title={strings.tips}
           itemName={strings.tip}
-          createItem={createBlankEntry}
+          createItem={() => ({ ...createBlankEntry(), note: '' })}
           summarize={summarizeEntry}
         >
           <EntryFields />
+          <StringField name="note" label={strings.tipNote} hint={strings.tipNoteHint} />
         </ListField>
       </FormSection>
     </>
@@ -67,7 +68,7 @@ function TranslationPromptPreview({ documents }: PreviewProps) {
         icon="book"
         tone="accent"
         title={strings.tips}
-        text={answerKey.tips.map(summarizeEntry).join('\n')}
+        text={answerKey.tips.map((tip) => `${summarizeEntry(tip)}　${tip.note}`).join('\n')}
       />
     </>
   );

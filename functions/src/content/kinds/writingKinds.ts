@@ -12,7 +12,7 @@ const translationPromptKind = defineContentKind({
     { path: `tutorPrompts/${contentId}`, data: { ...prompt, kind: 'translation' } },
     {
       path: `answerKeys/${contentId}`,
-      data: { references, tips: tips.map((tip) => buildGlossaryEntry(tip, null)) },
+      data: { references, tips: tips.map((tip) => ({ ...buildGlossaryEntry(tip, null), note: tip.note })) },
     },
   ],
 });
