@@ -1,3 +1,6 @@
+import { Platform } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+
 import { fakeFileSystem } from '@/tests/support/fakeFileSystem';
 
 import { fileStore } from './fileStore';
@@ -22,4 +25,18 @@ test('deleting a directory also deletes the shared copies of its files', async (
   await fileStore.deleteDirectory(DIRECTORY);
 
   expect([...fakeFileSystem.files.keys()]).toEqual([]);
+});
+
+test("a download's directory is excluded from the backup on iOS only", async () => {
+  const { signal } = new AbortController();
+
+  await fileStore.downloadFile({
+    url: 'https://media.test/1',
+    localPath: LOCAL_PATH,
+    signal,
+    onProgress() {},
+  });
+
+  const expectedCalls = Platform.OS === 'ios' ? [[`/documents/${DIRECTORY}`]] : [];
+  expect(jest.mocked(ReactNativeBlobUtil.ios.excludeFromBackupKey).mock.calls).toEqual(expectedCalls);
 });

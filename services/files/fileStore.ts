@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
+import { Platform } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
 
 import { AppError } from '@/domain/AppError';
 
@@ -26,6 +28,16 @@ function deleteTemporaryFiles(localPath: string): void {
   deleteIfPresent(new Directory(Paths.cache, localPath));
 }
 
+/**
+ * iOS backs up the document directory and purges the cache directory, so files that can be downloaded again stay in
+ * the first and are marked. expo-file-system cannot set the mark. Android backup is off for the whole app.
+ */
+async function excludeFromBackup(directory: Directory): Promise<void> {
+  if (Platform.OS !== 'ios') return;
+  // The library puts the scheme back and parses the result as a URL, so the path stays percent-encoded.
+  await ReactNativeBlobUtil.ios.excludeFromBackupKey(directory.uri.replace('file://', ''));
+}
+
 export const fileStore: FileStore = {
   getFreeBytes: async () => Paths.availableDiskSpace,
 
@@ -49,6 +61,7 @@ export const fileStore: FileStore = {
       });
     }
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await excludeFromBackup(destination.parentDirectory);
     await partialFile.move(destination, { overwrite: true });
   },
 

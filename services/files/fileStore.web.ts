@@ -1,4 +1,4 @@
-import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, delMany, get, keys, set } from 'idb-keyval';
 
 import { AppError } from '@/domain/AppError';
 
@@ -22,9 +22,26 @@ async function fetchBlob({ url, signal, onProgress }: FileDownload): Promise<Blo
   return new Response(response.body.pipeThrough(progressStream), { headers: response.headers }).blob();
 }
 
-async function createObjectUrl(localPath: string): Promise<string | null> {
+/** An object URL keeps its file in memory and readable until it is revoked, so each file has at most one. */
+const objectUrlsByPath = new Map<string, string>();
+
+async function getObjectUrl(localPath: string): Promise<string | null> {
   const blob = await get<Blob>(localPath, files);
-  return blob ? URL.createObjectURL(blob) : null;
+  if (!blob) return null;
+  const objectUrl = objectUrlsByPath.get(localPath) ?? URL.createObjectURL(blob);
+  objectUrlsByPath.set(localPath, objectUrl);
+  return objectUrl;
+}
+
+function revokeObjectUrl(localPath: string): void {
+  const objectUrl = objectUrlsByPath.get(localPath);
+  if (objectUrl) URL.revokeObjectURL(objectUrl);
+  objectUrlsByPath.delete(localPath);
+}
+
+async function deleteFiles(localPaths: string[]): Promise<void> {
+  await delMany(localPaths, files);
+  localPaths.forEach(revokeObjectUrl);
 }
 
 export const fileStore: FileStore = {
@@ -45,24 +62,24 @@ export const fileStore: FileStore = {
     await set(localPath, blob, files).catch((error) => {
       throw new AppError('notEnoughStorage', `Storing ${localPath} failed.`, { cause: error });
     });
+    revokeObjectUrl(localPath);
+    // Asks the browser not to evict the files. It may prompt the user, and the download does not wait for that.
+    void navigator.storage.persist();
   },
 
-  getFileUri: createObjectUrl,
+  getFileUri: getObjectUrl,
 
   /** A browser shares a file by saving it, which works on every desktop and phone. */
   async shareFile(localPath, fileName) {
-    const objectUrl = await createObjectUrl(localPath);
+    const objectUrl = await getObjectUrl(localPath);
     if (!objectUrl) throw new AppError('notFound', `No file at ${localPath}.`);
     Object.assign(document.createElement('a'), { href: objectUrl, download: fileName }).click();
   },
 
-  deleteFile: (localPath) => del(localPath, files),
+  deleteFile: (localPath) => deleteFiles([localPath]),
 
   async deleteDirectory(localPath) {
     const storedPaths = await keys<string>(files);
-    await delMany(
-      storedPaths.filter((storedPath) => storedPath.startsWith(`${localPath}/`)),
-      files,
-    );
+    await deleteFiles(storedPaths.filter((storedPath) => storedPath.startsWith(`${localPath}/`)));
   },
 };

@@ -1,0 +1,1 @@
+export default { ios: { excludeFromBackupKey: jest.fn(async () => undefined) } };
