@@ -61,6 +61,22 @@ describe('downloading', () => {
     expect(fakeFileSystem.files.size).toBe(0);
   });
 
+  test('a download restarts while its canceled request is still pending', async () => {
+    const { user, services } = await renderIssue();
+    let endFirstRequest = () => {};
+    jest
+      .spyOn(services.mediaStore, 'download')
+      .mockImplementationOnce(() => new Promise((resolve) => (endFirstRequest = resolve)));
+    await user.press(await findTile('Download ·'));
+    await user.press(await findTile('Downloading'));
+
+    await user.press(await findTile('Download ·'));
+    await act(async () => endFirstRequest());
+
+    await findTile('Open');
+    expect(fakeFileSystem.files.size).toBe(1);
+  });
+
   test('an interruption leaves no file', async () => {
     fakeFileSystem.onDownloadHalfway = () => Promise.reject(new Error('The connection was lost.'));
     const { user } = await renderIssue();

@@ -19,11 +19,16 @@ export type DownloadSource = Omit<Download, 'localPath' | 'downloadedAt' | 'last
 export type Transfer =
   { status: 'running'; fraction: number } | { status: 'failed'; errorCode: AppErrorCode };
 
+interface TransferRequest {
+  abortController: AbortController;
+  completion: Promise<void>;
+}
+
 /** One user's downloaded PDFs. A record is written only once its file is complete. */
 export class DownloadManager {
   /** Running and failed transfers by download id. */
   readonly transfers = createStore<Record<string, Transfer | undefined>>(() => ({}));
-  private readonly abortControllers = new Map<string, AbortController>();
+  private readonly latestRequests = new Map<string, TransferRequest>();
 
   private constructor(
     readonly records: StoreApi<z.infer<typeof recordsSchema>>,
@@ -39,26 +44,25 @@ export class DownloadManager {
   /** Downloads `source`. Resolves with the error code if that failed, and otherwise with null. */
   async startDownload(source: DownloadSource): Promise<AppErrorCode | null> {
     const downloadId = getDownloadId(source.mediaId, source.kind);
-    if (this.abortControllers.has(downloadId)) return null;
+    if (this.transfers.getState()[downloadId]?.status === 'running') return null;
 
     const abortController = new AbortController();
-    this.abortControllers.set(downloadId, abortController);
+    const { signal } = abortController;
+    // A canceled transfer to the same path may not have ended yet.
+    const completion = Promise.allSettled([this.latestRequests.get(downloadId)?.completion]).then(() =>
+      this.transferFile(downloadId, source, signal),
+    );
+    this.latestRequests.set(downloadId, { abortController, completion });
     this.transfers.setState({ [downloadId]: { status: 'running', fraction: 0 } });
-    try {
-      await this.transferFile(downloadId, source, abortController.signal);
-      this.transfers.setState({ [downloadId]: undefined });
-      return null;
-    } catch (error) {
-      const errorCode = abortController.signal.aborted ? null : getErrorCode(error);
-      this.transfers.setState({ [downloadId]: errorCode ? { status: 'failed', errorCode } : undefined });
-      return errorCode;
-    } finally {
-      this.abortControllers.delete(downloadId);
-    }
+
+    const errorCode = await completion.then(() => null, getErrorCode);
+    if (signal.aborted) return null;
+    this.transfers.setState({ [downloadId]: errorCode ? { status: 'failed', errorCode } : undefined });
+    return errorCode;
   }
 
   cancelDownload(downloadId: string): void {
-    this.abortControllers.get(downloadId)?.abort();
+    this.latestRequests.get(downloadId)?.abortController.abort();
     this.transfers.setState({ [downloadId]: undefined });
   }
 
@@ -75,7 +79,7 @@ export class DownloadManager {
   }
 
   async deleteAllDownloads(): Promise<void> {
-    for (const downloadId of this.abortControllers.keys()) this.cancelDownload(downloadId);
+    for (const downloadId of this.latestRequests.keys()) this.cancelDownload(downloadId);
     this.records.setState({ downloads: {} });
     await fileStore.deleteDirectory(this.directory);
   }
