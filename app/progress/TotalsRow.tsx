@@ -9,24 +9,18 @@ import { useDocumentCount } from '@/hooks/data/useDocumentCount';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useSession } from '@/hooks/useSession';
 
-/** Firestore bills one read per 1,000 counted documents, so a count stops there and always costs one. */
-const COUNT_LIMIT = 1000;
-
+/** Returns NaN until the count is known, which makes a sum that includes it unknown too. */
 function useRecordCount(collection: RecordCollection, filters: DocumentFilter[] = []): number {
   const collectionPath = getRecordCollectionPath(useSession().user.uid, collection);
-  return useDocumentCount({ collectionPath, filters, limit: COUNT_LIMIT }).data ?? NaN;
-}
-
-function formatTotal(count: number): string {
-  if (Number.isNaN(count)) return '–';
-  return count >= COUNT_LIMIT ? `${COUNT_LIMIT - 1}+` : String(count);
+  return useDocumentCount({ collectionPath, filters }).data ?? NaN;
 }
 
 function TotalCard({ count, label }: { count: number; label: string }) {
+  const countText = Number.isNaN(count) ? '–' : count.toLocaleString('en-US');
   return (
-    <Card accessible role="summary" aria-label={`${label}: ${formatTotal(count)}`} style={styles.card}>
-      <Text variant="title" font="display">
-        {formatTotal(count)}
+    <Card accessible role="summary" aria-label={`${label}: ${countText}`} style={styles.card}>
+      <Text variant="title" font="display" numberOfLines={1} adjustsFontSizeToFit>
+        {countText}
       </Text>
       <Text variant="caption" color="mutedText" align="center">
         {label}

@@ -31,6 +31,14 @@ function createStudyDay(deviceId: string, studySec: number) {
   };
 }
 
+function createLessonRecords(recordCount: number, fraction: number) {
+  const lessons = Array.from({ length: recordCount }, (_, index) => ({
+    ...issue.lessons[0]!,
+    id: `lesson-${index}`,
+  }));
+  return createProgressDocuments(TEST_UID, { ...issue, lessons }, Array(recordCount).fill(fraction));
+}
+
 test("the week's minutes are summed over devices", async () => {
   await renderProgress({ ...createStudyDay('phone', 600), ...createStudyDay('tablet', 420) });
 
@@ -49,6 +57,12 @@ test('only completed lessons are counted', async () => {
   expect(await screen.findByLabelText('Lessons done: 1')).toBeOnTheScreen();
 });
 
+test('a total above 1,000 is exact', async () => {
+  await renderProgress(createLessonRecords(1234, 1));
+
+  expect(await screen.findByLabelText('Lessons done: 1,234')).toBeOnTheScreen();
+});
+
 test('a new user is told where records come from', async () => {
   await renderProgress({});
 
@@ -56,8 +70,7 @@ test('a new user is told where records come from', async () => {
 });
 
 test('the history loads its next page at the end of the list', async () => {
-  const lessons = Array.from({ length: 25 }, (_, index) => ({ ...issue.lessons[0]!, id: `lesson-${index}` }));
-  await renderProgress(createProgressDocuments(TEST_UID, { ...issue, lessons }, Array(25).fill(0.5)));
+  await renderProgress(createLessonRecords(25, 0.5));
   const getList = () => screen.UNSAFE_getAllByType(FlatList).at(-1)!;
   await waitFor(() => expect(getList().props.data).toHaveLength(20));
 
