@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { AppError } from '@/domain/AppError';
@@ -55,6 +55,16 @@ export function createFakeObjectStorage({ directory, baseUrl }: FakeObjectStorag
       return readFile(getFilePath(key));
     },
     getObjectSize,
+    async listObjects(prefix) {
+      assertStoragePrefix(prefix);
+      const prefixPath = path.join(directory, prefix);
+      if (!existsSync(prefixPath)) return [];
+      return (await readdir(prefixPath, { recursive: true })).flatMap((relativePath) => {
+        const stats = statSync(path.join(prefixPath, relativePath));
+        const key = prefix + relativePath.replaceAll(path.sep, '/');
+        return stats.isFile() ? { key, modifiedAt: stats.mtime.getTime() } : [];
+      });
+    },
     async deleteObject(key) {
       await rm(getFilePath(key), { force: true });
     },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
+import { MINUTE_MS } from '@/domain/time/duration';
 import type { ObjectStorage } from '@/functions/src/storage/ObjectStorage';
 
 const CONTENT = '0123456789';
@@ -85,6 +86,24 @@ export function describeObjectStorage(name: string, getStorage: () => ObjectStor
       ['content type', CONTENT, 'text/html'],
     ])('refuses an upload of another %s', async (_description, body, contentType) => {
       expect((await upload(body, contentType)).status).toBe(403);
+    });
+
+    it('lists what is under a prefix, and not what only starts like it', async () => {
+      await Promise.all([`${prefix}/nested/turn.wav`, `${prefix}2/video.mp4`].map(putObject));
+
+      const objects = await storage.listObjects(`${prefix}/`);
+
+      expect(objects.map((object) => object.key).sort()).toEqual([`${prefix}/nested/turn.wav`, key]);
+    });
+
+    it('lists when each object was written', async () => {
+      const [object] = await storage.listObjects(`${prefix}/`);
+
+      expect(Math.abs(Date.now() - object!.modifiedAt)).toBeLessThan(MINUTE_MS);
+    });
+
+    it('lists nothing under an unused prefix', async () => {
+      expect(await storage.listObjects(`${prefix}/unused/`)).toEqual([]);
     });
 
     it('deletes an object, also twice', async () => {

@@ -5,6 +5,11 @@ export interface UploadConstraints {
   expiresInSec: number;
 }
 
+export interface ObjectSummary {
+  key: string;
+  modifiedAt: number;
+}
+
 /** A private bucket of media files. Keys are paths such as `covers/2027-01-beginner/cover.webp`. */
 export interface ObjectStorage {
   /** Returns a URL that serves the object, with range requests, for `expiresInSec`. */
@@ -16,6 +21,8 @@ export interface ObjectStorage {
   getObject(key: string): Promise<Uint8Array>;
   /** Returns the size in bytes, or null if the object is absent. */
   getObjectSize(key: string): Promise<number | null>;
+  /** Returns every object under `prefix`, which must end in "/". */
+  listObjects(prefix: string): Promise<ObjectSummary[]>;
   /** Succeeds also if the object is absent. */
   deleteObject(key: string): Promise<void>;
   /** Deletes every object under `prefix`, which must end in "/". */

@@ -10,11 +10,12 @@ import {
 } from '@aws-sdk/client-s3';
 import { getSignedUrl } from '@aws-sdk/s3-request-presigner';
 import pLimit from 'p-limit';
+import { z } from 'zod';
 
 import { AppError } from '@/domain/AppError';
 import { assertStorageKey, assertStoragePrefix } from '@/domain/media/storageKey';
 
-import type { ObjectStorage } from './ObjectStorage';
+import type { ObjectStorage, ObjectSummary } from './ObjectStorage';
 
 export interface S3Configuration {
   endpoint: string;
@@ -25,6 +26,10 @@ export interface S3Configuration {
 }
 
 const MAX_CONCURRENT_DELETES = 20;
+
+const listedObjectSchema = z
+  .object({ Key: z.string(), LastModified: z.date() })
+  .transform(({ Key, LastModified }) => ({ key: Key, modifiedAt: LastModified.getTime() }));
 
 /** Stores objects in one bucket of any S3-compatible service. */
 export function createS3Storage(configuration: S3Configuration): ObjectStorage {
@@ -42,6 +47,18 @@ export function createS3Storage(configuration: S3Configuration): ObjectStorage {
   function getLocation(key: string) {
     assertStorageKey(key);
     return { Bucket: bucket, Key: key };
+  }
+
+  async function listObjects(prefix: string): Promise<ObjectSummary[]> {
+    assertStoragePrefix(prefix);
+    const objects: ObjectSummary[] = [];
+    for await (const { Contents = [] } of paginateListObjectsV2(
+      { client },
+      { Bucket: bucket, Prefix: prefix },
+    )) {
+      objects.push(...listedObjectSchema.array().parse(Contents));
+    }
+    return objects;
   }
 
   return {
@@ -81,20 +98,16 @@ export function createS3Storage(configuration: S3Configuration): ObjectStorage {
     async deleteObject(key) {
       await client.send(new DeleteObjectCommand(getLocation(key)));
     },
+    listObjects,
     async deletePrefix(prefix) {
-      assertStoragePrefix(prefix);
       // Services disagree on the checksum of a multi-object delete, and some lack it. Single deletes work on all.
       const limit = pLimit(MAX_CONCURRENT_DELETES);
-      for await (const { Contents = [] } of paginateListObjectsV2(
-        { client },
-        { Bucket: bucket, Prefix: prefix },
-      )) {
-        await Promise.all(
-          Contents.map(({ Key }) =>
-            limit(() => client.send(new DeleteObjectCommand({ Bucket: bucket, Key }))),
-          ),
-        );
-      }
+      const objects = await listObjects(prefix);
+      await Promise.all(
+        objects.map(({ key }) =>
+          limit(() => client.send(new DeleteObjectCommand({ Bucket: bucket, Key: key }))),
+        ),
+      );
     },
   };
 }
