@@ -85,6 +85,66 @@ service cloud.firestore {
           || getAfter(getMarkerPath(uid, collection + '_' + recordId)).data.deletedAt >= resource.data.updatedAt);
     }
 
+    // The catalog shows titles, covers and previews. A document that is scheduled or withdrawn is hidden.
+    function isCatalogReadable() {
+      return isSignedIn() && resource.data.isPublished == true;
+    }
+
+    function isPaidContentReadable() {
+      return isCatalogReadable() && hasAccess();
+    }
+
+    match /issues/{issueId} {
+      allow read: if isCatalogReadable();
+    }
+
+    match /lessons/{lessonId} {
+      allow read: if isCatalogReadable();
+    }
+
+    match /themeVideos/{videoId} {
+      allow read: if isCatalogReadable();
+    }
+
+    match /examPapers/{paperId} {
+      allow read: if isCatalogReadable();
+    }
+
+    // Every version follows the publication state of its paper. No rule allows reading answerKeys.
+    match /examContents/{versionId} {
+      allow get: if hasAccess()
+        && get(/databases/$(database)/documents/examPapers/$(resource.data.paperId)).data.isPublished == true;
+    }
+
+    match /lessonContents/{lessonId} {
+      allow read: if isPaidContentReadable();
+    }
+
+    match /themeVideoContents/{videoId} {
+      allow read: if isPaidContentReadable();
+    }
+
+    match /ebookIssues/{issueId} {
+      allow read: if isPaidContentReadable();
+    }
+
+    match /tutorPrompts/{promptId} {
+      allow read: if isPaidContentReadable();
+    }
+
+    // Editors read these in the back office, and change them only through functions.
+    match /contentItems/{itemId} {
+      allow read: if isEditor();
+    }
+
+    match /contentSources/{itemId} {
+      allow read: if isEditor();
+    }
+
+    match /errorReports/{reportId} {
+      allow read: if isEditor();
+    }
+
     match /users/{uid} {
       function isValidPreferences(profile) {
         return profile.level in [null, 'beginner', 'intermediate', 'upper']
@@ -95,7 +155,8 @@ service cloud.firestore {
           && profile.reminderTime.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
       }
 
-      allow get: if isOwner(uid);
+      // A signed-out device reads an absent profile to learn that its user has been deleted.
+      allow get: if isOwner(uid) || resource == null;
       allow update: if isOwner(uid)
         && changesOnlyFields(['level', 'goal', 'language', 'notifyNewIssue', 'notifyReminder', 'reminderTime', 'updatedAt'])
         && isValidPreferences(request.resource.data)
@@ -166,26 +227,17 @@ service cloud.firestore {
     match /users/{uid}/pushTokens/{deviceId} {
       // announcedMonth, which records the monthly push, is the server's.
       function isValidPushToken(pushToken) {
-        return changesOnlyFields(['token', 'platform', 'updatedAt'])
+        return changesOnlyFields(['token', 'platform', 'language', 'updatedAt'])
           && isText(pushToken.token, 1024)
           && pushToken.token.matches('[A-Za-z0-9_:.-]+')
-          && pushToken.platform in ['ios', 'android'];
+          && pushToken.platform in ['ios', 'android']
+          && pushToken.get('language', 'en') in ['zh-TW', 'en'];
       }
 
       allow read: if isOwner(uid);
       allow create, update: if canSyncRecord(uid, 'pushTokens', deviceId) && isValidPushToken(request.resource.data);
       // Sign-out must be able to remove a token, whatever its updatedAt.
       allow delete: if isOwner(uid);
-    }
-
-    match /examPapers/{paperId} {
-      allow read: if isCatalogReadable();
-    }
-
-    // Every version follows the publication state of its paper. No rule allows reading answerKeys.
-    match /examContents/{versionId} {
-      allow get: if hasAccess()
-        && get(/databases/$(database)/documents/examPapers/$(resource.data.paperId)).data.isPublished == true;
     }
 
     match /users/{uid}/testAttempts/{attemptId} {
@@ -239,58 +291,6 @@ service cloud.firestore {
       allow delete: if canDeleteRecord(uid, 'essays', essayId);
     }
 
-
-
-    // The catalog shows titles, covers and previews. A document that is scheduled or withdrawn is hidden.
-    function isCatalogReadable() {
-      return isSignedIn() && resource.data.isPublished == true;
-    }
-
-    function isPaidContentReadable() {
-      return isCatalogReadable() && hasAccess();
-    }
-
-    match /issues/{issueId} {
-      allow read: if isCatalogReadable();
-    }
-
-    match /lessons/{lessonId} {
-      allow read: if isCatalogReadable();
-    }
-
-    match /themeVideos/{videoId} {
-      allow read: if isCatalogReadable();
-    }
-
-    match /lessonContents/{lessonId} {
-      allow read: if isPaidContentReadable();
-    }
-
-    match /themeVideoContents/{videoId} {
-      allow read: if isPaidContentReadable();
-    }
-
-    match /ebookIssues/{issueId} {
-      allow read: if isPaidContentReadable();
-    }
-
-    match /tutorPrompts/{promptId} {
-      allow read: if isPaidContentReadable();
-    }
-
-    // Editors read these in the back office, and change them only through functions.
-    match /contentItems/{itemId} {
-      allow read: if isEditor();
-    }
-
-    match /contentSources/{itemId} {
-      allow read: if isEditor();
-    }
-
-    match /errorReports/{reportId} {
-      allow read: if isEditor();
-    }
-
     match /users/{uid}/reviewCards/{cardId} {
       function isOptionalText(value, maxLength) {
         return value == null || isText(value, maxLength);
@@ -323,7 +323,7 @@ service cloud.firestore {
       }
 
       function isValidCard(card) {
-        return hasOnlyFields(['content', 'sentence', 'source', 'sourceTitle', 'searchTokens', 'schedule', 'dueAt', 'lastReviewedAt', 'createdAt', 'updatedAt'])
+        return hasOnlyFields(['content', 'sentence', 'source', 'sourceTitle', 'searchTokens', 'schedule', 'recentRatings', 'dueAt', 'lastReviewedAt', 'createdAt', 'updatedAt'])
           && isValidContent(card.content)
           && (card.sentence == null || (isText(card.sentence.en, 10000) && isOptionalText(card.sentence.zh, 10000)))
           && card.source.type in ['lesson', 'themeVideo', 'ebook', 'game', 'testAttempt', 'translationAttempt', 'essay', 'speakingSession']
@@ -332,6 +332,8 @@ service cloud.firestore {
           && card.get('searchTokens', []) is list
           && card.get('searchTokens', []).size() <= 300
           && isValidSchedule(card.schedule)
+          && card.get('recentRatings', []) is list
+          && card.get('recentRatings', []).size() <= 10
           && card.dueAt is timestamp
           && (card.lastReviewedAt == null || isEventTime(card.lastReviewedAt))
           && isEventTime(card.createdAt);

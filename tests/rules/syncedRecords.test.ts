@@ -36,8 +36,14 @@ describe.each([
   {
     collection: 'pushTokens',
     recordId: 'phone',
-    record: { token: 'dQw4:APA91b-x_Z', platform: 'android', updatedAt },
-    invalidChanges: [{ platform: 'web' }, { token: '' }, { token: 'a/b' }, { announcedMonth: '2027-01' }],
+    record: { token: 'dQw4:APA91b-x_Z', platform: 'android', language: 'zh-TW', updatedAt },
+    invalidChanges: [
+      { platform: 'web' },
+      { language: 'fr' },
+      { token: '' },
+      { token: 'a/b' },
+      { announcedMonth: '2027-01' },
+    ],
   },
 ])('$collection', ({ collection, recordId, record, invalidChanges }) => {
   const path = `users/owner/${collection}/${recordId}`;
@@ -106,6 +112,13 @@ describe.each([
     await assertSucceeds(writeRecord({ updatedAt: updatedAt + 1 }));
   });
 });
+
+it('accepts a push token without a language', () =>
+  assertSucceeds(
+    rules
+      .getClient('owner')
+      .merge('users/owner/pushTokens/phone', { token: 'abc', platform: 'ios', updatedAt }),
+  ));
 
 describe('deleting a record', () => {
   beforeEach(() => rules.writeDocument(PROGRESS_PATH, position));

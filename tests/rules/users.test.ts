@@ -15,6 +15,12 @@ describe('a profile', () => {
 
   it.each(OTHER_ROLES)('is not read by %s', (role) => assertFails(rules.getClient(role).get('users/owner')));
 
+  it('is read as absent by a signed-out device once it is deleted', async () => {
+    await rules.deleteDocument('users/owner');
+
+    expect((await rules.getClient('signedOut').get('users/owner')).exists()).toBe(false);
+  });
+
   it('is not listed', () => assertFails(rules.getClient('owner').list('users')));
 
   it("takes its owner's preferences", () =>
@@ -36,6 +42,7 @@ describe('a profile', () => {
     { authSubject: 'otherUser' },
     { createdAt: 1 },
     { speakingPassCounts: { word: 3 } },
+    { recentErrorCategories: [] },
     { storeAccountToken: 'chosen' },
     { editor: true },
   ])("refuses the server's field in %j", (changes) => assertFails(changeProfile(changes)));
