@@ -14,7 +14,7 @@ const profilePreferencesSchema = z.object({
   /** Null until the user has completed Level Pick. */
   level: levelSchema.nullable(),
   goal: goalSchema.nullable(),
-  /** The language of push notifications. */
+  /** The language of pushes to a device whose token names none. */
   language: languageSchema,
   notifyNewIssue: z.boolean(),
   notifyReminder: z.boolean(),

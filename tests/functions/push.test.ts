@@ -1,7 +1,8 @@
+import { SECOND_MS } from '@/domain/time/duration';
 import { getTaipeiMonthStart } from '@/domain/time/taipeiTime';
 import type { PushPlatform } from '@/domain/user/pushToken';
 import type { UserProfile } from '@/domain/user/userProfile';
-import { MAX_ATTEMPT_COUNT } from '@/functions/src/push/announceNewIssues';
+import { MAX_ATTEMPT_COUNT } from '@/functions/src/push/announcements';
 import { removeFormerTokenHolders } from '@/functions/src/push/removeFormerTokenHolders';
 import { setUpBackend } from '@/tests/support/setUpBackend';
 
@@ -50,7 +51,16 @@ describe('the monthly push', () => {
     expect(backend.sentPushes).toMatchObject([{ title, body, data: { path: '/issues/upper-02' } }]);
   });
 
-  it("goes only to users of the issue's level who want it", async () => {
+  it("is written in the device's language rather than the profile's", async () => {
+    await addRecipient('a', { language: 'zh-TW' });
+    await backend.writeDocument('users/a/pushTokens/phone', { language: 'en' });
+
+    await announce();
+
+    expect(backend.sentPushes).toMatchObject([{ title: 'The February issue is here' }]);
+  });
+
+  it("goes only to users of the issue's level who opted in", async () => {
     await addRecipient('subscribed');
     await addRecipient('optedOut', { notifyNewIssue: false });
     await addRecipient('beginner', { level: 'beginner' });
@@ -113,6 +123,20 @@ describe('the monthly push', () => {
     await announce();
 
     expect(getSentTokens()).toEqual(tokens);
+  });
+
+  it("reaches the devices of a killed run at the scheduler's retry", async () => {
+    await addRecipient('a');
+    await new Promise<void>((resolve) => {
+      jest.spyOn(pushSenders.ios, 'sendMessages').mockImplementationOnce(() => new Promise(() => resolve()));
+      void announce();
+    });
+    const { retryConfig } = backend.functions.announceNewIssues.__endpoint.scheduleTrigger!;
+    backend.setNow(backend.getNow() + Number(retryConfig?.minBackoffSeconds) * SECOND_MS);
+
+    await announce();
+
+    expect(getSentTokens()).toEqual(['a']);
   });
 
   it('reaches each device once when two runs overlap', async () => {

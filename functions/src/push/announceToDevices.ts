@@ -1,4 +1,4 @@
-import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { pushTokenSchema, type PushPlatform } from '@/domain/user/pushToken';
@@ -17,6 +17,7 @@ const recipientSchema = userProfileSchema.pick({ level: true, language: true, no
 interface Delivery {
   device: DocumentReference;
   platform: PushPlatform;
+  month: string;
   message: PushMessage;
 }
 
@@ -24,29 +25,30 @@ function getProfileReference(firestore: Firestore, device: DocumentReference): D
   return firestore.doc(device.path.split('/', 2).join('/'));
 }
 
-/** Marks each device before its push is sent, so that no retry or overlapping run sends it a second one. */
-async function claimDeliveries(firestore: Firestore, issues: AnnouncedIssue[], devices: DocumentReference[]) {
-  const profiles = await firestore.getAll(
-    ...devices.map((device) => getProfileReference(firestore, device)),
-    {
-      fieldMask: Object.keys(recipientSchema.shape),
-    },
-  );
+async function planDeliveries(
+  firestore: Firestore,
+  issues: AnnouncedIssue[],
+  devices: QueryDocumentSnapshot[],
+): Promise<Delivery[]> {
+  const profileReferences = devices.map(({ ref }) => getProfileReference(firestore, ref));
+  const profiles = await firestore.getAll(...profileReferences, {
+    fieldMask: Object.keys(recipientSchema.shape),
+  });
 
-  return firestore.runTransaction(async (transaction) =>
-    (await transaction.getAll(...devices)).flatMap((device, index): Delivery[] => {
-      const profile = profiles[index];
-      const recipient = profile && parseDocument(profile, recipientSchema);
-      const pushToken = parseDocument(device, pushTokenSchema);
-      const issue = issues.find(({ level }) => level === recipient?.level);
-      if (!recipient?.notifyNewIssue || !pushToken || !issue) return [];
-      if (device.get(ANNOUNCED_MONTH_FIELD) === issue.month) return [];
+  return devices.flatMap((device, index) => {
+    const profile = profiles[index];
+    const recipient = profile && parseDocument(profile, recipientSchema);
+    const issue = issues.find(({ level }) => level === recipient?.level);
+    if (!recipient?.notifyNewIssue || !issue) return [];
 
-      transaction.update(device.ref, { [ANNOUNCED_MONTH_FIELD]: issue.month });
-      const message = buildIssueMessage(issue, recipient.language, pushToken.token);
-      return [{ device: device.ref, platform: pushToken.platform, message }];
-    }),
-  );
+    const { token, platform, language = recipient.language } = parseDocument(device, pushTokenSchema);
+    return {
+      device: device.ref,
+      platform,
+      month: issue.month,
+      message: buildIssueMessage(issue, language, token),
+    };
+  });
 }
 
 async function sendDeliveries(sender: PushSender, deliveries: Delivery[]): Promise<PushOutcome[]> {
@@ -58,35 +60,36 @@ async function sendDeliveries(sender: PushSender, deliveries: Delivery[]): Promi
   }
 }
 
-/** Deletes a dead token, or releases a failed device for the next attempt, unless its token has changed. */
-function recordFailures(firestore: Firestore, failures: (Delivery & { outcome?: PushOutcome })[]) {
+/** Marks the devices that were reached and deletes dead tokens, unless the token has changed meanwhile. */
+function recordOutcomes(firestore: Firestore, deliveries: Delivery[], outcomes: PushOutcome[]) {
   return firestore.runTransaction(async (transaction) => {
-    const snapshots = await transaction.getAll(...failures.map(({ device }) => device));
-    failures.forEach(({ device, message, outcome }, index) => {
+    const snapshots = await transaction.getAll(...deliveries.map(({ device }) => device));
+    deliveries.forEach(({ device, message, month }, index) => {
       if (snapshots[index]?.get('token') !== message.token) return;
-      if (outcome === 'invalidToken') transaction.delete(device);
-      else transaction.update(device, { [ANNOUNCED_MONTH_FIELD]: FieldValue.delete() });
+      if (outcomes[index] === 'sent') transaction.update(device, { [ANNOUNCED_MONTH_FIELD]: month });
+      if (outcomes[index] === 'invalidToken') transaction.delete(device);
     });
   });
 }
 
-/** Announces to each of `devices` the issue of its user's level. Returns how many pushes need a retry. */
+/**
+ * Announces to each of `devices` the issue of its user's level. Returns how many pushes need a retry.
+ * A device is marked only after its push, so a killed run misses none. If the retry repeats a push, its
+ * `collapseId` makes it replace the first.
+ */
 export async function announceToDevices(
   { firestore, pushSenders }: FunctionDependencies,
   issues: AnnouncedIssue[],
-  devices: DocumentReference[],
+  devices: QueryDocumentSnapshot[],
 ): Promise<number> {
-  const claimedDeliveries = await claimDeliveries(firestore, issues, devices);
+  const plannedDeliveries = await planDeliveries(firestore, issues, devices);
   let failedCount = 0;
 
   for (const [platform, sender] of Object.entries(pushSenders)) {
-    const deliveries = claimedDeliveries.filter((delivery) => delivery.platform === platform);
+    const deliveries = plannedDeliveries.filter((delivery) => delivery.platform === platform);
     if (deliveries.length === 0) continue;
     const outcomes = await sendDeliveries(sender, deliveries);
-    const failures = deliveries
-      .map((delivery, index) => ({ ...delivery, outcome: outcomes[index] }))
-      .filter(({ outcome }) => outcome !== 'sent');
-    if (failures.length > 0) await recordFailures(firestore, failures);
+    await recordOutcomes(firestore, deliveries, outcomes);
     failedCount += outcomes.filter((outcome) => outcome === 'failed').length;
   }
   return failedCount;
