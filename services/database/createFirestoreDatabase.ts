@@ -6,36 +6,16 @@ import {
   getDocFromServer,
   getDocsFromServer,
   onSnapshot,
-  writeBatch,
   type Firestore,
 } from 'firebase/firestore';
 
-import type { QueuedWrite } from '@/domain/sync/queuedWrite';
-import { getDeletionMarkerPath } from '@/domain/sync/recordPaths';
 import type { Connectivity } from '@/services/connectivity/Connectivity';
 import { convertToAppError, sendRequest } from '@/services/firebase/firebaseErrors';
 import { logError } from '@/services/logError';
 
+import { createWriteSender } from './createWriteSender';
 import type { Database } from './Database';
-import {
-  convertToFirestoreData,
-  convertToFirestoreQuery,
-  convertToStoredDocument,
-} from './firestoreConversion';
-
-async function commitWrite(firestore: Firestore, write: QueuedWrite): Promise<void> {
-  const batch = writeBatch(firestore);
-  if (write.operation === 'merge') {
-    batch.set(doc(firestore, write.path), convertToFirestoreData(write.data), { merge: true });
-  } else {
-    batch.delete(doc(firestore, write.path));
-    batch.set(
-      doc(firestore, getDeletionMarkerPath(write.path)),
-      convertToFirestoreData({ deletedAt: write.deletedAt }),
-    );
-  }
-  await batch.commit();
-}
+import { convertToFirestoreQuery, convertToStoredDocument } from './firestoreConversion';
 
 export function createFirestoreDatabase(firestore: Firestore, connectivity: Connectivity): Database {
   // On phones the SDK does not observe the network, and would wait out a backoff of up to 60 s.
@@ -70,6 +50,6 @@ export function createFirestoreDatabase(firestore: Firestore, connectivity: Conn
         },
         (error) => observer.onError(convertToAppError(error)),
       ),
-    sendWrite: (write) => sendRequest(commitWrite(firestore, write)),
+    sendWrite: createWriteSender(firestore),
   };
 }

@@ -11,7 +11,6 @@ import { persistQueryCache } from '@/services/cache/persistQueryCache';
 import { loadServerClock, type ServerClock } from '@/services/clock/loadServerClock';
 import { DownloadManager } from '@/services/downloads/DownloadManager';
 import { loadAttemptStore, type AttemptStore } from '@/services/exams/loadAttemptStore';
-import { logError } from '@/services/logError';
 import type { CoreServices } from '@/services/Services';
 import { loadPersistedStore } from '@/services/storage/loadPersistedStore';
 import { createUserStorage, type ScopedStorage } from '@/services/storage/ScopedStorage';
@@ -78,9 +77,9 @@ export async function openUserSession(
     connectivity,
     clock,
     onAccepted: (writes) => applyWritesToCache(queryClient, writes),
-    onRejected(write) {
+    async onRejected(write) {
       attemptStore.keepRefusedAnswers(write);
-      keepRefusedDraft(write, database, records).catch((error) => logError('Keeping a refused draft', error));
+      await keepRefusedDraft(write, database, records);
       void invalidateCollection(queryClient, splitDocumentPath(write.path).collectionPath);
     },
   });

@@ -19,6 +19,7 @@ function createMerge(id: string, data: Record<string, unknown> = { updatedAt: 1 
 
 async function createOfflineQueue(keyValueStore = new MemoryKeyValueStore(), uid = 'learner') {
   const sendWrite = jest.fn(async (_write: QueuedWrite): Promise<void> => undefined);
+  const onRejected = jest.fn(async (): Promise<void> => undefined);
   const connectivity = createStore(() => ({ isOnline: false }));
   const queue = new WriteQueue({
     pendingWrites: await PendingWrites.load(createUserStorage(keyValueStore, uid)),
@@ -26,7 +27,7 @@ async function createOfflineQueue(keyValueStore = new MemoryKeyValueStore(), uid
     connectivity,
     clock: { getTime: () => NOW, synchronize: async () => undefined },
     onAccepted: () => undefined,
-    onRejected: () => undefined,
+    onRejected,
   });
   async function reconnect() {
     connectivity.setState({ isOnline: true });
@@ -34,7 +35,7 @@ async function createOfflineQueue(keyValueStore = new MemoryKeyValueStore(), uid
   }
   const getPendingWrites = () => queue.store.getState().writes;
   const getSentWrites = () => sendWrite.mock.calls.map(([write]) => write);
-  return { queue, sendWrite, keyValueStore, reconnect, getPendingWrites, getSentWrites };
+  return { queue, sendWrite, onRejected, keyValueStore, reconnect, getPendingWrites, getSentWrites };
 }
 
 test('writes to one document are sent as one', async () => {
@@ -85,6 +86,17 @@ test('a rejected write is dropped and blocks no other', async () => {
   await reconnect();
 
   expect(getPendingWrites()).toEqual([]);
+});
+
+test('a rejected write stays until its content has been kept', async () => {
+  const { queue, sendWrite, onRejected, reconnect, getPendingWrites } = await createOfflineQueue();
+  sendWrite.mockRejectedValueOnce(new AppError('accessDenied', 'Refused.'));
+  onRejected.mockRejectedValueOnce(new AppError('offline', 'The connection was lost.'));
+  queue.enqueue(createMerge('a'));
+
+  await reconnect();
+
+  expect(getPendingWrites()).toEqual([createMerge('a')]);
 });
 
 test('a write without an answer stays and blocks no other', async () => {

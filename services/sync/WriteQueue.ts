@@ -10,7 +10,7 @@ import { logError } from '@/services/logError';
 
 import type { PendingWrites } from './PendingWrites';
 
-const BATCH_SIZE = 20;
+const BATCH_SIZE = 45;
 const FIRST_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
@@ -29,7 +29,8 @@ interface WriteQueueOptions {
   connectivity: Connectivity;
   clock: ServerClock;
   onAccepted(writes: QueuedWrite[]): void;
-  onRejected(write: QueuedWrite): void;
+  /** Saves what can be kept of a refused write. If it rejects, the write stays and is sent again. */
+  onRejected(write: QueuedWrite): Promise<void>;
 }
 
 /** Returns the next writes to send together: at most one per document, so that its writes keep their order. */
@@ -117,25 +118,24 @@ export class WriteQueue {
 
   /** Sends `batch` and returns the writes that got no final answer. */
   private async sendBatch(batch: QueuedWrite[]): Promise<QueuedWrite[]> {
+    const results = await Promise.allSettled(batch.map((write) => this.sendWrite(write)));
+    return batch.filter((_, index) => results[index]?.status === 'rejected');
+  }
+
+  /** Sends `write` and removes it, or rejects if it got no final answer. */
+  private async sendWrite(write: QueuedWrite): Promise<void> {
     const { database, clock, pendingWrites, onRejected } = this.options;
-    const sentWrites = batch.map((write) => clampWriteTime(write, clock.getTime()));
-    const results = await Promise.allSettled(sentWrites.map((write) => database.sendWrite(write)));
-    // After sign-out a refusal only means that the request carried no token.
-    if (this.isStopped) return batch;
-
-    const errorCodes = results.map((result) =>
-      result.status === 'rejected' ? getErrorCode(result.reason) : null,
-    );
-    const rejectedWrites = batch.filter((_, index) =>
-      REJECTION_CODES.some((code) => code === errorCodes[index]),
-    );
-    const acceptedWrites = batch.filter((_, index) => errorCodes[index] === null);
-    const answeredWrites = [...acceptedWrites, ...rejectedWrites];
-
-    this.acceptedWrites.push(...sentWrites.filter((_, index) => errorCodes[index] === null));
-    rejectedWrites.forEach((write) => onRejected(write));
-    await Promise.all(answeredWrites.map((write) => pendingWrites.remove(write)));
-    return batch.filter((write) => !answeredWrites.includes(write));
+    const sentWrite = clampWriteTime(write, clock.getTime());
+    try {
+      await database.sendWrite(sentWrite);
+      this.acceptedWrites.push(sentWrite);
+    } catch (error) {
+      // After sign-out a refusal only means that the request carried no token.
+      if (this.isStopped || !REJECTION_CODES.includes(getErrorCode(error))) throw error;
+      await onRejected(write);
+    }
+    // The user's next session may have loaded the stored write and coalesced a newer one into it.
+    if (!this.isStopped) await pendingWrites.remove(write);
   }
 
   private scheduleRetry(): void {

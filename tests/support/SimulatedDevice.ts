@@ -50,7 +50,7 @@ export class SimulatedDevice {
       connectivity: this.connectivity,
       clock,
       onAccepted: () => undefined,
-      onRejected: () => undefined,
+      onRejected: async () => undefined,
     });
     this.records = createRecordWriter(uid, this.queue, clock);
     this.getTime = clock.getTime;
