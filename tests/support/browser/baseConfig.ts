@@ -53,6 +53,8 @@ export const baseConfig = defineConfig({
     timezoneId: 'Asia/Taipei',
     actionTimeout: 30 * SECOND_MS,
     screenshot: 'only-on-failure',
+    // `page.route` does not see the requests of a page that a service worker controls.
+    serviceWorkers: 'block',
   },
   webServer: {
     command: 'node --import tsx tests/support/browser/runTestStack.ts',

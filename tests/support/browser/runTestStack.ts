@@ -10,13 +10,17 @@ import { spawnExpo, stopChild } from '@/dev/stack/childProcess';
 import { LOOPBACK_ACCESS } from '@/dev/stack/networkAccess';
 import { runStack, type Stack } from '@/dev/stack/runStack';
 import { startBackend } from '@/dev/stack/startBackend';
+import { addServiceWorker } from '@/scripts/release/addServiceWorker';
 import { resolveSpeechModel } from '@/scripts/speech/model/resolveSpeechModel';
 
 import { APP_URL, TEST_MEDIA_DIRECTORY } from './testStack';
 
-/** Writes a minified web build of the Expo project to its dist/. SKIP_EXPORT=1 keeps an existing one. */
+function needsExport(projectDirectory: string): boolean {
+  return !process.env.SKIP_EXPORT || !existsSync(path.join(projectDirectory, 'dist/index.html'));
+}
+
+/** Writes a minified web build of the Expo project to its dist/. */
 async function exportWebApp(stack: Stack, projectDirectory: string): Promise<void> {
-  if (process.env.SKIP_EXPORT && existsSync(path.join(projectDirectory, 'dist/index.html'))) return;
   const child = spawnExpo(['export', '--platform', 'web', '--max-workers', '2'], { cwd: projectDirectory });
   stack.addStop(() => stopChild(child));
   const [exitCode] = await once(child, 'exit');
@@ -24,8 +28,12 @@ async function exportWebApp(stack: Stack, projectDirectory: string): Promise<voi
 }
 
 async function exportWebApps(stack: Stack): Promise<void> {
-  await exportWebApp(stack, 'dev');
-  if (!process.env.SKIP_BACK_OFFICE) await exportWebApp(stack, 'dev/backOffice');
+  if (needsExport('dev')) {
+    await exportWebApp(stack, 'dev');
+    await addServiceWorker('dev/dist');
+  }
+  if (!process.env.SKIP_BACK_OFFICE && needsExport('dev/backOffice'))
+    await exportWebApp(stack, 'dev/backOffice');
 }
 
 async function serveWebApp(projectDirectory: string, port: number): Promise<void> {
