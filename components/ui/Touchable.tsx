@@ -5,6 +5,8 @@ import { HAS_NATIVE_DRIVER, pressSpring } from '@/constants/motion';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
+import { getSpaceKeyProps } from './getSpaceKeyProps';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -49,6 +51,7 @@ export function Touchable({ style, onPressIn, onPressOut, disabled, ...pressable
         { transform: [{ scale }] },
         style,
       ]}
+      {...getSpaceKeyProps(pressableProps.role)}
       {...pressableProps}
     />
   );
