@@ -13,7 +13,7 @@ export function Sidebar(selection: TabSelection) {
   const insets = useSafeAreaInsets();
   const safeArea = { width: sizes.sidebar + insets.left, paddingLeft: insets.left, paddingTop: insets.top };
   return (
-    <View style={[styles.sidebar, safeArea]}>
+    <View role="navigation" style={[styles.sidebar, safeArea]}>
       <Row style={styles.masthead}>
         <Illustration name="crescent-moon" size={28} />
         <Text variant="heading" font="display" maxFontSizeMultiplier={1}>

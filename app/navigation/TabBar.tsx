@@ -25,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   const safeArea = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <View style={styles.corners}>
+    <View role="navigation" style={styles.corners}>
       <TabBarItems selectedTab={selectedTab} onSelect={selectTab} style={[styles.bar, safeArea]} />
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type RefObject, useRef } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -17,6 +17,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { ScreenBackground } from './ScreenBackground';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScrollToTopOnTabPress } from './ScrollToTopOnTabPress';
 import { useScreenLayout } from './useScreenLayout';
 
 interface ScreenProps extends Pick<ScreenHeaderProps, 'title' | 'subtitle' | 'onBack'> {
@@ -30,7 +31,7 @@ interface ScreenProps extends Pick<ScreenHeaderProps, 'title' | 'subtitle' | 'on
   /** `scroll` scrolls the column, `fixed` fills it, and `list` leaves the body to a ScreenList. */
   body?: 'scroll' | 'fixed' | 'list';
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   onRefresh?: () => void;
   isRefreshing?: boolean;
   children?: ReactNode;
@@ -44,14 +45,16 @@ export function Screen({
   width,
   body = 'scroll',
   contentStyle,
-  scrollRef,
+  scrollRef: givenScrollRef,
   onRefresh,
   isRefreshing = false,
   children,
   ...headerProps
 }: ScreenProps) {
   const { colors } = useTheme();
-  const { columnStyle, safeAreaStyle, bottomInset } = useScreenLayout(width);
+  const { columnStyle, safeAreaStyle, bottomInset, isInTabs } = useScreenLayout(width);
+  const ownScrollRef = useRef<ScrollView>(null);
+  const scrollRef = givenScrollRef ?? ownScrollRef;
   const { isMedium } = useLayout();
   useDocumentTitle(headerProps.title);
   // On a large screen the bottom edge is too far from a short form for its action.
@@ -64,6 +67,7 @@ export function Screen({
 
   return (
     <ScreenBackground>
+      {isInTabs && <ScrollToTopOnTabPress scrollRef={scrollRef} />}
       {/* Android is edge to edge, so its window does not resize for the keyboard either. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, safeAreaStyle]}>
         <View style={columnStyle}>

@@ -11,7 +11,7 @@ export function ScreenBackground({ children }: { children?: ReactNode }) {
   const styles = useStyles();
   const { gradients } = useTheme();
   return (
-    <View style={styles.container}>
+    <View role="main" style={styles.container}>
       <LinearGradient colors={gradients.background} style={[StyleSheet.absoluteFill, styles.backdrop]}>
         <View style={styles.glow} />
       </LinearGradient>

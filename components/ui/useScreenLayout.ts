@@ -26,5 +26,5 @@ export function useScreenLayout(width: ColumnWidth = 'regular') {
     paddingLeft: hasSidebar ? 0 : insets.left,
     paddingRight: insets.right,
   };
-  return { columnStyle, safeAreaStyle, bottomInset: isAboveTabBar ? 0 : insets.bottom };
+  return { columnStyle, safeAreaStyle, isInTabs, bottomInset: isAboveTabBar ? 0 : insets.bottom };
 }
