@@ -1,9 +1,8 @@
 import { type ReactNode, type RefObject, useRef } from 'react';
 import {
   KeyboardAvoidingView,
-  Platform,
   RefreshControl,
-  ScrollView,
+  type ScrollView,
   type StyleProp,
   StyleSheet,
   View,
@@ -17,6 +16,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { ScreenBackground } from './ScreenBackground';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScrollArea } from './ScrollArea';
 import { ScrollToTopOnTabPress } from './ScrollToTopOnTabPress';
 import { useScreenLayout } from './useScreenLayout';
 
@@ -75,17 +75,14 @@ export function Screen({
           {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         </View>
         {body === 'scroll' && (
-          <ScrollView
+          <ScrollArea
             ref={scrollRef}
-            // A browser scrolls by keyboard only what can take focus.
-            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             style={isFooterInline && styles.contentHeight}
-            keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.grow, bodyStyle]}
           >
             {children}
-          </ScrollView>
+          </ScrollArea>
         )}
         {body === 'fixed' && <View style={[styles.fill, bodyStyle]}>{children}</View>}
         {body === 'list' && <View style={styles.fill}>{children}</View>}
