@@ -39,7 +39,7 @@ function createTestSubscriptionService() {
     getPrices: jest.fn(async () => ({ value: 'NT$199', smart: 'NT$299' })),
     startTrial: jest.fn(succeed),
     purchase: jest.fn(succeed),
-    restore: jest.fn(async () => false),
+    restore: jest.fn(async (): Promise<boolean> => false),
     manage: jest.fn(succeed),
     onEvent: jest.fn(() => () => undefined),
   } satisfies SubscriptionService;
