@@ -1,88 +1,80 @@
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Badge, Card, IconButton, Row, Stack, Text, useAnnouncement } from '@/components/ui';
+import { Card, IconButton, Row, Stack, useAnnouncement } from '@/components/ui';
 import { wordsDictionary } from '@/constants/i18n/words';
 import { spacing } from '@/constants/layout';
-import { type GlossaryEntry, PART_OF_SPEECH_LABELS } from '@/domain/glossary/glossaryEntry';
+import type { GlossaryEntry } from '@/domain/glossary/glossaryEntry';
 import type { ReviewCardDraft } from '@/domain/review/reviewCard';
 import { useDictionary } from '@/hooks/useDictionary';
-import { useLanguage } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
 import { usePronunciation } from '@/hooks/usePronunciation';
 
+import { PronounceButton } from './PronounceButton';
 import { SaveWordButton } from './SaveWordButton';
+import { WordSummary } from './WordSummary';
 
-interface WordCardProps {
+export interface CardWord {
   /** The word or phrase as it stands in the text. */
   text: string;
   /** Null for a word that the glossary lacks. It can be heard but not saved. */
   entry: GlossaryEntry | null;
   /** Where the learner met the word, which its review card keeps. */
   origin: Omit<ReviewCardDraft, 'content'>;
+}
+
+interface WordCardProps extends CardWord {
+  /** Given for a card that the learner opened, which is also announced. */
   onClose?: () => void;
+  /** Shown under the meaning. */
+  children?: ReactNode;
 }
 
 /** A word's KK phonetics, sound and meaning, with a button that saves it for review. */
-export function WordCard({ text, entry, origin, onClose }: WordCardProps) {
+export function WordCard({ text, entry, origin, onClose, children }: WordCardProps) {
   const strings = useDictionary(wordsDictionary);
-  const language = useLanguage();
   const { isNarrow } = useLayout();
   const pronounce = usePronunciation();
   const term = entry?.term ?? text;
-  const meaning = entry?.zh ?? strings.noMeaning;
-  useAnnouncement(`${term}, ${meaning}`);
+  useAnnouncement(onClose && `${term}, ${entry?.zh ?? strings.noMeaning}`);
 
   return (
-    <Card testID="word-card" style={[styles.card, !isNarrow && styles.horizontal]}>
-      <Stack gap="xs" flex={isNarrow ? undefined : 1}>
-        <Row wrap align="baseline" style={styles.line}>
-          <Text role="heading" aria-level={2} variant="heading" font="display">
-            {term}
-          </Text>
-          {entry?.kk ? (
-            <Text variant="secondary" font="phonetic" color="mutedText">
-              [{entry.kk}]
-            </Text>
-          ) : null}
-        </Row>
-        <Row wrap style={styles.line}>
-          {entry && <Badge tone="gold" label={PART_OF_SPEECH_LABELS[entry.partOfSpeech][language]} />}
-          <Text color={entry ? 'text' : 'mutedText'} style={styles.meaning}>
-            {meaning}
-          </Text>
-        </Row>
-      </Stack>
-      <Row>
-        <IconButton
-          icon="volume-high"
-          color="accent"
-          label={strings.pronounce(term)}
-          onPress={() => pronounce({ term, audioKey: entry?.audioKey ?? null })}
-        />
-        {entry && <SaveWordButton draft={{ ...origin, content: createWordContent(entry) }} />}
-        {onClose && (
-          <IconButton
-            variant="plain"
-            icon="close"
-            color="mutedText"
-            label={strings.closeCard}
-            onPress={onClose}
-            style={styles.closeButton}
+    <Card testID="word-card" style={styles.card}>
+      <View style={[styles.word, !isNarrow && styles.horizontal]}>
+        <Stack role={onClose && 'status'} gap="xs" flex={isNarrow ? undefined : 1}>
+          <WordSummary isHeading term={term} entry={entry} />
+        </Stack>
+        <Row>
+          <PronounceButton
+            term={term}
+            onPress={() => pronounce({ term, audioKey: entry?.audioKey ?? null })}
           />
-        )}
-      </Row>
+          {entry && <SaveWordButton draft={createWordDraft(entry, origin)} />}
+          {onClose && (
+            <IconButton
+              variant="plain"
+              icon="close"
+              color="mutedText"
+              label={strings.closeCard}
+              onPress={onClose}
+              style={styles.closeButton}
+            />
+          )}
+        </Row>
+      </View>
+      {children}
     </Card>
   );
 }
 
-function createWordContent({ term, kk, partOfSpeech, zh, audioKey }: GlossaryEntry) {
-  return { kind: 'word', term, kk, partOfSpeech, zh, audioKey } as const;
+export function createWordDraft(entry: GlossaryEntry, origin: CardWord['origin']) {
+  const { term, kk, partOfSpeech, zh, audioKey } = entry;
+  return { ...origin, content: { kind: 'word', term, kk, partOfSpeech, zh, audioKey } } as const;
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
+  word: { gap: spacing.sm },
   horizontal: { flexDirection: 'row', alignItems: 'center' },
-  line: { rowGap: 0 },
-  meaning: { flexShrink: 1 },
   closeButton: { marginLeft: 'auto', marginRight: -spacing.md },
 });
