@@ -19,7 +19,7 @@ export function useAccountDeletion() {
     mutationKey: [deleteAccountCallable.name],
     async mutationFn(password: string) {
       if (signInMethod === 'password') await services.auth.reauthenticateWithPassword(password);
-      else await services.auth.reauthenticateWithProvider(signInMethod);
+      else await services.auth.reauthenticateAndRevoke(signInMethod);
       await services.functions.call(deleteAccountCallable, {});
       await sessionManager.signOut({ isAccountDeleted: true });
       showToast(strings.done);

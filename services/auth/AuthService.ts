@@ -5,6 +5,7 @@ export type SocialProvider = 'google' | 'apple';
 export const authUserSchema = z.object({
   uid: z.string(),
   email: z.string().nullable(),
+  /** The method with which the user re-authenticates on this platform. */
   signInMethod: z.enum(['password', 'google', 'apple']),
 });
 export type AuthUser = z.infer<typeof authUserSchema>;
@@ -21,7 +22,8 @@ export interface AuthService {
   /** Rejects with `canceled` when the user closes the provider's sheet. */
   signInWithProvider(provider: SocialProvider): Promise<void>;
   reauthenticateWithPassword(password: string): Promise<void>;
-  reauthenticateWithProvider(provider: SocialProvider): Promise<void>;
+  /** Re-authenticates for account deletion. For Apple it also revokes the app's authorization. */
+  reauthenticateAndRevoke(provider: SocialProvider): Promise<void>;
   /** Returns the custom claims of the signed-in user's ID token. */
   getClaims(): Promise<Record<string, unknown>>;
   signOut(): Promise<void>;

@@ -14,14 +14,17 @@ import type { SocialProvider } from './AuthService';
 
 /** Signs in to Firebase with Google or Apple: by ID token on phones, by popup on the web. */
 export interface SocialAuthenticator {
+  /** In order of preference. Apple comes first, since only its own sign-in can revoke its authorization. */
   providers: readonly SocialProvider[];
   signIn(auth: Auth, provider: SocialProvider): Promise<unknown>;
-  reauthenticate(user: User, provider: SocialProvider): Promise<unknown>;
+  reauthenticateAndRevoke(auth: Auth, user: User, provider: SocialProvider): Promise<void>;
 }
 
 export interface SocialToken {
   idToken: string;
   rawNonce?: string;
+  /** Absent for a provider that does not require it when an account is deleted. */
+  revokeAuthorization?(auth: Auth, user: User): Promise<void>;
 }
 
 export interface SocialTokenSource {
@@ -29,19 +32,24 @@ export interface SocialTokenSource {
   getToken(provider: SocialProvider): Promise<SocialToken>;
 }
 
-export function createTokenAuthenticator(tokenSource: SocialTokenSource): SocialAuthenticator {
-  async function getCredential(provider: SocialProvider): Promise<AuthCredential> {
-    const token = await tokenSource.getToken(provider);
-    return provider === 'google'
-      ? GoogleAuthProvider.credential(token.idToken)
-      : new OAuthProvider('apple.com').credential(token);
-  }
+function createCredential(provider: SocialProvider, { idToken, rawNonce }: SocialToken): AuthCredential {
+  return provider === 'google'
+    ? GoogleAuthProvider.credential(idToken)
+    : new OAuthProvider('apple.com').credential({ idToken, rawNonce });
+}
 
-  // The timeout starts after the provider's sheet has closed, since the user may spend minutes in it.
+export function createTokenAuthenticator({ providers, getToken }: SocialTokenSource): SocialAuthenticator {
+  // The timeouts start after the provider's sheet has closed, since the user may spend minutes in it.
   return {
-    providers: tokenSource.providers,
-    signIn: async (auth, provider) => withTimeout(signInWithCredential(auth, await getCredential(provider))),
-    reauthenticate: async (user, provider) =>
-      withTimeout(reauthenticateWithCredential(user, await getCredential(provider))),
+    providers,
+    async signIn(auth, provider) {
+      const token = await getToken(provider);
+      await withTimeout(signInWithCredential(auth, createCredential(provider, token)));
+    },
+    async reauthenticateAndRevoke(auth, user, provider) {
+      const token = await getToken(provider);
+      await withTimeout(reauthenticateWithCredential(user, createCredential(provider, token)));
+      if (token.revokeAuthorization) await withTimeout(token.revokeAuthorization(auth, user));
+    },
   };
 }

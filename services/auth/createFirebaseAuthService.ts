@@ -16,16 +16,15 @@ import { rethrowAsAppError, sendRequest } from '@/services/firebase/firebaseErro
 import type { AuthService, AuthUser } from './AuthService';
 import type { SocialAuthenticator } from './SocialAuthenticator';
 
-const SIGN_IN_METHODS: Record<string, AuthUser['signInMethod']> = {
-  'google.com': 'google',
-  'apple.com': 'apple',
-};
-
-function convertToAuthUser({ uid, email, providerData }: User): AuthUser {
-  return { uid, email, signInMethod: SIGN_IN_METHODS[providerData[0]?.providerId ?? ''] ?? 'password' };
-}
-
 export function createFirebaseAuthService(auth: Auth, socialAuthenticator: SocialAuthenticator): AuthService {
+  // An account may be linked to several providers, and Android has no Sign in with Apple.
+  function convertToAuthUser({ uid, email, providerData }: User): AuthUser {
+    const linkedProvider = socialAuthenticator.providers.find((provider) =>
+      providerData.some(({ providerId }) => providerId === `${provider}.com`),
+    );
+    return { uid, email, signInMethod: linkedProvider ?? 'password' };
+  }
+
   async function getCurrentUser(): Promise<User> {
     await sendRequest(auth.authStateReady());
     if (!auth.currentUser) throw new AppError('unauthenticated', 'No user is signed in.');
@@ -54,8 +53,9 @@ export function createFirebaseAuthService(auth: Auth, socialAuthenticator: Socia
         reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email ?? '', password)),
       );
     },
-    async reauthenticateWithProvider(provider) {
-      await socialAuthenticator.reauthenticate(await getCurrentUser(), provider).catch(rethrowAsAppError);
+    async reauthenticateAndRevoke(provider) {
+      const user = await getCurrentUser();
+      await socialAuthenticator.reauthenticateAndRevoke(auth, user, provider).catch(rethrowAsAppError);
     },
     async getClaims() {
       const user = await getCurrentUser();

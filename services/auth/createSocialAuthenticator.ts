@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { AppError } from '@/domain/AppError';
 
+import { revokeAppleAuthorization } from './revokeAppleAuthorization';
 import { createTokenAuthenticator, type SocialAuthenticator, type SocialToken } from './SocialAuthenticator';
 
 interface GoogleClientIds {
@@ -25,12 +26,18 @@ async function getGoogleToken(clientIds: GoogleClientIds): Promise<SocialToken> 
 
 async function getAppleToken(): Promise<SocialToken> {
   const rawNonce = Crypto.randomUUID();
-  const { identityToken } = await AppleAuthentication.signInAsync({
+  const { identityToken, authorizationCode } = await AppleAuthentication.signInAsync({
     requestedScopes: [AppleAuthentication.AppleAuthenticationScope.EMAIL],
     nonce: await Crypto.digestStringAsync(Crypto.CryptoDigestAlgorithm.SHA256, rawNonce),
   });
-  if (!identityToken) throw new AppError('unknown', 'Apple returned no identityToken.');
-  return { idToken: identityToken, rawNonce };
+  if (!identityToken || !authorizationCode) {
+    throw new AppError('unknown', 'Apple returned no identityToken or no authorizationCode.');
+  }
+  return {
+    idToken: identityToken,
+    rawNonce,
+    revokeAuthorization: (auth, user) => revokeAppleAuthorization(auth, user, authorizationCode),
+  };
 }
 
 export function createSocialAuthenticator(googleClientIds: GoogleClientIds): SocialAuthenticator {

@@ -3,9 +3,13 @@ import {
   GoogleAuthProvider,
   OAuthProvider,
   reauthenticateWithPopup,
+  revokeAccessToken,
   signInWithPopup,
   type AuthProvider,
 } from 'firebase/auth';
+
+import { AppError } from '@/domain/AppError';
+import { withTimeout } from '@/services/withTimeout';
 
 import type { SocialProvider } from './AuthService';
 import type { SocialAuthenticator } from './SocialAuthenticator';
@@ -19,7 +23,16 @@ export function createSocialAuthenticator(): SocialAuthenticator {
     providers: ['apple', 'google'],
     signIn: (auth, provider) =>
       signInWithPopup(auth, createAuthProvider(provider), browserPopupRedirectResolver),
-    reauthenticate: (user, provider) =>
-      reauthenticateWithPopup(user, createAuthProvider(provider), browserPopupRedirectResolver),
+    async reauthenticateAndRevoke(auth, user, provider) {
+      const result = await reauthenticateWithPopup(
+        user,
+        createAuthProvider(provider),
+        browserPopupRedirectResolver,
+      );
+      if (provider !== 'apple') return;
+      const accessToken = OAuthProvider.credentialFromResult(result)?.accessToken;
+      if (!accessToken) throw new AppError('unknown', 'Apple returned no accessToken.');
+      await withTimeout(revokeAccessToken(auth, accessToken));
+    },
   };
 }

@@ -27,7 +27,7 @@ export function createTestAuth(initialUser: AuthUser | null) {
     signInWithProvider: jest.fn(signIn),
     sendPasswordReset: jest.fn(succeed),
     reauthenticateWithPassword: jest.fn(succeed),
-    reauthenticateWithProvider: jest.fn(succeed),
+    reauthenticateAndRevoke: jest.fn(succeed),
     getClaims: jest.fn(async (): Promise<Record<string, unknown>> => ({})),
     signOut: jest.fn(async () => setUser(null)),
   } satisfies AuthService;
