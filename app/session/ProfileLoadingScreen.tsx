@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { ErrorState, Screen, StateView } from '@/components/ui';
+import { ErrorState, Screen, StateView, useToast } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { sessionDictionary } from '@/constants/i18n/session';
 import { getProfilePath } from '@/domain/sync/recordPaths';
@@ -24,6 +24,7 @@ export function ProfileLoadingScreen() {
   const strings = useDictionary(sessionDictionary);
   const common = useDictionary(commonDictionary);
   const { colors } = useTheme();
+  const { showError } = useToast();
   const language = useLanguage();
   const isOnline = useIsOnline();
   const profile = useProfileResource();
@@ -44,7 +45,10 @@ export function ProfileLoadingScreen() {
         <ErrorState
           error={error}
           onRetry={() => (isProfileMissing ? createProfile() : void profile.refetch())}
-          secondaryAction={{ label: strings.signOut, onPress: () => void sessionManager.signOut() }}
+          secondaryAction={{
+            label: strings.signOut,
+            onPress: () => void sessionManager.signOut().catch(showError),
+          }}
         />
       ) : (
         <StateView illustration="crescent-moon" title={strings.preparing}>

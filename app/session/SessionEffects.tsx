@@ -6,7 +6,12 @@ import { useOptionalSession } from '@/hooks/useSession';
 import { logError } from '@/services/logError';
 import { notifications } from '@/services/notifications/notifications';
 
-import { useAccessVerification, usePaidContentReset, useSubscriptionListener } from './subscriptionEffects';
+import {
+  useAccessVerification,
+  usePaidContentReset,
+  usePaidImageRemoval,
+  useSubscriptionListener,
+} from './subscriptionEffects';
 import { useBackgroundSync } from './useBackgroundSync';
 import { useProfileListener } from './useProfileListener';
 
@@ -14,6 +19,7 @@ function SignedInEffects() {
   useProfileListener();
   useSubscriptionListener();
   usePaidContentReset();
+  usePaidImageRemoval();
   useAccessVerification();
   useBackgroundSync();
   useNotificationSync();

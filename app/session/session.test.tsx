@@ -1,17 +1,19 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { AppError } from '@/domain/AppError';
 import { DAY_MS } from '@/domain/time/duration';
 import { createUserProfileCallable } from '@/domain/user/userProfile';
-import { createSubscription } from '@/tests/support/accountFixtures';
+import { createExpiredSubscription, createSubscription } from '@/tests/support/accountFixtures';
 import { TEST_UID } from '@/tests/support/createTestAuth';
-import { createTestServices } from '@/tests/support/createTestServices';
+import { createTestServices, type TestServices } from '@/tests/support/createTestServices';
 import { createIssue } from '@/tests/support/magazineFixtures';
-import { renderApp, restartApp } from '@/tests/support/renderApp';
+import { renderApp, restartApp, setOnline } from '@/tests/support/renderApp';
 
 jest.mock('@/services/logError');
 afterEach(() => jest.restoreAllMocks());
 
+const PROFILE_PATH = `users/${TEST_UID}`;
 const issue = createIssue();
 
 async function visitHome(subscription = createSubscription()) {
@@ -44,7 +46,7 @@ test('a returning user sees Home while neither Auth nor the database has answere
 
 test('a cold start with the server unreachable shows no paywall after the cached period has ended', async () => {
   const services = await visitHome(createSubscription({ periodEndsAt: Date.now() + DAY_MS }));
-  services.setServerReachable(false);
+  await act(async () => services.setServerReachable(false));
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2 * DAY_MS);
 
   await restartApp('/', services);
@@ -64,21 +66,72 @@ test('a link that was opened while signed out leads to its screen after sign-in'
 test('an account deleted on another device leaves none of its data on this one', async () => {
   const services = await visitHome();
 
-  await act(async () => services.database.set(`users/${TEST_UID}`, null));
+  await act(async () => services.database.set(PROFILE_PATH, null));
 
   await screen.findByRole('button', { name: /Google/ });
   await waitFor(() => expect([...services.keyValueStore.values].join()).not.toContain(TEST_UID));
 });
 
-test('an account deleted while the app was closed leaves none of its data on this device', async () => {
-  const services = await visitHome();
-  services.auth.watchUser.mockImplementation((onChange) => {
-    onChange(null);
-    return () => undefined;
+describe('when Auth has ended the session while the app was closed', () => {
+  async function restartWithUnsentWrite(changeServer: (services: TestServices) => void) {
+    const { user, services } = await renderApp('/settings');
+    await user.press(await screen.findByRole('button', { name: /^Level/ }));
+    await setOnline(services, false);
+    await user.press(screen.getByRole('radio', { name: /^Beginner/ }));
+    await screen.unmountAsync();
+
+    services.auth.setUser(null);
+    changeServer(services);
+    services.setOnline(true);
+    await renderApp('/', services);
+    await screen.findByRole('button', { name: /Google/ });
+    return services;
+  }
+
+  test('a deleted account leaves nothing on this device', async () => {
+    const services = await restartWithUnsentWrite(({ database }) => database.set(PROFILE_PATH, null));
+
+    await waitFor(() => expect(services.keyValueStore.listUserKeys()).toEqual([]));
   });
 
-  await restartApp('/', services);
+  test('an account that still exists keeps only its unsent writes', async () => {
+    const refuseRequest = jest.fn(() => Promise.reject(new AppError('accessDenied', 'Refused.')));
+    const services = await restartWithUnsentWrite(({ database }) => (database.beforeRequest = refuseRequest));
 
-  await screen.findByRole('button', { name: /Google/ });
-  await waitFor(() => expect([...services.keyValueStore.values].join()).not.toContain(TEST_UID));
+    await waitFor(() => expect(refuseRequest).toHaveBeenCalledWith(PROFILE_PATH));
+
+    expect(services.keyValueStore.listUserKeys()).toEqual([expect.stringContaining('/queue/')]);
+  });
+});
+
+describe('the image cache', () => {
+  let clearDiskCache: jest.SpyInstance;
+  beforeEach(() => {
+    clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+  });
+
+  test('is kept at a restart with access', async () => {
+    await restartApp('/', await visitHome());
+
+    await screen.findByText(issue.title);
+    expect(clearDiskCache).not.toHaveBeenCalled();
+  });
+
+  test('is cleared when access has ended while the app was closed', async () => {
+    const services = await visitHome();
+    await screen.unmountAsync();
+    services.database.set(`subscriptions/${TEST_UID}`, createExpiredSubscription());
+
+    await renderApp('/', services);
+
+    await waitFor(() => expect(clearDiskCache).toHaveBeenCalled());
+  });
+
+  test('is cleared at sign-out', async () => {
+    const services = await visitHome();
+
+    await act(() => services.auth.signOut());
+
+    await waitFor(() => expect(clearDiskCache).toHaveBeenCalled());
+  });
 });

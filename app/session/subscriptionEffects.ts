@@ -11,6 +11,7 @@ import { useSubscriptionService } from '@/hooks/useSubscriptionService';
 import { resetPaidContent } from '@/services/cache/cachePolicy';
 import { getDocumentKey } from '@/services/cache/databaseQueries';
 import { logError } from '@/services/logError';
+import { clearImages } from '@/services/media/clearImages';
 
 /** Keeps the cached subscription current. */
 export function useSubscriptionListener(): void {
@@ -55,6 +56,22 @@ export function usePaidContentReset(): void {
       resetPaidContent(queryClient);
     lastKnownState.current = state;
   }, [queryClient, state]);
+}
+
+/** Deletes the cached images, paid ones among them, once the server no longer confirms access. */
+export function usePaidImageRemoval(): void {
+  const { accessVerification } = useSession();
+  const queryClient = useQueryClient();
+
+  useEffect(
+    () =>
+      // The verification is stored, so this also notices access that ended while the app was closed.
+      accessVerification.subscribe(({ verifiedAt }, previous) => {
+        if (verifiedAt !== null || previous.verifiedAt === null) return;
+        clearImages(queryClient).catch((error) => logError('Clearing the image cache', error));
+      }),
+    [accessVerification, queryClient],
+  );
 }
 
 /** Records each minute when the server last confirmed access, which decides whether downloads open offline. */

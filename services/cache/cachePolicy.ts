@@ -13,6 +13,7 @@ const PERSISTED_ROOT_COLLECTIONS = [
 ];
 
 export const MEDIA_URL_KEY = 'mediaUrl';
+export const IMAGE_URI_KEY = 'imageUri';
 
 export function isPersistedQuery(queryKey: QueryKey): boolean {
   return isDatabaseQueryKey(queryKey) && PERSISTED_ROOT_COLLECTIONS.includes(queryKey[1].split('/')[0] ?? '');

@@ -15,7 +15,7 @@ export interface NotificationService {
   /** Shows the system prompt. `channelName` labels the notifications in Android's settings. */
   requestPermission(channelName: string): Promise<NotificationPermission>;
   /** Calls `onToken` with this device's push token, now and whenever it changes. */
-  watchPushToken(onToken: (pushToken: Omit<PushToken, 'updatedAt'>) => void): () => void;
+  watchPushToken(onToken: (pushToken: Pick<PushToken, 'token' | 'platform'>) => void): () => void;
   /** Makes `reminders` the only scheduled notifications. */
   replaceReminders(reminders: ReminderNotification[], channelName: string): Promise<void>;
   /** Stops every notification that was meant for the previous user. */

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 
+import { createSerialRunner } from '@/services/createSerialRunner';
 import { logError } from '@/services/logError';
 
 import type {
@@ -56,8 +57,14 @@ async function scheduleReminders(reminders: ReminderNotification[], channelName:
   }
 }
 
-/** Replacements run one at a time, or an earlier one could schedule after a later one has canceled. */
-let lastReplacement = Promise.resolve();
+async function removeNotifications(): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+  await Notifications.unregisterForNotificationsAsync();
+}
+
+/** Changes run one at a time, or an earlier one could schedule after a later one has canceled. */
+const runChange = createSerialRunner();
 
 export const notifications: NotificationService = {
   getPermission: async () => convertToPermission(await Notifications.getPermissionsAsync()),
@@ -76,17 +83,9 @@ export const notifications: NotificationService = {
     return () => subscription.remove();
   },
 
-  replaceReminders(reminders, channelName) {
-    const runReplacement = () => scheduleReminders(reminders, channelName);
-    lastReplacement = lastReplacement.then(runReplacement, runReplacement);
-    return lastReplacement;
-  },
+  replaceReminders: (reminders, channelName) => runChange(() => scheduleReminders(reminders, channelName)),
 
-  async stopNotifications() {
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    await Notifications.dismissAllNotificationsAsync();
-    await Notifications.unregisterForNotificationsAsync();
-  },
+  stopNotifications: () => runChange(removeNotifications),
 
   takeLaunchPath() {
     const path = getPath(Notifications.getLastNotificationResponse());

@@ -2,11 +2,13 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 
 import { authUserSchema, type AuthUser } from '@/services/auth/AuthService';
+import { createSerialRunner } from '@/services/createSerialRunner';
 import { logError } from '@/services/logError';
 import type { CoreServices } from '@/services/Services';
 import { createDeviceStorage, type ScopedStorage } from '@/services/storage/ScopedStorage';
 
 import { openUserSession, type UserSession } from './openUserSession';
+import { purgeDeletedUsers } from './purgeDeletedUsers';
 
 const LAST_USER_KEY = 'lastUser';
 
@@ -15,7 +17,7 @@ export class SessionManager {
   readonly store = createStore<{ session: UserSession | null }>(() => ({ session: null }));
   private readonly deviceStorage: ScopedStorage;
   private stopWatchingUser: (() => void) | undefined;
-  private lastTransition: Promise<void> = Promise.resolve();
+  private readonly runTransition = createSerialRunner();
 
   constructor(
     private readonly services: CoreServices,
@@ -54,14 +56,13 @@ export class SessionManager {
   private async followAuthUser(user: AuthUser | null): Promise<void> {
     const { session } = this.store.getState();
     await this.switchUser(user);
-    if (user === null) await session?.deleteLocalData();
+    if (session && session.user.uid !== user?.uid) await session.deleteLocalData();
+    await purgeDeletedUsers(this.services, user?.uid);
   }
 
   /** Runs transitions one after another, so that two sessions are never open together. */
   private switchUser(user: AuthUser | null): Promise<void> {
-    const runTransition = () => this.replaceSession(user);
-    this.lastTransition = this.lastTransition.then(runTransition, runTransition);
-    return this.lastTransition;
+    return this.runTransition(() => this.replaceSession(user));
   }
 
   private async replaceSession(user: AuthUser | null): Promise<void> {

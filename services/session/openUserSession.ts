@@ -11,6 +11,7 @@ import { persistQueryCache } from '@/services/cache/persistQueryCache';
 import { loadServerClock, type ServerClock } from '@/services/clock/loadServerClock';
 import { DownloadManager } from '@/services/downloads/DownloadManager';
 import { loadAttemptStore, type AttemptStore } from '@/services/exams/loadAttemptStore';
+import { clearImages } from '@/services/media/clearImages';
 import type { CoreServices } from '@/services/Services';
 import { loadPersistedStore } from '@/services/storage/loadPersistedStore';
 import { createUserStorage, type ScopedStorage } from '@/services/storage/ScopedStorage';
@@ -38,7 +39,7 @@ export interface UserSession {
   subscriptionListener: StoreApi<{ isConnected: boolean }>;
   /** Stops sending and storing, and empties the memory cache. */
   close(): void;
-  /** Deletes the cache, the downloads and the stored values. Unsent writes stay for the next sign-in. */
+  /** Deletes the caches, the downloads and the stored values. Unsent writes stay for the next sign-in. */
   deleteLocalData(): Promise<void>;
   deletePendingWrites(): Promise<void>;
 }
@@ -105,6 +106,7 @@ export async function openUserSession(
     async deleteLocalData() {
       await downloads.deleteAllDownloads();
       await storage.clear();
+      await clearImages(queryClient);
     },
     deletePendingWrites: () => queueStorage.clear(),
   };

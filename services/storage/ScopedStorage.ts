@@ -54,6 +54,11 @@ export class ScopedStorage {
     if (keys.length > 0) await this.store.multiRemove(keys);
   }
 
+  async listScopeNames(): Promise<string[]> {
+    const names = (await this.listKeys()).flatMap((key) => key.slice(this.prefix.length).split('/', 1));
+    return [...new Set(names)];
+  }
+
   private async listKeys(): Promise<string[]> {
     return (await this.store.getAllKeys()).filter((key) => key.startsWith(this.prefix));
   }
@@ -64,6 +69,15 @@ export function createDeviceStorage(store: KeyValueStore): ScopedStorage {
   return new ScopedStorage(store, 'moonread/device/');
 }
 
+function createUsersStorage(store: KeyValueStore): ScopedStorage {
+  return new ScopedStorage(store, 'moonread/users/');
+}
+
 export function createUserStorage(store: KeyValueStore, uid: string): ScopedStorage {
-  return new ScopedStorage(store, `moonread/users/${uid}/`);
+  return createUsersStorage(store).createScope(uid);
+}
+
+/** Returns the uid of each user who has values on this device. */
+export function listStoredUids(store: KeyValueStore): Promise<string[]> {
+  return createUsersStorage(store).listScopeNames();
 }

@@ -80,3 +80,23 @@ test('account: deletion removes the user from the server and the browser', async
   await expect(backend.auth.getUser(uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(uid);
 });
+
+test('account: deletion while a device was closed removes its unsent writes', async ({
+  page,
+  signIn,
+  backend,
+}) => {
+  const { uid } = await signIn({ subscription: 'value', profile });
+  await page.goto('/settings');
+  await page.getByRole('button', { name: /^Level/ }).click();
+  await setOffline(page, true);
+  await page.getByRole('radio', { name: /^Beginner/ }).click();
+  await page.goto('about:blank');
+  await backend.deleteDocument(`users/${uid}`);
+  await backend.auth.deleteUser(uid);
+
+  await setOffline(page, false);
+  await page.goto('/');
+
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(uid);
+});

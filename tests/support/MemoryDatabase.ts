@@ -8,6 +8,8 @@ import {
 import { applyWrite, type QueuedWrite } from '@/domain/sync/queuedWrite';
 import type { Database, DocumentObserver } from '@/services/database/Database';
 
+import { isQueryIndexed, unindexedQueries } from './firestoreIndexes';
+
 /** A Database in memory, for screen tests. It has no security rules; tests/rules covers those. */
 export class MemoryDatabase implements Database {
   /** Runs before each request. It may wait, for a slow server, or throw, for a failing one. */
@@ -46,6 +48,7 @@ export class MemoryDatabase implements Database {
   }
 
   async listDocuments(query: DocumentQuery) {
+    if (!isQueryIndexed(query)) unindexedQueries.push(query);
     await this.connect(query.collectionPath);
     return evaluateQuery(this.list(query.collectionPath), query);
   }

@@ -3,6 +3,11 @@ import type { KeyValueStore } from '@/services/storage/KeyValueStore';
 export class MemoryKeyValueStore implements KeyValueStore {
   readonly values = new Map<string, string>();
 
+  /** Returns the keys that belong to any user. */
+  listUserKeys(): string[] {
+    return [...this.values.keys()].filter((key) => key.startsWith('moonread/users/'));
+  }
+
   async getAllKeys() {
     return [...this.values.keys()];
   }

@@ -2,6 +2,8 @@ import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { unindexedQueries } from './firestoreIndexes';
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -14,7 +16,13 @@ jest.mock('expo-image', () => {
   const { Image, View } = require('react-native');
   const ExpoImage = (props: { alt?: string }) =>
     require('react').createElement(props.alt ? Image : View, props);
-  return { Image: Object.assign(ExpoImage, { getCachePathAsync: async () => null }) };
+  return {
+    Image: Object.assign(ExpoImage, {
+      getCachePathAsync: async () => null,
+      clearMemoryCache: async () => true,
+      clearDiskCache: async () => true,
+    }),
+  };
 });
 
 // A loaded machine needs longer than the default second to render the first screen.
@@ -28,3 +36,6 @@ beforeEach(() => {
   require('./fakeFileSystem').fakeFileSystem.reset();
   require('expo-notifications').notificationCenter.reset();
 });
+
+// A query that is listed here needs an entry in firestore.indexes.json.
+afterEach(() => expect(unindexedQueries.splice(0)).toEqual([]));
