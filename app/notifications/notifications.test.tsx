@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { DAY_MS } from '@/domain/time/duration';
@@ -6,7 +7,7 @@ import { createSubscription } from '@/tests/support/accountFixtures';
 import { TEST_UID } from '@/tests/support/createTestAuth';
 import { createTestServices } from '@/tests/support/createTestServices';
 import { createIssue } from '@/tests/support/magazineFixtures';
-import { renderApp, setAppState } from '@/tests/support/renderApp';
+import { renderApp, restartApp, setAppState } from '@/tests/support/renderApp';
 
 const { notificationCenter }: typeof import('@/__mocks__/expo-notifications') = require('expo-notifications');
 
@@ -15,6 +16,20 @@ const UNDETERMINED = { granted: false, canAskAgain: true };
 const TOKENS_PATH = `users/${TEST_UID}/pushTokens`;
 
 const listTriggers = () => notificationCenter.scheduledRequests.map(({ trigger }) => trigger);
+
+async function pickReminderTime(date: Date): Promise<void> {
+  const row = await screen.findByText('Reminder time');
+  if (Platform.OS === 'ios')
+    return fireEvent(screen.getByLabelText('Reminder time'), 'valueChange', {}, date);
+
+  await userEvent.press(row);
+  const [dialog] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall!;
+  await act(async () =>
+    dialog.onValueChange?.({ nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } }, date),
+  );
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('permission', () => {
   test('an explanation comes before the system prompt', async () => {
@@ -68,13 +83,30 @@ describe('with permission', () => {
   });
 
   test('a new reminder time replaces the scheduled one', async () => {
-    const { user } = await renderApp('/settings', createTestServices({ profile: { notifyReminder: true } }));
-    const row = await screen.findByText('Reminder time');
-    if (Platform.OS === 'android') await user.press(row);
+    await renderApp('/settings', createTestServices({ profile: { notifyReminder: true } }));
 
-    fireEvent(screen.getByTestId('reminder-time'), 'valueChange', {}, new Date(2020, 0, 1, 7, 30));
+    await pickReminderTime(new Date(2020, 0, 1, 7, 30));
 
     await waitFor(() => expect(listTriggers()).toMatchObject([{ type: 'daily', hour: 7, minute: 30 }]));
+  });
+
+  test('the push language follows the language chosen in Settings', async () => {
+    const { user, services } = await renderApp('/settings');
+
+    await user.press(await screen.findByRole('button', { name: /^Language/ }));
+    await user.press(screen.getByRole('radio', { name: '繁體中文' }));
+
+    await waitFor(() => expect(services.database.list(TOKENS_PATH)).toMatchObject([{ language: 'zh-TW' }]));
+  });
+
+  test("the push language follows the device's language", async () => {
+    const { services } = await renderApp('/');
+    await waitFor(() => expect(services.database.list(TOKENS_PATH)).toMatchObject([{ language: 'en' }]));
+    jest.spyOn(jest.requireMock('expo-localization'), 'useLocales').mockReturnValue([{ languageCode: 'zh' }]);
+
+    await restartApp('/', services);
+
+    await waitFor(() => expect(services.database.list(TOKENS_PATH)).toMatchObject([{ language: 'zh-TW' }]));
   });
 
   test('a trial schedules its reminder', async () => {

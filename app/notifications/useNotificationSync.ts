@@ -6,6 +6,7 @@ import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
 import { logError } from '@/services/logError';
@@ -16,10 +17,13 @@ import { useNotificationPermission } from './useNotificationPermission';
 function usePushTokenRegistration(isGranted: boolean): void {
   const { records, deviceId } = useSession();
   const isOnline = useIsOnline();
+  const language = useLanguage();
   useEffect(() => {
     if (!isGranted || !isOnline) return;
-    return notifications.watchPushToken((pushToken) => records.saveRecord('pushTokens', deviceId, pushToken));
-  }, [deviceId, isGranted, isOnline, records]);
+    return notifications.watchPushToken((pushToken) =>
+      records.saveRecord('pushTokens', deviceId, { ...pushToken, language }),
+    );
+  }, [deviceId, isGranted, isOnline, language, records]);
 }
 
 function useReminderSchedule(isGranted: boolean): void {

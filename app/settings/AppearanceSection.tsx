@@ -4,26 +4,16 @@ import { SwitchRow } from '@/components/ui';
 import { settingsDictionary } from '@/constants/i18n/settings';
 import { useDictionary } from '@/hooks/useDictionary';
 import { usePreference } from '@/hooks/usePreference';
-import { useSession } from '@/hooks/useSession';
-import { useSystemLanguage } from '@/hooks/useSystemLanguage';
 
 import { ChoiceRow } from './ChoiceRow';
 import { SettingsSection } from './SettingsSection';
 
 export function AppearanceSection() {
   const strings = useDictionary(settingsDictionary);
-  const { records } = useSession();
-  const systemLanguage = useSystemLanguage();
   const [language, setLanguage] = usePreference('language');
   const [theme, setTheme] = usePreference('theme');
   const [textSize, setTextSize] = usePreference('textSize');
   const [isHapticsEnabled, setIsHapticsEnabled] = usePreference('isHapticsEnabled');
-
-  function changeLanguage(choice: typeof language) {
-    setLanguage(choice);
-    // The server writes push notifications in the profile's language.
-    records.savePreferences({ language: choice === 'system' ? systemLanguage : choice });
-  }
 
   return (
     <SettingsSection title={strings.appearance}>
@@ -32,7 +22,7 @@ export function AppearanceSection() {
         title={strings.language}
         labels={strings.languages}
         value={language}
-        onChange={changeLanguage}
+        onChange={setLanguage}
       />
       <ChoiceRow
         icon="moon-outline"
