@@ -3,80 +3,84 @@ import { useState } from 'react';
 import {
   Button,
   Card,
+  Icon,
   Illustration,
   Notice,
+  Row,
   Screen,
   Stack,
   Text,
   TextField,
-  useToast,
 } from '@/components/ui';
 import { settingsDictionary } from '@/constants/i18n/settings';
 import { getErrorCode } from '@/domain/AppError';
-import { findStore } from '@/domain/subscription/submitPurchaseCallable';
-import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useSession } from '@/hooks/useSession';
-import { useSubscriptionService } from '@/hooks/useSubscriptionService';
 
+import { BillingWarning } from './BillingWarning';
 import { useAccountDeletion } from './useAccountDeletion';
 
 const PROVIDER_NAMES = { google: 'Google', apple: 'Apple' };
 
-function BillingCard({ providerRef }: { providerRef: string | undefined }) {
-  const strings = useDictionary(settingsDictionary).deletion;
-  const subscriptionService = useSubscriptionService();
-  const { showError } = useToast();
-  const openStore = () =>
-    void subscriptionService
-      .manage(providerRef === undefined ? undefined : findStore(providerRef))
-      .catch(showError);
-  return (
-    <Card tone="gold">
-      <Stack>
-        <Text variant="secondary">{strings.billing}</Text>
-        <Button
-          variant="tinted"
-          size="small"
-          icon="open-outline"
-          label={strings.manageSubscription}
-          onPress={openStore}
-        />
-      </Stack>
-    </Card>
-  );
-}
-
-export function DeleteAccountScreen() {
-  const { deleteAccount: title, deletion: strings } = useDictionary(settingsDictionary);
+function DeletionForm() {
+  const { deleteAccount: label, deletion: strings } = useDictionary(settingsDictionary);
   const getErrorMessage = useErrorMessage();
   const { signInMethod } = useSession().user;
-  const { subscription } = useAccess();
   const { deleteAccount, isDeleting, error } = useAccountDeletion();
   const [password, setPassword] = useState('');
 
   const errorCode = error && getErrorCode(error);
   const isPasswordWrong = signInMethod === 'password' && errorCode === 'invalidCredentials';
-  const footer = (
+  const isPasswordMissing = signInMethod === 'password' && password === '';
+  const errorMessage =
+    signInMethod !== 'password' && errorCode === 'invalidCredentials'
+      ? strings.wrongAccount(PROVIDER_NAMES[signInMethod])
+      : getErrorMessage(error);
+
+  function submit() {
+    if (!isPasswordMissing && !isDeleting) void deleteAccount(password);
+  }
+
+  return (
     <>
       {errorCode && errorCode !== 'canceled' && !isPasswordWrong && (
-        <Notice tone="error" message={getErrorMessage(error)} />
+        <Notice tone="error" message={errorMessage} />
+      )}
+      {signInMethod === 'password' ? (
+        <TextField
+          label={strings.password}
+          secureTextEntry
+          autoCapitalize="none"
+          autoComplete="current-password"
+          returnKeyType="done"
+          value={password}
+          onChangeText={setPassword}
+          onSubmitEditing={submit}
+          error={isPasswordWrong ? strings.wrongPassword : undefined}
+        />
+      ) : (
+        <Text variant="secondary" color="mutedText" align="center">
+          {strings.providerHint(PROVIDER_NAMES[signInMethod])}
+        </Text>
       )}
       <Button
         variant="destructive"
-        label={title}
-        disabled={signInMethod === 'password' && password === ''}
+        label={label}
+        disabled={isPasswordMissing}
         isLoading={isDeleting}
-        onPress={() => void deleteAccount(password)}
+        onPress={submit}
       />
     </>
   );
+}
 
+export function DeleteAccountScreen() {
+  const { deleteAccount: title, deletion: strings } = useDictionary(settingsDictionary);
   return (
-    <Screen title={title} width="form" footer={footer}>
-      <Stack align="center" gap="sm">
-        <Illustration name="wastebasket" size={96} />
+    <Screen title={title} width="form" footer={<DeletionForm />}>
+      <Stack align="center" gap="xs">
+        <Illustration name="wastebasket" size={80} />
         <Text role="heading" aria-level={2} variant="heading" align="center">
           {strings.headline}
         </Text>
@@ -84,20 +88,19 @@ export function DeleteAccountScreen() {
           {strings.consequences}
         </Text>
       </Stack>
-      {subscription !== null && <BillingCard providerRef={subscription?.providerRef} />}
-      {signInMethod === 'password' ? (
-        <TextField
-          label={strings.password}
-          secureTextEntry
-          autoCapitalize="none"
-          autoComplete="current-password"
-          value={password}
-          onChangeText={setPassword}
-          error={isPasswordWrong ? strings.wrongPassword : undefined}
-        />
-      ) : (
-        <Notice message={strings.providerHint(PROVIDER_NAMES[signInMethod])} />
-      )}
+      <Card>
+        <Stack role="list">
+          {strings.deletedItems.map((item) => (
+            <Row key={item} role="listitem" gap="md">
+              <Icon name="close-circle" color="error" />
+              <Stack flex={1}>
+                <Text variant="secondary">{item}</Text>
+              </Stack>
+            </Row>
+          ))}
+        </Stack>
+      </Card>
+      <BillingWarning />
     </Screen>
   );
 }

@@ -1,27 +1,65 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
-import { Card, Screen, Stack, Text } from '@/components/ui';
+import { Card, Columns, ListCard, Screen, Stack, Text } from '@/components/ui';
+import { spacing } from '@/constants/layout';
 import { useLanguage } from '@/hooks/useLanguage';
-import { LEGAL_DOCUMENTS, type LegalDocumentName } from '@/legal/legalDocuments';
+import { useLayout } from '@/hooks/useLayout';
+import type { LegalDocument } from '@/legal/LegalDocument';
+import { LEGAL_DOCUMENT_NAMES, LEGAL_DOCUMENTS, type LegalDocumentName } from '@/legal/legalDocuments';
+
+import { LegalRow } from './LegalRow';
+
+function LegalSection({ heading, paragraphs }: LegalDocument['en']['sections'][number]) {
+  return (
+    <Stack gap="sm">
+      <Text role="heading" aria-level={2} variant="subheading" color="accent">
+        {heading}
+      </Text>
+      {paragraphs.map((paragraph) => (
+        <Text key={paragraph} selectable>
+          {paragraph}
+        </Text>
+      ))}
+    </Stack>
+  );
+}
 
 export function LegalScreen({ route }: StaticScreenProps<{ document: LegalDocumentName }>) {
-  const { title, sections } = LEGAL_DOCUMENTS[route.params.document][useLanguage()];
+  const navigation = useNavigation();
+  const { isMedium } = useLayout();
+  const documentName = route.params.document;
+  const { title, sections } = LEGAL_DOCUMENTS[documentName][useLanguage()];
+
   return (
-    <Screen title={title} width="narrow">
-      {sections.map(({ heading, paragraphs }) => (
-        <Card key={heading}>
-          <Stack gap="sm">
-            <Text role="heading" aria-level={2} variant="subheading">
-              {heading}
-            </Text>
-            {paragraphs.map((paragraph) => (
-              <Text key={paragraph} color="mutedText" selectable>
-                {paragraph}
-              </Text>
+    // The key starts each document at its top.
+    <Screen key={documentName} title={title} width="full">
+      <Columns
+        widthRatio={2}
+        first={
+          <Card variant="hero" style={[styles.article, isMedium && styles.paddedArticle]}>
+            {sections.map((section) => (
+              <LegalSection key={section.heading} {...section} />
             ))}
-          </Stack>
-        </Card>
-      ))}
+          </Card>
+        }
+        second={
+          <ListCard>
+            {LEGAL_DOCUMENT_NAMES.filter((name) => name !== documentName).map((name) => (
+              <LegalRow
+                key={name}
+                name={name}
+                onPress={() => navigation.navigate('Legal', { document: name })}
+              />
+            ))}
+          </ListCard>
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  article: { gap: spacing.xl },
+  paddedArticle: { padding: spacing.xxl },
+});

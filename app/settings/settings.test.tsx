@@ -1,10 +1,12 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { AppError } from '@/domain/AppError';
+import { getTaipeiDate } from '@/domain/time/taipeiTime';
+import { getAiUsagePath } from '@/domain/tutor/aiUsage';
 import { deleteAccountCallable } from '@/domain/user/deletionCallables';
-import { createProfile } from '@/tests/support/accountFixtures';
+import { createExpiredSubscription, createProfile } from '@/tests/support/accountFixtures';
 import { TEST_UID, TEST_USER } from '@/tests/support/createTestAuth';
-import { createTestServices, type TestServices } from '@/tests/support/createTestServices';
+import { createTestServices } from '@/tests/support/createTestServices';
 import { fakeFileSystem } from '@/tests/support/fakeFileSystem';
 import { createIssue, createProgressDocuments } from '@/tests/support/magazineFixtures';
 import { renderApp, restartApp, setOnline } from '@/tests/support/renderApp';
@@ -15,8 +17,6 @@ type User = Awaited<ReturnType<typeof renderApp>>['user'];
 
 const PROFILE_PATH = `users/${TEST_UID}`;
 const findWelcome = () => screen.findByRole('button', { name: /Google/ });
-const listUserKeys = (services: TestServices) =>
-  [...services.keyValueStore.values.keys()].filter((key) => key.includes(TEST_UID));
 
 async function chooseOption(user: User, rowName: RegExp, optionName: RegExp) {
   await user.press(await screen.findByRole('button', { name: rowName }));
@@ -54,14 +54,32 @@ describe('preferences', () => {
 
     expect(await screen.findByRole('heading', { name: '設定' })).toBeOnTheScreen();
   });
+});
 
-  test('the chosen language is saved for push notifications', async () => {
-    const { user, services } = await renderApp('/settings');
+describe('Profile', () => {
+  test('changes the goal', async () => {
+    const { user, services } = await renderApp('/profile');
 
-    await chooseOption(user, /^Language/, /繁體中文/);
+    await chooseOption(user, /^Goal/, /^English for work/);
 
-    await waitFor(() => expect(services.database.get(PROFILE_PATH)).toMatchObject({ language: 'zh-TW' }));
+    await waitFor(() => expect(services.database.get(PROFILE_PATH)).toMatchObject({ goal: 'work' }));
   });
+
+  test("shows the day's remaining AI requests", async () => {
+    const documents = { [getAiUsagePath(TEST_UID, getTaipeiDate(Date.now()))]: { count: 7 } };
+
+    await renderApp('/profile', createTestServices({ documents }));
+
+    expect(await screen.findByText('93 of 100 left')).toBeOnTheScreen();
+  });
+});
+
+test('a legal document links to the others', async () => {
+  const { user } = await renderApp('/legal/terms', createTestServices({ isSignedIn: false }));
+
+  await user.press(await screen.findByRole('button', { name: 'Credits' }));
+
+  expect(await screen.findByRole('heading', { name: 'Fonts and illustrations' })).toBeOnTheScreen();
 });
 
 test('the privacy policy opens while signed out', async () => {
@@ -93,7 +111,7 @@ describe('sign-out', () => {
     await screen.findByText('A Wish in the Sky', { includeHiddenElements: true });
     await user.press(await screen.findByRole('button', { name: 'Sign out' }));
     await confirmDialog(user, 'Sign out?', 'Sign out');
-    await waitFor(() => expect(listUserKeys(services)).toEqual([]));
+    await waitFor(() => expect(services.keyValueStore.listUserKeys()).toEqual([]));
 
     await act(async () => services.auth.setUser({ ...TEST_USER, uid: 'next' }));
 
@@ -124,7 +142,7 @@ describe('account deletion', () => {
     await submit();
 
     await screen.findByText('Your account has been deleted');
-    expect([...listUserKeys(services), ...fakeFileSystem.files.keys()]).toEqual([]);
+    expect([...services.keyValueStore.listUserKeys(), ...fakeFileSystem.files.keys()]).toEqual([]);
   });
 
   test('a wrong password deletes nothing', async () => {
@@ -151,6 +169,30 @@ describe('account deletion', () => {
     await submit();
 
     expect(await findWelcome()).toBeOnTheScreen();
+  });
+
+  test('an Apple account is kept if its authorization cannot be revoked', async () => {
+    const services = createTestServices();
+    services.auth.setUser({ ...TEST_USER, signInMethod: 'apple' });
+    services.auth.reauthenticateAndRevoke.mockRejectedValue(new AppError('unknown', 'Refused.'));
+    const deleteAccount = services.handleCallable(deleteAccountCallable, () => ({}));
+    const { user } = await renderApp('/settings/delete-account', services);
+
+    await user.press(await screen.findByRole('button', { name: 'Delete account' }));
+    await confirmDialog(user, 'Delete your account?', 'Delete for good');
+
+    await screen.findByText('Something went wrong. Please try again.');
+    expect(deleteAccount).not.toHaveBeenCalled();
+  });
+
+  test('a user whose subscription has ended is not warned about billing', async () => {
+    await renderApp(
+      '/settings/delete-account',
+      createTestServices({ subscription: createExpiredSubscription() }),
+    );
+    await screen.findByLabelText(/Enter your password/);
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Cancel in the store' })).toBeNull());
   });
 
   test('a subscriber is sent to the store to stop billing', async () => {
