@@ -37,3 +37,4 @@ export { TextField } from './TextField';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useGoBack } from './useGoBack';
+export { useLeaveGuard } from './useLeaveGuard';
