@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { AppError } from '@/domain/AppError';
 import { MAX_TALK_MS } from '@/domain/speaking/freeTalk';
-import { createTutorTurn, type SpeakingSession } from '@/domain/speaking/session';
+import { createTutorTurn, getSessionPath, type SpeakingSession } from '@/domain/speaking/session';
 import {
   confirmTranscriptCallable,
   scoreReplyCallable,
@@ -50,6 +50,20 @@ describe('role-play', () => {
     );
     await recordSpeech();
     expect(await screen.findByText('Line 1.')).toBeVisible();
+  });
+
+  test('a reply that was stored needs no retry when its response is lost', async () => {
+    const { services } = await openScenario();
+    services.handleCallable(scoreReplyCallable, ({ sessionId, turnId }) => {
+      const turns = [createLearnerTurn(SENTENCE, { id: turnId }), createTutorTurn('Line 1.')];
+      const { session } = createScoredResult({ ...started, id: sessionId, turns });
+      services.database.set(getSessionPath(TEST_UID, sessionId), session);
+      throw new AppError('timeout', 'No response.');
+    });
+    await recordSpeech();
+    await screen.findByText('Line 1.');
+    await screen.findByText('Tap to speak');
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 
   test('shows the hint on request', async () => {
@@ -163,6 +177,21 @@ describe('free talk', () => {
     await openTalk();
     await pressButton('Record again');
     expect(screen.getByRole('button', { name: 'Record' })).toBeEnabled();
+  });
+
+  test('the corrections outlast a cancelled new recording', async () => {
+    await openTalk();
+    await typeTranscript('I swam.');
+    await pressButton('Record again');
+    await pressButton('Cancel');
+    expect(screen.getByDisplayValue('I swam.')).toBeVisible();
+  });
+
+  test('leaving with unconfirmed corrections asks first', async () => {
+    await openTalk();
+    await typeTranscript('I swam.');
+    await pressButton('Back');
+    expect(await screen.findByText('Discard your corrections?')).toBeVisible();
   });
 
   test('after 10 minutes the summary replaces the microphone', async () => {

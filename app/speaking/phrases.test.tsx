@@ -150,15 +150,6 @@ describe('a word', () => {
     expect(await screen.findByText("We couldn't hear you, try again")).toBeVisible();
   });
 
-  test('is sent again with the same audio and ids after a failed upload', async () => {
-    const { scorePhrase } = await openWord();
-    scorePhrase.mockImplementationOnce(() => Promise.reject(new AppError('timeout', 'No response.')));
-    await recordSpeech();
-    await pressButton('Retry with the same recording');
-    await screen.findByRole('button', { name: 'My recording' });
-    expect(scorePhrase.mock.calls[1]).toEqual(scorePhrase.mock.calls[0]);
-  });
-
   test('can be skipped', async () => {
     await openWord();
     await pressButton('Skip');
@@ -177,6 +168,44 @@ describe('a word', () => {
     await openWord({ documents: { [usagePath]: { count: DAILY_AI_LIMITS.smart } } });
     await screen.findByText('Daily AI limit reached, resets at midnight');
     expect(screen.getByRole('button', { name: 'Record' })).toBeDisabled();
+  });
+});
+
+describe('a recording whose upload failed', () => {
+  async function failUpload() {
+    const { scorePhrase } = await openWord();
+    scorePhrase.mockImplementationOnce(() => Promise.reject(new AppError('timeout', 'No response.')));
+    await recordSpeech();
+    await screen.findByText("Your recording wasn't sent.");
+    return scorePhrase;
+  }
+
+  test('is sent again with the same audio and ids', async () => {
+    const scorePhrase = await failUpload();
+    await pressButton('Retry');
+    await screen.findByRole('button', { name: 'My recording' });
+    expect(scorePhrase.mock.calls[1]).toEqual(scorePhrase.mock.calls[0]);
+  });
+
+  test.each(['Back', 'Skip'])('is kept when the learner presses %s and then stays', async (buttonName) => {
+    await failUpload();
+    await pressButton(buttonName);
+    await pressButton('Stay');
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+  });
+
+  test('is discarded once the learner confirms', async () => {
+    await failUpload();
+    await pressButton('Skip');
+    await pressButton('Discard');
+    expect(await screen.findByRole('heading', { name: 'market' })).toBeVisible();
+  });
+
+  test('can still be retried after a new recording is interrupted', async () => {
+    await failUpload();
+    await startRecording();
+    await setAppState('background');
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
   });
 });
 

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { Decoder, Segment } from 'soundswallower';
 
-import { SAMPLE_RATE } from '@/functions/src/speaking/engine/audio/Recording';
+import { SAMPLE_RATE } from '@/domain/speaking/recordingLimits';
 import type { Pronunciation } from '@/functions/src/speaking/engine/lexicon/pronunciations';
 
 /** `compallsen` makes acoustic scores comparable between grammars. Wider beams stall the search. */

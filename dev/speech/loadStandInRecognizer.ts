@@ -28,24 +28,27 @@ export async function loadStandInRecognizer(): Promise<Recognizer> {
       .map((tokens) => `(${[...new Set(tokens)].join(' | ')})`)
       .join(' ');
 
+  const computePosteriorgram: Recognizer['computePosteriorgram'] = ({ samples }, prompts) => {
+    const promptTokens = decoder.recognizeTokens(samples, prompts.map(createPromptRule).join(' | '));
+    const alignedPhones = decoder.alignPhones(
+      samples,
+      promptTokens.map((token) => token.t),
+    );
+    const freePhones = decoder.recognizeTokens(samples, anyPhonesRule);
+    return estimatePosteriorgram(alignedPhones, freePhones, detectVoiceActivity(samples));
+  };
+
   return {
     scoringModel,
-    computePosteriorgram({ samples }, prompts) {
-      const promptTokens = decoder.recognizeTokens(samples, prompts.map(createPromptRule).join(' | '));
-      const alignedPhones = decoder.alignPhones(
-        samples,
-        promptTokens.map((token) => token.t),
-      );
-      const freePhones = decoder.recognizeTokens(samples, anyPhonesRule);
-      return estimatePosteriorgram(alignedPhones, freePhones, detectVoiceActivity(samples));
-    },
-    async recognizeWords({ samples }, keywords) {
+    computePosteriorgram,
+    async recognizeSpeech(recording, keywords) {
       const words = parsePrompt([COMMON_WORDS, ...keywords].join(' '));
       const wordsByToken = new Map(
         words.flatMap((word) => getTokens(word).map((token) => [token, normalizeWord(word.text)])),
       );
-      const tokens = decoder.recognizeTokens(samples, `(${[...wordsByToken.keys()].join(' | ')})*`);
-      return tokens.map((token) => wordsByToken.get(token.t)).join(' ');
+      const tokens = decoder.recognizeTokens(recording.samples, `(${[...wordsByToken.keys()].join(' | ')})*`);
+      const text = tokens.map((token) => wordsByToken.get(token.t)).join(' ');
+      return { text, posteriorgram: text ? computePosteriorgram(recording, [parsePrompt(text)]) : null };
     },
   };
 }

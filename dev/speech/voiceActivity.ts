@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '@/functions/src/speaking/engine/audio/Recording';
+import { SAMPLE_RATE } from '@/domain/speaking/recordingLimits';
 import { FRAME_DURATION_MS } from '@/functions/src/speaking/engine/Posteriorgram';
 import { computeQuantile, createRange } from '@/functions/src/speaking/engine/statistics';
 

@@ -62,6 +62,10 @@ export function listLearnerTurns(turns: readonly Turn[]): LearnerTurn[] {
   return turns.filter((turn) => turn.role === 'user');
 }
 
+export function hasTurn(session: SpeakingSession, turnId: string): boolean {
+  return listLearnerTurns(session.turns).some(({ id }) => id === turnId);
+}
+
 /** `turns` must include one of the learner's. */
 export function getMeanScore(turns: readonly Turn[]): number {
   const scores = listLearnerTurns(turns).map(({ score }) => score);

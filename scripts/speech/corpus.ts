@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { type Recording, SAMPLE_RATE } from '@/functions/src/speaking/engine/audio/Recording';
+import { SAMPLE_RATE } from '@/domain/speaking/recordingLimits';
+import type { Recording } from '@/functions/src/speaking/engine/audio/Recording';
 import { parsePrompt, type PromptWord } from '@/functions/src/speaking/engine/lexicon/parsePrompt';
 import { Posteriorgram } from '@/functions/src/speaking/engine/Posteriorgram';
 import type { Recognizer } from '@/functions/src/speaking/engine/Recognizer';

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Badge, ProgressRing, Text, useAnnouncement } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { useDictionary } from '@/hooks/useDictionary';
@@ -9,14 +11,16 @@ export function ScoreRing({ score }: { score: number }) {
   const { tone, verdict } = getScoreAppearance(score);
   useAnnouncement(`${strings.score(score)}. ${strings.verdicts[verdict]}`);
   return (
-    <ProgressRing value={score / 100} label={strings.score(score)} tone={tone} size={124}>
-      <Text variant="numeral" maxFontSizeMultiplier={1.1}>
-        {score}
-      </Text>
-      <Text variant="caption" color="mutedText" maxFontSizeMultiplier={1.1}>
-        {strings.verdicts[verdict]}
-      </Text>
-    </ProgressRing>
+    <View role="status">
+      <ProgressRing value={score / 100} label={strings.score(score)} tone={tone} size={124}>
+        <Text variant="numeral" maxFontSizeMultiplier={1.1}>
+          {score}
+        </Text>
+        <Text variant="caption" color="mutedText" maxFontSizeMultiplier={1.1}>
+          {strings.verdicts[verdict]}
+        </Text>
+      </ProgressRing>
+    </View>
   );
 }
 

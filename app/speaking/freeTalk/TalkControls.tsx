@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { Button, Notice } from '@/components/ui';
+import { Button, Notice, useLeaveGuard } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { findUnconfirmedTurn } from '@/domain/speaking/freeTalk';
@@ -28,17 +28,22 @@ export function TalkControls({ topicId, sessionId, session, onEnd }: TalkControl
   const strings = useDictionary(speakingDictionary);
   const { cancel } = useDictionary(commonDictionary);
   const { functions } = useServices();
-  const submission = useSubmission();
+  const submission = useSubmission(session);
   const { isSuspended: isMicrophoneOpen } = usePlayback();
   const remainingSec = useRemainingSec(session);
   const [discardedTurnId, setDiscardedTurnId] = useState<string | null>(null);
+  // The correction is kept here, so that it outlasts a cancelled "Record again".
+  const [correction, setCorrection] = useState<{ turnId: string; text: string } | null>(null);
   const unconfirmedTurn = findUnconfirmedTurn(session?.turns ?? []);
-  // A recording that the deadline cuts off is still sent.
-  const isTimeUp = remainingSec === 0 && !isMicrophoneOpen && !submission.isPending;
+  // A recording that the deadline cuts off is still sent, and can be retried.
+  const isTimeUp = remainingSec === 0 && !isMicrophoneOpen && !submission.hasUnsentRecording;
+  const correctedText = correction && correction.turnId === unconfirmedTurn?.id ? correction.text : null;
+  useLeaveGuard(correctedText !== null, { ...strings.discardCorrectionDialog, isDestructive: true });
 
   function submitRecording(audioBase64: string): void {
-    const request = { sessionId, turnId: randomUUID(), sourceId: topicId, audioBase64 };
-    submission.submit(() => functions.call(transcribeTalkCallable, request));
+    const turnId = randomUUID();
+    const request = { sessionId, turnId, sourceId: topicId, audioBase64 };
+    submission.submit({ turnId, sendRequest: () => functions.call(transcribeTalkCallable, request) });
   }
 
   if (unconfirmedTurn && (unconfirmedTurn.id !== discardedTurnId || isTimeUp)) {
@@ -48,6 +53,8 @@ export function TalkControls({ topicId, sessionId, session, onEnd }: TalkControl
         key={unconfirmedTurn.id}
         sessionId={sessionId}
         turn={unconfirmedTurn}
+        text={correctedText ?? unconfirmedTurn.text}
+        onChangeText={(text) => setCorrection({ turnId: unconfirmedTurn.id, text })}
         onRecordAgain={onRecordAgain}
       />
     );

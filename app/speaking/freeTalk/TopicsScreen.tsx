@@ -4,33 +4,37 @@ import { StyleSheet } from 'react-native';
 
 import { QuotaBadge } from '@/components/tutor/QuotaBadge';
 import { TutorNotice } from '@/components/tutor/TutorNotice';
-import { Card, Illustration, Row, Screen, SectionHeader, Text } from '@/components/ui';
+import { Card, Illustration, Screen, SectionHeader, Text } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { spacing } from '@/constants/layout';
 import { topicSchema } from '@/domain/speaking/speakingPrompts';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useLayout } from '@/hooks/useLayout';
 import { useTutorPrompts } from '@/hooks/useTutorPrompts';
 
+import { CardGrid } from '../CardGrid';
 import { MissingPromptsScreen, ModeGate } from '../modes/ModeGate';
 
 function TopicGrid() {
   const navigation = useNavigation();
   const strings = useDictionary(speakingDictionary);
   const topics = useTutorPrompts('topic', null, topicSchema);
+  const { isMedium, isWide } = useLayout();
+  const largeColumnCount = isWide ? 4 : 3;
   if (!topics.data?.length) return <MissingPromptsScreen mode="free" resource={topics} />;
 
   return (
-    <Screen title={strings.modes.free.title} width="narrow" headerTrailing={<QuotaBadge />}>
+    <Screen title={strings.modes.free.title} width="wide" headerTrailing={<QuotaBadge />}>
       <TutorNotice />
       <SectionHeader title={strings.chooseTopic} />
-      <Row wrap gap="md" align="stretch">
+      <CardGrid columnCount={isMedium ? largeColumnCount : 2}>
         {topics.data.map(({ id, picture, title, titleZh }) => (
           <Card
             key={id}
-            style={styles.topic}
+            style={[styles.topic, isMedium && styles.largeTopic]}
             onPress={() => navigation.navigate('FreeTalk', { topicId: id, sessionId: randomUUID() })}
           >
-            <Illustration name={picture} size={48} />
+            <Illustration name={picture} size={isMedium ? 80 : 48} />
             <Text variant="label" font="display" align="center" style={styles.title}>
               {title}
             </Text>
@@ -39,7 +43,7 @@ function TopicGrid() {
             </Text>
           </Card>
         ))}
-      </Row>
+      </CardGrid>
     </Screen>
   );
 }
@@ -53,6 +57,7 @@ export function TopicsScreen() {
 }
 
 const styles = StyleSheet.create({
-  topic: { flexGrow: 1, flexBasis: 136, alignItems: 'center', padding: spacing.md },
+  topic: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.md },
+  largeTopic: { paddingVertical: spacing.xxl },
   title: { marginTop: spacing.sm },
 });

@@ -1,5 +1,4 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { TutorNotice, useCanRequestTutor } from '@/components/tutor/TutorNotice';
 import { Button, Row, Stack, TextField } from '@/components/ui';
@@ -16,17 +15,18 @@ import { PlayIconButton } from '../playback/playButtons';
 interface TranscriptFormProps {
   sessionId: string;
   turn: LearnerTurn;
+  text: string;
+  onChangeText(text: string): void;
   /** Absent once the time is up. */
   onRecordAgain?: () => void;
 }
 
 /** Lets the learner correct what was recognized before it is checked and answered. */
-export function TranscriptForm({ sessionId, turn, onRecordAgain }: TranscriptFormProps) {
+export function TranscriptForm({ sessionId, turn, text, onChangeText, onRecordAgain }: TranscriptFormProps) {
   const strings = useDictionary(speakingDictionary);
   const { functions } = useServices();
   const queryClient = useQueryClient();
   const canRequest = useCanRequestTutor(true);
-  const [text, setText] = useState(turn.text);
   const problem = findTranscriptProblem(text);
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => functions.call(confirmTranscriptCallable, { sessionId, turnId: turn.id, text }),
@@ -44,7 +44,7 @@ export function TranscriptForm({ sessionId, turn, onRecordAgain }: TranscriptFor
         autoCorrect={false}
         editable={!isPending}
         value={text}
-        onChangeText={setText}
+        onChangeText={onChangeText}
         style={{ minHeight: 72, maxHeight: 120 }}
       />
       <Row>

@@ -4,6 +4,7 @@ import { Badge, Card, Icon, Illustration, ProgressBar, Row, Stack, Text } from '
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { REQUIRED_PASS_COUNT, type SpeakingMode } from '@/domain/speaking/modes';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useLayout } from '@/hooks/useLayout';
 
 import { MODE_ILLUSTRATIONS, MODE_ROUTES } from './modeAppearance';
 import { useUnlockRequirement } from './useUnlockRequirement';
@@ -12,17 +13,19 @@ export function ModeCard({ mode }: { mode: SpeakingMode }) {
   const navigation = useNavigation();
   const strings = useDictionary(speakingDictionary);
   const requirement = useUnlockRequirement(mode);
+  const { isNarrow } = useLayout();
   const { title, summary } = strings.modes[mode];
 
   return (
     <Card
+      style={{ flexGrow: 1, justifyContent: 'center' }}
       aria-label={requirement ? `${title}, ${strings.locked}, ${requirement.hint}` : `${title}, ${summary}`}
       onPress={() => navigation.navigate(MODE_ROUTES[mode])}
     >
       <Stack gap="sm">
-        <Row gap="lg">
+        <Row gap={isNarrow ? 'md' : 'lg'}>
           <Stack style={requirement && { opacity: 0.45 }}>
-            <Illustration name={MODE_ILLUSTRATIONS[mode]} size={56} />
+            <Illustration name={MODE_ILLUSTRATIONS[mode]} size={isNarrow ? 44 : 56} />
           </Stack>
           <Stack gap="none" flex={1}>
             <Text variant="subheading">{title}</Text>

@@ -1,24 +1,46 @@
 import { randomUUID } from 'expo-crypto';
 
-import { Button, Illustration, Screen, Stack, Text } from '@/components/ui';
+import { Button, Illustration, Stack, Text } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { getPhraseMode, type Phrase } from '@/domain/speaking/phrases';
 import { scorePhraseCallable } from '@/domain/speaking/speakingCallables';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useLayout } from '@/hooks/useLayout';
 import { useServices } from '@/hooks/useRuntime';
 
 import { MODE_ILLUSTRATIONS } from '../modes/modeAppearance';
 import { UnlockBadge, UnlockNotice } from '../modes/unlockViews';
 import { useAutoplay } from '../playback/PlaybackProvider';
+import { PracticeScreen, usePracticeLayout } from '../PracticeScreen';
 import { RecordBar } from '../recorder/RecordBar';
 import { useSubmission } from '../recorder/useSubmission';
 import { PhraseCard } from './PhraseCard';
 import { PhraseResult } from './PhraseResult';
+import { RoundList, type Round } from './RoundList';
+
+function PhrasePrompt({ phrase }: { phrase: Phrase }) {
+  const { instructions } = useDictionary(speakingDictionary);
+  const layout = usePracticeLayout();
+  const mode = getPhraseMode(phrase.sourceType);
+  return (
+    <Stack gap="lg" justify="center" style={{ flexGrow: 1 }}>
+      <Stack gap="sm" align="center">
+        {layout !== 'landscape' && <Illustration name={MODE_ILLUSTRATIONS[mode]} size={72} />}
+        <Text variant="label" color="mutedText" align="center">
+          {instructions[mode]}
+        </Text>
+      </Stack>
+      <PhraseCard phrase={phrase} />
+    </Stack>
+  );
+}
 
 /** One word or sentence, which the learner may record any number of times. */
-export function PhraseExercise({ phrase, onNext }: { phrase: Phrase; onNext(): void }) {
+export function PhraseExercise({ phrase, round }: { phrase: Phrase; round: Round }) {
   const strings = useDictionary(speakingDictionary);
   const { functions } = useServices();
+  const { isMedium } = useLayout();
+  const layout = usePracticeLayout();
   const submission = useSubmission();
   const { sourceType, sourceId, text } = phrase;
   const { session } = submission;
@@ -26,35 +48,36 @@ export function PhraseExercise({ phrase, onNext }: { phrase: Phrase; onNext(): v
   useAutoplay(phrase);
 
   function submitRecording(audioBase64: string): void {
-    const sessionId = randomUUID();
-    const request = { sessionId, turnId: sessionId, sourceType, sourceId, text, audioBase64 };
-    submission.submit(() => functions.call(scorePhraseCallable, request));
+    const turnId = randomUUID();
+    const request = { sessionId: turnId, turnId, sourceType, sourceId, text, audioBase64 };
+    submission.submit({ turnId, sendRequest: () => functions.call(scorePhraseCallable, request) });
+  }
+
+  async function selectPhrase(phraseIndex: number): Promise<void> {
+    if (await submission.confirmDiscard()) round.onSelect(phraseIndex);
   }
 
   const nextButton = (
-    <Button variant="text" label={session ? strings.next[mode] : strings.skip} onPress={onNext} />
+    <Button
+      variant="text"
+      label={session ? strings.next[mode] : strings.skip}
+      onPress={() => selectPhrase(round.currentIndex + 1)}
+    />
   );
   return (
-    <Screen
+    <PracticeScreen
       title={strings.modes[mode].title}
-      width="narrow"
       headerTrailing={<UnlockBadge mode={mode} />}
-      footer={<RecordBar submission={submission} onRecorded={submitRecording} trailing={nextButton} />}
+      controls={<RecordBar submission={submission} onRecorded={submitRecording} trailing={nextButton} />}
+      sidePane={<RoundList {...round} onSelect={selectPhrase} pageSize={8} />}
     >
       <UnlockNotice mode={mode} />
       {session ? (
         <PhraseResult key={session.id} session={session} phrase={phrase} />
       ) : (
-        <Stack gap="lg" justify="center" style={{ flexGrow: 1 }}>
-          <Stack gap="sm" align="center">
-            <Illustration name={MODE_ILLUSTRATIONS[mode]} size={72} />
-            <Text variant="label" color="mutedText" align="center">
-              {strings.instructions[mode]}
-            </Text>
-          </Stack>
-          <PhraseCard phrase={phrase} />
-        </Stack>
+        <PhrasePrompt phrase={phrase} />
       )}
-    </Screen>
+      {isMedium && layout === 'column' && <RoundList {...round} onSelect={selectPhrase} pageSize={4} />}
+    </PracticeScreen>
   );
 }

@@ -11,6 +11,3 @@ export interface Microphone {
    */
   start(onBuffer: (buffer: MicrophoneBuffer) => void, signal: AbortSignal): Promise<void>;
 }
-
-/** The speech engine's rate. */
-export const SAMPLE_RATE = 16_000;

@@ -5,8 +5,10 @@ import { Notice, Row, Stack, Text } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useHaptics } from '@/hooks/useHaptics';
+import { HAS_KEYBOARD_SHORTCUTS, useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
 
 import { usePlayback } from '../playback/PlaybackProvider';
+import { usePracticeLayout } from '../PracticeScreen';
 import { LevelMeter } from './LevelMeter';
 import { ReportDenialContext } from './MicrophoneGate';
 import { RecordButton } from './RecordButton';
@@ -33,7 +35,8 @@ export function RecordBar(props: RecordBarProps) {
   const { setIsSuspended } = usePlayback();
   const { playSelection } = useHaptics();
   const onDenied = use(ReportDenialContext);
-  const canRequest = useCanRequestTutor(isUnitHeld);
+  const canRecord = useCanRequestTutor(isUnitHeld) && remainingSec > 0;
+  const isShortcutShown = usePracticeLayout() === 'panes' && HAS_KEYBOARD_SHORTCUTS;
   const isRecording = phase === 'recording';
   const isMicrophoneOpen = phase !== 'idle';
   const isIdle = !isMicrophoneOpen && !submission.isPending;
@@ -54,20 +57,23 @@ export function RecordBar(props: RecordBarProps) {
     else void start({ onRecorded, onDenied });
   }
 
+  useKeyboardShortcuts(isRecording || (isIdle && canRecord) ? { Space: toggleRecording } : {});
+
   function getHint(): string {
     if (submission.isPending) return strings.scoring;
     if (submission.rejectionReason) return strings.rejectionAdvice[submission.rejectionReason];
-    return submission.session?.isFinished ? strings.recordAgainHint : strings.recordHint;
+    const hint = submission.session?.isFinished ? strings.recordAgainHint : strings.recordHint;
+    return isShortcutShown ? strings.withShortcut(hint) : hint;
   }
 
   return (
     <Stack gap="sm">
       {isIdle && problem && <Notice tone="error" message={strings.recorderProblems[problem]} />}
-      {isIdle && !problem && <SubmissionNotice submission={submission} isUnitHeld={isUnitHeld} />}
+      {isIdle && <SubmissionNotice submission={submission} isUnitHeld={isUnitHeld} />}
       {isRecording ? (
         <LevelMeter levels={levels} durationSec={durationSec} />
       ) : (
-        canRequest && (
+        canRecord && (
           <Text variant="secondary" color="mutedText" align="center">
             {getHint()}
           </Text>
@@ -78,7 +84,7 @@ export function RecordBar(props: RecordBarProps) {
         <RecordButton
           isRecording={isRecording}
           isBusy={!isIdle && !isRecording}
-          isDisabled={isIdle && !canRequest}
+          isDisabled={isIdle && !canRecord}
           onPress={toggleRecording}
         />
         <Row flex={1} justify="flex-end">

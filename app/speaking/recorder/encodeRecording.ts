@@ -1,8 +1,7 @@
 import { WaveFile } from 'wavefile';
 
-import { MAX_RECORDING_SEC } from '@/domain/speaking/recordingLimits';
-
-import { SAMPLE_RATE } from './Microphone.types';
+import { MAX_RECORDING_SEC, SAMPLE_RATE } from '@/domain/speaking/recordingLimits';
+import { resampleAudio } from '@/domain/speaking/resampleAudio';
 
 const MAX_SAMPLE_VALUE = 0x7fff;
 
@@ -18,8 +17,8 @@ export function encodeRecording(chunks: readonly Float32Array[], sampleRate: num
     offset += chunk.length;
   }
 
+  const keptSamples = samples.subarray(0, MAX_RECORDING_SEC * sampleRate);
   const wave = new WaveFile();
-  wave.fromScratch(1, sampleRate, '16', samples.subarray(0, MAX_RECORDING_SEC * sampleRate));
-  if (sampleRate !== SAMPLE_RATE) wave.toSampleRate(SAMPLE_RATE);
+  wave.fromScratch(1, SAMPLE_RATE, '16', resampleAudio(keptSamples, sampleRate, SAMPLE_RATE));
   return wave.toBase64();
 }

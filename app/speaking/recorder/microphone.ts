@@ -7,10 +7,11 @@ import {
 import { useMemo } from 'react';
 
 import { AppError } from '@/domain/AppError';
+import { SAMPLE_RATE } from '@/domain/speaking/recordingLimits';
 import { logError } from '@/services/logError';
 
 import { setPlaybackMode } from '../playback/setPlaybackMode';
-import { SAMPLE_RATE, type Microphone, type MicrophoneBuffer } from './Microphone.types';
+import type { Microphone, MicrophoneBuffer } from './Microphone.types';
 
 /** Where iOS cannot convert, it delivers the hardware's floats, rate and channels, whatever was requested. */
 const STREAM_OPTIONS = { sampleRate: SAMPLE_RATE, channels: 1, encoding: 'float32' } as const;

@@ -1,8 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
+import { View } from 'react-native';
 
 import { RecordGate } from '@/components/tutor/RecordGate';
-import { Button, Notice, ProgressBar, Screen, Stack } from '@/components/ui';
+import { Button, Notice, ProgressBar, Stack } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { createStepTurn, findStep, getReplyCountRange } from '@/domain/speaking/rolePlay';
 import { listLearnerTurns } from '@/domain/speaking/session';
@@ -12,10 +13,12 @@ import { useDictionary } from '@/hooks/useDictionary';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useServices } from '@/hooks/useRuntime';
 
+import { SceneCard } from '../conversation/SceneCard';
 import { TurnList } from '../conversation/TurnList';
 import { useConversation } from '../conversation/useConversation';
 import { ModeGate } from '../modes/ModeGate';
 import { UnlockNotice } from '../modes/unlockViews';
+import { PracticeScreen, usePracticeLayout } from '../PracticeScreen';
 import { RecordBar } from '../recorder/RecordBar';
 import { useSubmission } from '../recorder/useSubmission';
 import { useSourceDocument } from '../useSourceDocument';
@@ -32,22 +35,26 @@ interface RolePlayProps {
 function RolePlay({ scenario, firstStep, sessionId }: RolePlayProps) {
   const strings = useDictionary(speakingDictionary);
   const { functions } = useServices();
-  const submission = useSubmission();
   const { session, turns, scrollRef, showLatestTurn, openSummary } = useConversation(
     sessionId,
     createStepTurn(firstStep),
   );
+  const submission = useSubmission(session);
+  const hasSidePane = usePracticeLayout() === 'panes';
   const goal = useLanguage() === 'en' ? scenario.goal : scenario.goalZh;
   const step = session?.isFinished ? undefined : findStep(scenario.steps, session?.stepName ?? null);
   const replyCount = listLearnerTurns(turns).length;
   const remainingCount = step ? getReplyCountRange(scenario.steps, step).max : 0;
 
   function submitRecording(stepName: string, audioBase64: string): void {
-    const request = { sessionId, turnId: randomUUID(), sourceId: scenario.id, stepName, audioBase64 };
-    submission.submit(() => functions.call(scoreReplyCallable, request));
+    const turnId = randomUUID();
+    const request = { sessionId, turnId, sourceId: scenario.id, stepName, audioBase64 };
+    submission.submit({ turnId, sendRequest: () => functions.call(scoreReplyCallable, request) });
   }
 
-  const footer = step ? (
+  const goalNotice = <Notice icon="flag" message={strings.goal(goal)} />;
+  const replyChoices = step && <ReplyChoices key={step.name} step={step} />;
+  const controls = step ? (
     <RecordBar
       submission={submission}
       isUnitHeld={session !== null}
@@ -58,21 +65,28 @@ function RolePlay({ scenario, firstStep, sessionId }: RolePlayProps) {
   );
 
   return (
-    <Screen
-      title={scenario.title}
-      subtitle={scenario.character}
-      width="narrow"
+    <PracticeScreen
+      title={hasSidePane ? strings.modes.roleplay.title : scenario.title}
+      subtitle={hasSidePane ? undefined : scenario.character}
       scrollRef={scrollRef}
       toolbar={
         <ProgressBar value={replyCount / (replyCount + remainingCount)} label={strings.replyProgress} />
       }
-      footer={<Stack onLayout={showLatestTurn}>{footer}</Stack>}
+      controls={<Stack onLayout={showLatestTurn}>{controls}</Stack>}
+      sidePane={
+        <>
+          <SceneCard picture={scenario.picture} title={scenario.title} subtitle={scenario.character}>
+            {goalNotice}
+          </SceneCard>
+          {replyChoices}
+        </>
+      }
     >
-      <Notice icon="flag" message={strings.goal(goal)} />
+      {!hasSidePane && goalNotice}
       <TurnList turns={turns} picture={scenario.picture} />
-      {step && <ReplyChoices key={step.name} step={step} />}
+      {!hasSidePane && <View style={{ marginTop: 'auto' }}>{replyChoices}</View>}
       <UnlockNotice mode="roleplay" />
-    </Screen>
+    </PracticeScreen>
   );
 }
 

@@ -1,44 +1,30 @@
-import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-
 import { TutorNotice } from '@/components/tutor/TutorNotice';
-import { Badge, ListCard, ListRow, Screen, SectionHeader } from '@/components/ui';
-import { commonDictionary } from '@/constants/i18n/common';
+import { Screen, SectionHeader } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { LEVELS } from '@/domain/level';
 import { scenarioSchema, type Scenario } from '@/domain/speaking/speakingPrompts';
 import { useDictionary } from '@/hooks/useDictionary';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLayout } from '@/hooks/useLayout';
 import { useProfile } from '@/hooks/useProfile';
 import { useTutorPrompts } from '@/hooks/useTutorPrompts';
 
+import { CardGrid } from '../CardGrid';
 import { MissingPromptsScreen, ModeGate } from '../modes/ModeGate';
 import { UnlockBadge } from '../modes/unlockViews';
+import { ScenarioCard } from './ScenarioCard';
 
 function ScenarioSection({ title, scenarios }: { title: string; scenarios: Scenario[] }) {
-  const navigation = useNavigation();
-  const { levels } = useDictionary(commonDictionary);
-  const isEnglish = useLanguage() === 'en';
+  const { isMedium } = useLayout();
   if (scenarios.length === 0) return null;
 
   return (
     <>
       <SectionHeader title={title} />
-      <ListCard>
+      <CardGrid columnCount={isMedium ? 3 : 1}>
         {scenarios.map((scenario) => (
-          <ListRow
-            key={scenario.id}
-            illustration={scenario.picture}
-            title={scenario.title}
-            subtitle={isEnglish ? scenario.goal : scenario.goalZh}
-            trailing={<Badge tone="neutral" label={levels[scenario.level]} />}
-            hasChevron={false}
-            onPress={() =>
-              navigation.navigate('RolePlay', { scenarioId: scenario.id, sessionId: randomUUID() })
-            }
-          />
+          <ScenarioCard key={scenario.id} scenario={scenario} />
         ))}
-      </ListCard>
+      </CardGrid>
     </>
   );
 }
@@ -55,7 +41,7 @@ function ScenarioList() {
   return (
     <Screen
       title={strings.modes.roleplay.title}
-      width="narrow"
+      width="wide"
       headerTrailing={<UnlockBadge mode="roleplay" />}
     >
       <TutorNotice />

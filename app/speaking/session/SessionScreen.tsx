@@ -8,6 +8,7 @@ import { useRecord } from '@/hooks/data/useRecord';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useFormatters } from '@/hooks/useFormatters';
 
+import { MODE_ROUTES } from '../modes/modeAppearance';
 import { PhraseResult } from '../phrase/PhraseResult';
 import { PlaybackProvider } from '../playback/PlaybackProvider';
 import { ConversationSummary } from './ConversationSummary';
@@ -19,13 +20,18 @@ function SessionDetails({ session }: { session: SpeakingSession }) {
   const { id, mode, sourceId, stepName, createdAt } = session;
   const resumeRolePlay = () =>
     navigation.dispatch(StackActions.replace('RolePlay', { scenarioId: sourceId, sessionId: id }));
+  const openMode = () => navigation.dispatch(StackActions.popTo(MODE_ROUTES[mode]));
+  const action =
+    stepName === null
+      ? { label: strings.practiceMore[mode], onPress: openMode }
+      : { label: strings.resume, onPress: resumeRolePlay };
 
   return (
     <Screen
       title={strings.modes[mode].title}
       subtitle={`${formatMonthDay(createdAt)} ${formatTime(createdAt)}`}
-      width="narrow"
-      footer={stepName !== null && <Button label={strings.resume} onPress={resumeRolePlay} />}
+      width="regular"
+      footer={<Button {...action} />}
     >
       {mode === 'word' || mode === 'repeat' ? (
         <PhraseResult session={session} />

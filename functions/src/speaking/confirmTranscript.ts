@@ -8,6 +8,7 @@ import { findUnconfirmedTurn, hasReachedTalkLimit, listConfirmedTurns } from '@/
 import {
   createTutorTurn,
   getSessionPath,
+  hasTurn,
   speakingSessionSchema,
   type SpeakingSession,
 } from '@/domain/speaking/session';
@@ -19,7 +20,6 @@ import { parseDocument } from '../core/documents';
 import type { FunctionDependencies } from '../core/FunctionDependencies';
 import { requireAccess } from '../core/guards';
 import { getWritingEngine } from '../writing/getWritingEngine';
-import { hasTurn } from './sessionStore';
 
 type Request = z.output<typeof confirmTranscriptCallable.requestSchema>;
 

@@ -16,6 +16,8 @@ import { transcribeTalk } from './transcribeTalk';
 
 /** Scoring occupies the instance's one CPU, so more concurrent requests would only wait and hold memory. */
 const SPEECH_OPTIONS = { memory: '1GiB', concurrency: 2 } as const;
+/** Transcription and scoring run on two threads at once. */
+const TRANSCRIPTION_OPTIONS = { ...SPEECH_OPTIONS, cpu: 2 } as const;
 
 export function createSpeakingFunctions(dependencies: FunctionDependencies) {
   return {
@@ -32,7 +34,7 @@ export function createSpeakingFunctions(dependencies: FunctionDependencies) {
     transcribeTalk: createCallable(
       transcribeTalkCallable,
       (request, { uid }) => transcribeTalk(dependencies, uid, request),
-      SPEECH_OPTIONS,
+      TRANSCRIPTION_OPTIONS,
     ),
     confirmTranscript: createCallable(
       confirmTranscriptCallable,

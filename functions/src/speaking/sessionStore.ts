@@ -4,8 +4,8 @@ import { AppError } from '@/domain/AppError';
 import { getRecordingsPrefix } from '@/domain/media/storageKey';
 import {
   getSessionPath,
+  hasTurn,
   isSessionPassed,
-  listLearnerTurns,
   speakingSessionSchema,
   type SpeakingSession,
 } from '@/domain/speaking/session';
@@ -18,10 +18,6 @@ import { reserveQuotaUnit, runQuotaTransaction } from '../quota/quota';
 
 export function getSessionAudioPrefix(uid: string, sessionId: string): string {
   return `${getRecordingsPrefix(uid)}${sessionId}/`;
-}
-
-export function hasTurn(session: SpeakingSession, turnId: string): boolean {
-  return listLearnerTurns(session.turns).some(({ id }) => id === turnId);
 }
 
 function hasSameTurns(left: SpeakingSession | null, right: SpeakingSession | null): boolean {

@@ -4,6 +4,7 @@ import { AppError } from '@/domain/AppError';
 import { isModeUnlocked, type SpeakingMode } from '@/domain/speaking/modes';
 import {
   getSessionPath,
+  hasTurn,
   listLearnerTurns,
   speakingSessionSchema,
   type LearnerTurn,
@@ -22,7 +23,7 @@ import type { FunctionDependencies } from '../core/FunctionDependencies';
 import { requireAccess } from '../core/guards';
 import type { Recording } from './engine/audio/Recording';
 import type { Rejection, SpeechEngine } from './engine/SpeechEngine';
-import { commitTurn, getSessionAudioPrefix, hasTurn } from './sessionStore';
+import { commitTurn, getSessionAudioPrefix } from './sessionStore';
 
 interface GradingInput {
   engine: SpeechEngine;

@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '@/functions/src/speaking/engine/audio/Recording';
+import { SAMPLE_RATE } from '@/domain/speaking/recordingLimits';
 import type { SpeechEngine } from '@/functions/src/speaking/engine/SpeechEngine';
 
 import { createNoise, NOISE_KINDS } from '../noise';

@@ -1,6 +1,7 @@
 import { PASSING_SCORE } from '@/domain/speaking/assessment';
 import { alignPrompt, type Segment } from '@/functions/src/speaking/engine/alignment/alignPrompt';
-import { type Recording, SAMPLE_RATE } from '@/functions/src/speaking/engine/audio/Recording';
+import { SAMPLE_RATE } from '@/domain/speaking/recordingLimits';
+import type { Recording } from '@/functions/src/speaking/engine/audio/Recording';
 import type { PromptWord } from '@/functions/src/speaking/engine/lexicon/parsePrompt';
 import type { Pronunciation } from '@/functions/src/speaking/engine/lexicon/pronunciations';
 import { FRAME_DURATION_MS } from '@/functions/src/speaking/engine/Posteriorgram';

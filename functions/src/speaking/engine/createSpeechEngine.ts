@@ -56,12 +56,11 @@ async function transcribeRecording(
   recording: Recording,
   keywords: readonly string[],
 ): Promise<TranscriptionResult> {
-  const text = await recognizer.recognizeWords(recording, keywords);
+  const { text, posteriorgram } = await recognizer.recognizeSpeech(recording, keywords);
   const prompt = parsePrompt(text);
-  if (!hasKnownWord(prompt)) return { status: 'rejected', reason: 'noSpeech' };
-
-  const posteriorgram = recognizer.computePosteriorgram(recording, [prompt]);
-  if (!hasSpeech(posteriorgram)) return { status: 'rejected', reason: 'noSpeech' };
+  if (!hasKnownWord(prompt) || !posteriorgram || !hasSpeech(posteriorgram)) {
+    return { status: 'rejected', reason: 'noSpeech' };
+  }
 
   const utterance = measureUtterance(posteriorgram, alignPrompt(posteriorgram, prompt));
   const { total } = rateUtterance(utterance, recognizer.scoringModel);

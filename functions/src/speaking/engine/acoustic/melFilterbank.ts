@@ -1,4 +1,5 @@
-import { SAMPLE_RATE } from '../audio/Recording';
+import { SAMPLE_RATE } from '@/domain/speaking/recordingLimits';
+
 import { FFT_SIZE, FREQUENCY_BIN_COUNT } from './powerSpectrogram';
 
 export const MEL_BIN_COUNT = 40;

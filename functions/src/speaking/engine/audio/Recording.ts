@@ -1,5 +1,3 @@
-export const SAMPLE_RATE = 16_000;
-
 /** Mono audio at SAMPLE_RATE. */
 export interface Recording {
   samples: Int16Array;

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { WaveFile } from 'wavefile';
 
 import { getErrorCode } from '@/domain/AppError';
 import { createTone, createWave } from '@/tests/support/speech/createWave';
@@ -13,6 +14,12 @@ function countUpwardCrossings(samples: Int16Array): number {
 
 test('returns the samples of a 16 kHz mono file unchanged', () => {
   expect(readRecording(createWave([tone]))).toEqual({ samples: tone, durationSec: 1 });
+});
+
+test('reads a big-endian file', () => {
+  const wave = new WaveFile(createWave([tone]));
+  wave.toRIFX();
+  expect(readRecording(wave.toBuffer()).samples).toEqual(tone);
 });
 
 test('averages the channels of a stereo file', () => {

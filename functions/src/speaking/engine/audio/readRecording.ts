@@ -2,9 +2,15 @@ import { WaveFile } from 'wavefile';
 import { z } from 'zod';
 
 import { AppError } from '@/domain/AppError';
-import { MAX_RECORDING_BYTES, MAX_RECORDING_SEC, MIN_RECORDING_SEC } from '@/domain/speaking/recordingLimits';
+import {
+  MAX_RECORDING_BYTES,
+  MAX_RECORDING_SEC,
+  MIN_RECORDING_SEC,
+  SAMPLE_RATE,
+} from '@/domain/speaking/recordingLimits';
+import { resampleAudio } from '@/domain/speaking/resampleAudio';
 
-import { type Recording, SAMPLE_RATE } from './Recording';
+import type { Recording } from './Recording';
 
 /** A recorder stops on a buffer boundary, so its output can miss either limit by up to this much. */
 const DURATION_TOLERANCE_SEC = 0.25;
@@ -17,6 +23,7 @@ const EXTENSIBLE_FORMAT = 0xfffe;
 
 /** The fields of a parsed WaveFile, which wavefile types only as `object`. */
 const waveFieldsSchema = z.object({
+  container: z.string(),
   fmt: z.object({
     audioFormat: z.number(),
     numChannels: z.number(),
@@ -26,12 +33,12 @@ const waveFieldsSchema = z.object({
   data: z.object({ chunkSize: z.number(), samples: z.custom<Uint8Array>() }),
 });
 
-type WaveFormat = z.infer<typeof waveFieldsSchema>['fmt'];
+type WaveFields = z.infer<typeof waveFieldsSchema>;
 
 /** Decodes a 16-bit PCM WAV file to mono at SAMPLE_RATE. Throws `invalidInput` for any other input. */
 export function readRecording(bytes: Uint8Array): Recording {
-  const wave = parseWave(bytes);
-  const { fmt: format, data } = waveFieldsSchema.parse(wave);
+  const wave = waveFieldsSchema.parse(parseWave(bytes));
+  const { fmt: format, data } = wave;
   checkFormat(format);
   if (data.samples.length < data.chunkSize) {
     refuse(`is truncated: it has ${data.samples.length} of ${data.chunkSize} declared data bytes`);
@@ -39,8 +46,7 @@ export function readRecording(bytes: Uint8Array): Recording {
   const durationSec = data.chunkSize / BYTES_PER_SAMPLE / format.numChannels / format.sampleRate;
   checkDuration(durationSec);
 
-  const monoSamples = mixToMono(wave.getSamples(true), format.numChannels);
-  return { samples: resample(monoSamples, format.sampleRate), durationSec };
+  return { samples: resampleAudio(mixToMono(wave), format.sampleRate, SAMPLE_RATE), durationSec };
 }
 
 function refuse(cause: string): never {
@@ -58,7 +64,7 @@ function parseWave(bytes: Uint8Array): WaveFile {
   }
 }
 
-function checkFormat({ audioFormat, bitsPerSample, numChannels, sampleRate }: WaveFormat): void {
+function checkFormat({ audioFormat, bitsPerSample, numChannels, sampleRate }: WaveFields['fmt']): void {
   if (![PCM_FORMAT, EXTENSIBLE_FORMAT].includes(audioFormat) || bitsPerSample !== 16) {
     refuse(`has format ${audioFormat} with ${bitsPerSample} bits per sample; expected 16-bit PCM`);
   }
@@ -76,17 +82,17 @@ function checkDuration(durationSec: number): void {
   }
 }
 
-function mixToMono(interleavedSamples: Float64Array, channelCount: number): Int16Array {
-  if (channelCount === 1) return new Int16Array(interleavedSamples);
-  return new Int16Array(Math.floor(interleavedSamples.length / 2)).map(
-    (_, index) => ((interleavedSamples[2 * index] ?? 0) + (interleavedSamples[2 * index + 1] ?? 0)) / 2,
-  );
-}
-
-function resample(samples: Int16Array, sampleRate: number): Int16Array {
-  if (sampleRate === SAMPLE_RATE) return samples;
-  const wave = new WaveFile();
-  wave.fromScratch(1, sampleRate, '16', samples);
-  wave.toSampleRate(SAMPLE_RATE);
-  return new Int16Array(wave.getSamples(true));
+/** Reads the bytes directly, because wavefile's `getSamples` decodes through a slow general parser. */
+function mixToMono({ container, fmt: { numChannels }, data: { samples: bytes } }: WaveFields): Int16Array {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const isLittleEndian = container !== 'RIFX';
+  const bytesPerFrame = BYTES_PER_SAMPLE * numChannels;
+  const samples = new Int16Array(Math.floor(bytes.length / bytesPerFrame));
+  for (let index = 0; index < samples.length; index++) {
+    // In a mono file the first channel is also the last.
+    const firstChannel = view.getInt16(index * bytesPerFrame, isLittleEndian);
+    const lastChannel = view.getInt16((index + 1) * bytesPerFrame - BYTES_PER_SAMPLE, isLittleEndian);
+    samples[index] = (firstChannel + lastChannel) / 2;
+  }
+  return samples;
 }

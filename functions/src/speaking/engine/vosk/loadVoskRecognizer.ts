@@ -11,6 +11,12 @@ export async function loadVoskRecognizer(modelDirectory: string): Promise<Recogn
   return {
     scoringModel,
     computePosteriorgram: ({ samples }) => computePosteriorgram(acousticModel, samples),
-    recognizeWords: async ({ samples }) => (await getOpenRecognition())(samples),
+    async recognizeSpeech({ samples }) {
+      const recognizeWords = await getOpenRecognition();
+      // Vosk decodes on a worker thread while this thread evaluates the network.
+      const pendingText = recognizeWords(samples);
+      const posteriorgram = computePosteriorgram(acousticModel, samples);
+      return { text: await pendingText, posteriorgram };
+    },
   };
 }

@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import koffi from 'koffi';
 import { z } from 'zod';
 
-import { SAMPLE_RATE } from '../audio/Recording';
+import { SAMPLE_RATE } from '@/domain/speaking/recordingLimits';
 
 const LIBRARY_PATHS: Record<string, string> = {
   'linux-x64': 'linux-x86_64/libvosk.so',

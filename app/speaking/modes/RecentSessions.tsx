@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ListCard, SectionHeader } from '@/components/ui';
+import { speakingDictionary } from '@/constants/i18n/speaking';
+import { useDictionary } from '@/hooks/useDictionary';
+
+import { speakingHistory } from '../speakingHistory';
+import { useRecentSessions } from '../useRecentSessions';
+
+const ROW_COUNT = 4;
+
+export function RecentSessions() {
+  const navigation = useNavigation();
+  const strings = useDictionary(speakingDictionary);
+  const sessions = useRecentSessions().data ?? [];
+  if (sessions.length === 0) return null;
+
+  const openHistory = () => navigation.navigate('Progress', { collection: 'speakingSessions' });
+  return (
+    <>
+      <SectionHeader
+        title={strings.recentSessions}
+        action={{ label: strings.seeAll, onPress: openHistory }}
+      />
+      <ListCard>
+        {sessions.slice(0, ROW_COUNT).map((session) => (
+          <speakingHistory.Row key={session.id} record={session} action={null} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
