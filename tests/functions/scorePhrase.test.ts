@@ -161,6 +161,15 @@ describe('deleteSpeakingSession', () => {
     expect(backend.countRecordings(user)).toBe(1);
   });
 
+  test('deletes the reports that quote that session', async () => {
+    const user = await backend.createSpeaker();
+    const sessionId = getSession(await score(user)).id;
+    const target = { type: 'tutorFeedback', feature: 'speaking', recordId: sessionId };
+    await backend.writeDocument(`errorReports/${sessionId}`, { userId: user.uid, target });
+    await backend.call(deleteSpeakingSessionCallable, { sessionId }, user);
+    expect(await backend.listDocuments('errorReports')).not.toContainEqual(expect.objectContaining({ target }));
+  });
+
   test('neither refunds quota nor lowers the unlock count', async () => {
     const user = await backend.createSpeaker({ speakingPassCounts: { word: 3 } });
     await backend.call(deleteSpeakingSessionCallable, { sessionId: getSession(await score(user)).id }, user);

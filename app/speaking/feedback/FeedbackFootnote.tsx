@@ -28,7 +28,7 @@ export function FeedbackFootnote({ session }: { session: SpeakingSession }) {
       )}
       <ReportMistakeButton
         getSubject={() => ({
-          target: { type: 'tutorFeedback', feature: 'speaking' },
+          target: { type: 'tutorFeedback', feature: 'speaking', recordId: session.id },
           excerpt: session.turns.map(describeTurn).join('\n'),
         })}
       />

@@ -15,6 +15,7 @@ import { getProfilePath } from '@/domain/sync/recordPaths';
 import { parseDocument, serializeDocument } from '../core/documents';
 import type { FunctionDependencies } from '../core/FunctionDependencies';
 import { reserveQuotaUnit, runQuotaTransaction } from '../quota/quota';
+import { deleteFeedbackReports } from '../reports/deleteFeedbackReports';
 
 export function getSessionAudioPrefix(uid: string, sessionId: string): string {
   return `${getRecordingsPrefix(uid)}${sessionId}/`;
@@ -62,12 +63,13 @@ export function commitTurn(
   });
 }
 
-/** The audio goes first, so that a failure leaves the user a session to delete again. */
+/** The audio and the reports that quote the session go first, so that a failure leaves the user a session to delete again. */
 export async function deleteSession(
   { firestore, objectStorage }: FunctionDependencies,
   uid: string,
   sessionId: string,
 ): Promise<void> {
   await objectStorage.deletePrefix(getSessionAudioPrefix(uid, sessionId));
+  await deleteFeedbackReports(firestore, uid, 'speakingSessions', sessionId);
   await firestore.doc(getSessionPath(uid, sessionId)).delete();
 }
