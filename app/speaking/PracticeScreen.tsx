@@ -1,22 +1,22 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen, Stack } from '@/components/ui';
+import { Screen, ScrollArea, Stack } from '@/components/ui';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { columnWidths, spacing } from '@/constants/layout';
+import { useHasTwoColumns } from '@/hooks/useColumnCount';
 import { useLayout } from '@/hooks/useLayout';
 
 const SIDE_PANE_WIDTH = 360;
 /** Below this height, controls under the content would leave it no room. */
 const MIN_STACKED_HEIGHT = 500;
-/** A browser scrolls by keyboard only what can take focus. */
-const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
 /** `landscape` is a phone on its side, and `panes` has room for a side pane. */
 export function usePracticeLayout(): 'column' | 'landscape' | 'panes' {
-  const { isMedium, isWide, height } = useLayout();
+  const { isMedium, height } = useLayout();
+  const hasTwoColumns = useHasTwoColumns();
   if (isMedium && height < MIN_STACKED_HEIGHT) return 'landscape';
-  return isWide ? 'panes' : 'column';
+  return hasTwoColumns ? 'panes' : 'column';
 }
 
 interface PracticeScreenProps extends Omit<ComponentProps<typeof Screen>, 'footer' | 'width' | 'body'> {
@@ -29,7 +29,7 @@ interface PracticeScreenProps extends Omit<ComponentProps<typeof Screen>, 'foote
 /** Every layout has the same element tree, so rotating the device does not unmount a running recorder. */
 export function PracticeScreen({ controls, sidePane, scrollRef, children, ...props }: PracticeScreenProps) {
   const layout = usePracticeLayout();
-  const width = layout === 'column' ? 'narrow' : 'full';
+  const width = layout === 'column' ? 'regular' : 'full';
   const { columnStyle, bottomInset } = useScreenLayout(width);
   const isLandscape = layout === 'landscape';
   const contentStyle = [columnStyle, styles.content];
@@ -38,26 +38,21 @@ export function PracticeScreen({ controls, sidePane, scrollRef, children, ...pro
     <Screen {...props} width={width} body="list">
       <View style={[columnStyle, styles.panes, { paddingBottom: Math.max(bottomInset, spacing.lg) }]}>
         <View style={[styles.mainPane, isLandscape && styles.row]}>
-          <ScrollView
+          <ScrollArea
             ref={scrollRef}
-            tabIndex={SCROLL_TAB_INDEX}
-            keyboardShouldPersistTaps="handled"
+
             contentContainerStyle={contentStyle}
           >
             {children}
-          </ScrollView>
+          </ScrollArea>
           <Stack gap="sm" style={[columnStyle, styles.controls, isLandscape && styles.sideControls]}>
             {controls}
           </Stack>
         </View>
         {layout === 'panes' && (
-          <ScrollView
-            tabIndex={SCROLL_TAB_INDEX}
-            style={styles.sidePane}
-            contentContainerStyle={contentStyle}
-          >
+          <ScrollArea style={styles.sidePane} contentContainerStyle={contentStyle}>
             {sidePane}
-          </ScrollView>
+          </ScrollArea>
         )}
       </View>
     </Screen>
@@ -75,7 +70,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
-  controls: { maxWidth: columnWidths.narrow, paddingTop: spacing.sm },
+  controls: { maxWidth: columnWidths.wide, paddingTop: spacing.sm },
   sideControls: { width: SIDE_PANE_WIDTH, paddingLeft: 0 },
   sidePane: { flexGrow: 0, width: SIDE_PANE_WIDTH + 2 * spacing.xl },
 });

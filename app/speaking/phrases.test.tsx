@@ -11,6 +11,7 @@ import { TEST_UID } from '@/tests/support/createTestAuth';
 import type { TestServicesOptions } from '@/tests/support/createTestServices';
 import { createLessonServices, openLesson, pressButton } from '@/tests/support/openLesson';
 import { renderApp, setAppState, setOnline } from '@/tests/support/renderApp';
+import { setWindowSize } from '@/tests/support/setWindowSize';
 import { SENTENCE } from '@/tests/support/speakingFixtures';
 import {
   audioMock,
@@ -168,6 +169,22 @@ describe('a word', () => {
     await openWord({ documents: { [usagePath]: { count: DAILY_AI_LIMITS.smart } } });
     await screen.findByText('Daily AI limit reached, resets at midnight');
     expect(screen.getByRole('button', { name: 'Record' })).toBeDisabled();
+  });
+});
+
+describe('the window', () => {
+  test('can be rotated without ending a recording', async () => {
+    await openWord();
+    await startRecording();
+    setWindowSize(844, 390);
+    expect(audioMock.fakeMicrophone.isStreaming).toBe(true);
+  });
+
+  test('on a computer lists the round, from which any word can be chosen', async () => {
+    setWindowSize(1440, 900);
+    await openWord();
+    await pressButton(/market/);
+    expect(await screen.findByRole('heading', { name: 'market' })).toBeVisible();
   });
 });
 

@@ -167,7 +167,9 @@ describe('deleteSpeakingSession', () => {
     const target = { type: 'tutorFeedback', feature: 'speaking', recordId: sessionId };
     await backend.writeDocument(`errorReports/${sessionId}`, { userId: user.uid, target });
     await backend.call(deleteSpeakingSessionCallable, { sessionId }, user);
-    expect(await backend.listDocuments('errorReports')).not.toContainEqual(expect.objectContaining({ target }));
+    expect(await backend.listDocuments('errorReports')).not.toContainEqual(
+      expect.objectContaining({ target }),
+    );
   });
 
   test('neither refunds quota nor lowers the unlock count', async () => {

@@ -13,6 +13,7 @@ import { SceneCard } from '../conversation/SceneCard';
 import { TurnList } from '../conversation/TurnList';
 import { useConversation } from '../conversation/useConversation';
 import { ModeGate } from '../modes/ModeGate';
+import { RecordingTips } from '../modes/RecordingTips';
 import { PracticeScreen, usePracticeLayout } from '../PracticeScreen';
 import { useSourceDocument } from '../useSourceDocument';
 import { TalkControls } from './TalkControls';
@@ -40,9 +41,12 @@ function FreeTalk({ topic, sessionId }: { topic: Topic; sessionId: string }) {
         </Stack>
       }
       sidePane={
-        <SceneCard picture={topic.picture} title={topic.title} subtitle={topic.titleZh}>
-          <TopicIdeas topic={topic} />
-        </SceneCard>
+        <>
+          <SceneCard picture={topic.picture} title={topic.title} subtitle={topic.titleZh}>
+            <TopicIdeas topic={topic} />
+          </SceneCard>
+          <RecordingTips />
+        </>
       }
     >
       {!hasSidePane && (

@@ -4,30 +4,30 @@ import { StyleSheet } from 'react-native';
 
 import { QuotaBadge } from '@/components/tutor/QuotaBadge';
 import { TutorNotice } from '@/components/tutor/TutorNotice';
-import { Card, Illustration, Screen, SectionHeader, Text } from '@/components/ui';
+import { Card, Grid, Illustration, Screen, SectionHeader, Text } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { spacing } from '@/constants/layout';
 import { topicSchema } from '@/domain/speaking/speakingPrompts';
+import { useColumnCount } from '@/hooks/useColumnCount';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useLayout } from '@/hooks/useLayout';
 import { useTutorPrompts } from '@/hooks/useTutorPrompts';
 
-import { CardGrid } from '../CardGrid';
 import { MissingPromptsScreen, ModeGate } from '../modes/ModeGate';
 
 function TopicGrid() {
   const navigation = useNavigation();
   const strings = useDictionary(speakingDictionary);
   const topics = useTutorPrompts('topic', null, topicSchema);
-  const { isMedium, isWide } = useLayout();
-  const largeColumnCount = isWide ? 4 : 3;
+  const { isMedium } = useLayout();
+  const columnCount = useColumnCount(isMedium ? 220 : 140);
   if (!topics.data?.length) return <MissingPromptsScreen mode="free" resource={topics} />;
 
   return (
-    <Screen title={strings.modes.free.title} width="wide" headerTrailing={<QuotaBadge />}>
+    <Screen title={strings.modes.free.title} width="full" headerTrailing={<QuotaBadge />}>
       <TutorNotice />
       <SectionHeader title={strings.chooseTopic} />
-      <CardGrid columnCount={isMedium ? largeColumnCount : 2}>
+      <Grid columnCount={columnCount} gap="md">
         {topics.data.map(({ id, picture, title, titleZh }) => (
           <Card
             key={id}
@@ -43,7 +43,7 @@ function TopicGrid() {
             </Text>
           </Card>
         ))}
-      </CardGrid>
+      </Grid>
     </Screen>
   );
 }

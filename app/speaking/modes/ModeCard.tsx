@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Badge, Card, Icon, Illustration, ProgressBar, Row, Stack, Text } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
+import { spacing } from '@/constants/layout';
 import { REQUIRED_PASS_COUNT, type SpeakingMode } from '@/domain/speaking/modes';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useLayout } from '@/hooks/useLayout';
@@ -13,19 +14,20 @@ export function ModeCard({ mode }: { mode: SpeakingMode }) {
   const navigation = useNavigation();
   const strings = useDictionary(speakingDictionary);
   const requirement = useUnlockRequirement(mode);
-  const { isNarrow } = useLayout();
+  const { isNarrow, isMedium } = useLayout();
+  const compactSize = isNarrow ? 44 : 56;
   const { title, summary } = strings.modes[mode];
 
   return (
     <Card
-      style={{ flexGrow: 1, justifyContent: 'center' }}
+      style={[{ flexGrow: 1, justifyContent: 'center' }, isMedium && { padding: spacing.xl }]}
       aria-label={requirement ? `${title}, ${strings.locked}, ${requirement.hint}` : `${title}, ${summary}`}
       onPress={() => navigation.navigate(MODE_ROUTES[mode])}
     >
       <Stack gap="sm">
         <Row gap={isNarrow ? 'md' : 'lg'}>
           <Stack style={requirement && { opacity: 0.45 }}>
-            <Illustration name={MODE_ILLUSTRATIONS[mode]} size={isNarrow ? 44 : 56} />
+            <Illustration name={MODE_ILLUSTRATIONS[mode]} size={isMedium ? 80 : compactSize} />
           </Stack>
           <Stack gap="none" flex={1}>
             <Text variant="subheading">{title}</Text>
@@ -40,7 +42,7 @@ export function ModeCard({ mode }: { mode: SpeakingMode }) {
               label={`${requirement.passCount} / ${REQUIRED_PASS_COUNT}`}
             />
           ) : (
-            <Icon name="chevron-forward" color="mutedText" />
+            !isNarrow && <Icon name="chevron-forward" color="mutedText" />
           )}
         </Row>
         {requirement && (

@@ -9,10 +9,10 @@ import { useRecentSessions } from '../useRecentSessions';
 
 const ROW_COUNT = 4;
 
-export function RecentSessions() {
+export function RecentSessions({ excludedId }: { excludedId?: string }) {
   const navigation = useNavigation();
   const strings = useDictionary(speakingDictionary);
-  const sessions = useRecentSessions().data ?? [];
+  const sessions = useRecentSessions().data?.filter(({ id }) => id !== excludedId) ?? [];
   if (sessions.length === 0) return null;
 
   const openHistory = () => navigation.navigate('Progress', { collection: 'speakingSessions' });

@@ -2,23 +2,28 @@ import type { ReactNode } from 'react';
 
 import { Card, Row, Stack, Text } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
-import { spacing } from '@/constants/layout';
+import { breakpoints, spacing } from '@/constants/layout';
 import type { Phrase } from '@/domain/speaking/phrases';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useLayout } from '@/hooks/useLayout';
 
 import { PlayButton } from '../playback/playButtons';
 
 export type PhraseContent = Pick<Phrase, 'text' | 'zh' | 'kk' | 'audioKey'>;
 
-const MAX_LARGE_TEXT_LENGTH = 12;
+const MAX_WORD_LENGTH = 12;
+const TEXT_SIZES = { word: 38, sentence: 24 };
+const LARGE_TEXT_SIZES = { word: 56, sentence: 32 };
 
 /** The style of a phrase, plain or assessed. */
-export function getPhraseTextProps(text: string) {
+export function usePhraseTextProps(text: string) {
+  const { isMedium, height } = useLayout();
+  const sizes = isMedium && height >= breakpoints.medium ? LARGE_TEXT_SIZES : TEXT_SIZES;
   return {
     variant: 'title',
     font: 'display',
     align: 'center',
-    size: text.length > MAX_LARGE_TEXT_LENGTH ? 24 : 38,
+    size: text.length > MAX_WORD_LENGTH ? sizes.sentence : sizes.word,
   } as const;
 }
 
@@ -33,12 +38,13 @@ interface PhraseCardProps {
 export function PhraseCard({ phrase, recordingKey, children }: PhraseCardProps) {
   const strings = useDictionary(speakingDictionary);
   const { text, zh, kk } = phrase;
+  const textProps = usePhraseTextProps(text);
   return (
     <Card variant="hero">
       <Stack>
         <Stack gap="xs" style={{ paddingVertical: children ? spacing.xs : spacing.xl }}>
           {children ?? (
-            <Text role="heading" aria-level={2} {...getPhraseTextProps(text)}>
+            <Text role="heading" aria-level={2} {...textProps}>
               {text}
             </Text>
           )}
@@ -49,7 +55,7 @@ export function PhraseCard({ phrase, recordingKey, children }: PhraseCardProps) 
             </Text>
           )}
         </Stack>
-        <Row wrap>
+        <Row wrap justify="center">
           <PlayButton clip={phrase} label={strings.model} />
           {recordingKey && (
             <PlayButton clip={{ text, audioKey: recordingKey }} icon="person" label={strings.myRecording} />

@@ -18,14 +18,17 @@ import { PhraseCard } from './PhraseCard';
 import { PhraseResult } from './PhraseResult';
 import { RoundList, type Round } from './RoundList';
 
+/** On a shorter screen, the illustration would push the card under the controls. */
+const MIN_ILLUSTRATED_HEIGHT = 640;
+
 function PhrasePrompt({ phrase }: { phrase: Phrase }) {
   const { instructions } = useDictionary(speakingDictionary);
-  const layout = usePracticeLayout();
+  const { height } = useLayout();
   const mode = getPhraseMode(phrase.sourceType);
   return (
     <Stack gap="lg" justify="center" style={{ flexGrow: 1 }}>
       <Stack gap="sm" align="center">
-        {layout !== 'landscape' && <Illustration name={MODE_ILLUSTRATIONS[mode]} size={72} />}
+        {height >= MIN_ILLUSTRATED_HEIGHT && <Illustration name={MODE_ILLUSTRATIONS[mode]} size={72} />}
         <Text variant="label" color="mutedText" align="center">
           {instructions[mode]}
         </Text>

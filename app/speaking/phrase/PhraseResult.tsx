@@ -12,7 +12,7 @@ import { AssessedText } from '../feedback/AssessedText';
 import { FeedbackFootnote } from '../feedback/FeedbackFootnote';
 import { ScoreRing } from '../feedback/scoreViews';
 import { WordFeedback } from '../feedback/WordFeedback';
-import { getPhraseTextProps, PhraseCard, type PhraseContent } from './PhraseCard';
+import { PhraseCard, usePhraseTextProps, type PhraseContent } from './PhraseCard';
 
 const CRITERIA = ['accuracy', 'fluency', 'completeness'] as const;
 
@@ -41,6 +41,7 @@ function CriteriaBars({ assessment }: { assessment: Assessment }) {
 export function PhraseResult({ session, phrase }: { session: SpeakingSession; phrase?: PhraseContent }) {
   const [pressedIndex, setPressedIndex] = useState<number | null>(null);
   const [turn] = listLearnerTurns(session.turns);
+  const textProps = usePhraseTextProps(turn?.text ?? '');
   if (!turn?.assessment) return null;
 
   const { text, zh, assessment } = turn;
@@ -60,7 +61,7 @@ export function PhraseResult({ session, phrase }: { session: SpeakingSession; ph
             words={assessment.words}
             selectedIndex={selectedIndex}
             onSelectWord={setPressedIndex}
-            {...getPhraseTextProps(text)}
+            {...textProps}
           />
         </PhraseCard>
         {selectedWord && <WordFeedback key={selectedIndex} word={selectedWord} />}

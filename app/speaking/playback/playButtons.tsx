@@ -26,7 +26,7 @@ export function PlayButton({ label, ...props }: PlayButtonProps & { label: strin
       variant="secondary"
       size="small"
       label={label}
-      style={{ flexGrow: 1, flexBasis: 120 }}
+      style={{ flexGrow: 1, flexBasis: 120, maxWidth: 260 }}
       {...useButtonProps(props)}
     />
   );

@@ -13,7 +13,7 @@ export function ReplyChoices({ step }: { step: ScenarioStep }) {
   const [isHintShown, setIsHintShown] = useState(false);
 
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Row justify="space-between">
         <Text role="heading" aria-level={2} variant="secondary" font="bold" color="mutedText">
           {strings.sayOne}

@@ -17,6 +17,7 @@ import { SceneCard } from '../conversation/SceneCard';
 import { TurnList } from '../conversation/TurnList';
 import { useConversation } from '../conversation/useConversation';
 import { ModeGate } from '../modes/ModeGate';
+import { RecordingTips } from '../modes/RecordingTips';
 import { UnlockNotice } from '../modes/unlockViews';
 import { PracticeScreen, usePracticeLayout } from '../PracticeScreen';
 import { RecordBar } from '../recorder/RecordBar';
@@ -53,7 +54,6 @@ function RolePlay({ scenario, firstStep, sessionId }: RolePlayProps) {
   }
 
   const goalNotice = <Notice icon="flag" message={strings.goal(goal)} />;
-  const replyChoices = step && <ReplyChoices key={step.name} step={step} />;
   const controls = step ? (
     <RecordBar
       submission={submission}
@@ -78,13 +78,17 @@ function RolePlay({ scenario, firstStep, sessionId }: RolePlayProps) {
           <SceneCard picture={scenario.picture} title={scenario.title} subtitle={scenario.character}>
             {goalNotice}
           </SceneCard>
-          {replyChoices}
+          <RecordingTips />
         </>
       }
     >
       {!hasSidePane && goalNotice}
       <TurnList turns={turns} picture={scenario.picture} />
-      {!hasSidePane && <View style={{ marginTop: 'auto' }}>{replyChoices}</View>}
+      {step && (
+        <View style={{ marginTop: 'auto' }} onLayout={showLatestTurn}>
+          <ReplyChoices key={step.name} step={step} />
+        </View>
+      )}
       <UnlockNotice mode="roleplay" />
     </PracticeScreen>
   );

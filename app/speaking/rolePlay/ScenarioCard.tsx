@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { Badge, Card, Illustration, Row, Stack, Text } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
+import { spacing } from '@/constants/layout';
 import type { Scenario } from '@/domain/speaking/speakingPrompts';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -24,7 +25,7 @@ export function ScenarioCard({ scenario }: { scenario: Scenario }) {
 
   return (
     <Card
-      style={{ flexGrow: 1 }}
+      style={[{ flexGrow: 1 }, isMedium && { padding: spacing.xl }]}
       onPress={() => navigation.navigate('RolePlay', { scenarioId: scenario.id, sessionId: randomUUID() })}
     >
       <Layout gap="md" style={{ flexGrow: 1 }}>

@@ -1,30 +1,31 @@
 import { TutorNotice } from '@/components/tutor/TutorNotice';
-import { Screen, SectionHeader } from '@/components/ui';
+import { Grid, Screen, SectionHeader } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { LEVELS } from '@/domain/level';
 import { scenarioSchema, type Scenario } from '@/domain/speaking/speakingPrompts';
+import { useColumnCount } from '@/hooks/useColumnCount';
 import { useDictionary } from '@/hooks/useDictionary';
-import { useLayout } from '@/hooks/useLayout';
 import { useProfile } from '@/hooks/useProfile';
 import { useTutorPrompts } from '@/hooks/useTutorPrompts';
 
-import { CardGrid } from '../CardGrid';
 import { MissingPromptsScreen, ModeGate } from '../modes/ModeGate';
 import { UnlockBadge } from '../modes/unlockViews';
 import { ScenarioCard } from './ScenarioCard';
 
+const MIN_CARD_WIDTH = 240;
+
 function ScenarioSection({ title, scenarios }: { title: string; scenarios: Scenario[] }) {
-  const { isMedium } = useLayout();
+  const columnCount = Math.min(3, useColumnCount(MIN_CARD_WIDTH));
   if (scenarios.length === 0) return null;
 
   return (
     <>
       <SectionHeader title={title} />
-      <CardGrid columnCount={isMedium ? 3 : 1}>
+      <Grid columnCount={columnCount} gap="md">
         {scenarios.map((scenario) => (
           <ScenarioCard key={scenario.id} scenario={scenario} />
         ))}
-      </CardGrid>
+      </Grid>
     </>
   );
 }
@@ -41,7 +42,7 @@ function ScenarioList() {
   return (
     <Screen
       title={strings.modes.roleplay.title}
-      width="wide"
+      width="full"
       headerTrailing={<UnlockBadge mode="roleplay" />}
     >
       <TutorNotice />

@@ -1,22 +1,28 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
 import { RecordGate } from '@/components/tutor/RecordGate';
-import { Button, Screen } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { speakingSessionSchema, type SpeakingSession } from '@/domain/speaking/session';
 import { useRecord } from '@/hooks/data/useRecord';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 
 import { MODE_ROUTES } from '../modes/modeAppearance';
+import { RecentSessions } from '../modes/RecentSessions';
+import { RecordingTips } from '../modes/RecordingTips';
 import { PhraseResult } from '../phrase/PhraseResult';
 import { PlaybackProvider } from '../playback/PlaybackProvider';
+import { PracticeScreen, usePracticeLayout } from '../PracticeScreen';
 import { ConversationSummary } from './ConversationSummary';
 
 function SessionDetails({ session }: { session: SpeakingSession }) {
   const navigation = useNavigation();
   const strings = useDictionary(speakingDictionary);
   const { formatMonthDay, formatTime } = useFormatters();
+  const { isMedium } = useLayout();
+  const layout = usePracticeLayout();
   const { id, mode, sourceId, stepName, createdAt } = session;
   const resumeRolePlay = () =>
     navigation.dispatch(StackActions.replace('RolePlay', { scenarioId: sourceId, sessionId: id }));
@@ -27,18 +33,24 @@ function SessionDetails({ session }: { session: SpeakingSession }) {
       : { label: strings.resume, onPress: resumeRolePlay };
 
   return (
-    <Screen
+    <PracticeScreen
       title={strings.modes[mode].title}
       subtitle={`${formatMonthDay(createdAt)} ${formatTime(createdAt)}`}
-      width="regular"
-      footer={<Button {...action} />}
+      controls={<Button {...action} />}
+      sidePane={
+        <>
+          <RecentSessions excludedId={id} />
+          <RecordingTips />
+        </>
+      }
     >
       {mode === 'word' || mode === 'repeat' ? (
         <PhraseResult session={session} />
       ) : (
         <ConversationSummary session={session} />
       )}
-    </Screen>
+      {isMedium && layout === 'column' && <RecentSessions excludedId={id} />}
+    </PracticeScreen>
   );
 }
 
@@ -49,7 +61,7 @@ export function SessionScreen({ route }: StaticScreenProps<{ sessionId: string }
   return (
     <PlaybackProvider>
       <RecordGate title={sessionTitle} resource={resource}>
-        {(session) => <SessionDetails session={session} />}
+        {(session) => <SessionDetails key={session.id} session={session} />}
       </RecordGate>
     </PlaybackProvider>
   );
