@@ -7,57 +7,38 @@ import { CardsSkeleton } from '@/components/tutor/CardsSkeleton';
 import { QuotaBadge } from '@/components/tutor/QuotaBadge';
 import { TutorGate } from '@/components/tutor/TutorGate';
 import {
-  Badge,
-  Card,
   EmptyState,
+  Grid,
   ListCard,
   ListRow,
-  Row,
   Screen,
   SectionHeader,
   SegmentedControl,
-  Stack,
-  Text,
 } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { essayDictionary } from '@/constants/i18n/essay';
 import { LEVELS } from '@/domain/level';
 import { isGraded } from '@/domain/writing/essay';
 import { essayPromptSchema, type EssayPrompt } from '@/domain/writing/writingPrompts';
+import { useColumnCount } from '@/hooks/useColumnCount';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useProfile } from '@/hooks/useProfile';
 import { useTutorPrompts } from '@/hooks/useTutorPrompts';
 
 import { essayHistory } from './essayHistory';
+import { PromptCard } from './PromptCard';
 import { useEssayDrafts } from './useEssayDrafts';
 
 const RECENT_ESSAY_COUNT = 10;
+const MIN_CARD_WIDTH = 320;
 
 const skeleton = <CardsSkeleton heights={[104, 104, 104]} />;
-
-function PromptOption({ prompt, onPress }: { prompt: EssayPrompt; onPress: () => void }) {
-  const strings = useDictionary(essayDictionary);
-  return (
-    <Card onPress={onPress}>
-      <Stack gap="xs">
-        <Row justify="space-between" wrap>
-          <Text variant="subheading" font="display">
-            {prompt.title}
-          </Text>
-          {prompt.isGsatStyle && <Badge tone="gold" label={strings.gsatStyle} />}
-        </Row>
-        <Text variant="secondary" color="mutedText" numberOfLines={2}>
-          {`${prompt.titleZh}｜${prompt.promptZh}`}
-        </Text>
-      </Stack>
-    </Card>
-  );
-}
 
 function PromptPicker() {
   const navigation = useNavigation();
   const strings = useDictionary(essayDictionary);
   const { levels } = useDictionary(commonDictionary);
+  const columnCount = useColumnCount(MIN_CARD_WIDTH);
   const [level, setLevel] = useState(useProfile().level ?? 'beginner');
   const prompts = useTutorPrompts('essay', level, essayPromptSchema);
   const { openNewDraft } = useEssayDrafts();
@@ -75,17 +56,22 @@ function PromptPicker() {
 
   function renderPrompts(loadedPrompts: EssayPrompt[]) {
     if (loadedPrompts.length === 0) return <EmptyState title={strings.emptyPrompts} isInline />;
-    return loadedPrompts.map((prompt) => (
-      <PromptOption
-        key={prompt.id}
-        prompt={prompt}
-        onPress={() => openTopic(prompt.id, prompt.title, `${prompt.prompt}\n${prompt.promptZh}`)}
-      />
-    ));
+    return (
+      <Grid columnCount={columnCount} gap="md">
+        {loadedPrompts.map((prompt) => (
+          <PromptCard
+            style={{ flexGrow: 1 }}
+            key={prompt.id}
+            prompt={prompt}
+            onPress={() => openTopic(prompt.id, prompt.title, `${prompt.prompt}\n${prompt.promptZh}`)}
+          />
+        ))}
+      </Grid>
+    );
   }
 
   return (
-    <Screen title={strings.title} headerTrailing={<QuotaBadge />}>
+    <Screen title={strings.title} width="full" headerTrailing={<QuotaBadge />}>
       <ListCard>
         <ListRow
           illustration="pencil"

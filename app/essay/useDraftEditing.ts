@@ -51,5 +51,11 @@ export function useDraftEditing(essay: Essay) {
     saveLater();
   }
 
-  return { draft, title, edit, saveNow: saveLater.flush };
+  return {
+    draft,
+    title,
+    isTitleTooLong: title.length > MAX_ESSAY_TITLE_LENGTH,
+    edit,
+    saveNow: saveLater.flush,
+  };
 }

@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useLatestRecords } from '@/app/progress/useLatestRecords';
 import { ResourceView } from '@/components/ResourceView';
 import { CardsSkeleton } from '@/components/tutor/CardsSkeleton';
 import { TutorGate } from '@/components/tutor/TutorGate';
@@ -13,11 +12,8 @@ import { useDictionary } from '@/hooks/useDictionary';
 import { useProfile } from '@/hooks/useProfile';
 import { useTutorPrompts } from '@/hooks/useTutorPrompts';
 
+import { useRecentAttempts } from './RecentTranslations';
 import { TranslationExercise } from './TranslationExercise';
-import { translationHistory } from './translationHistory';
-
-/** Enough to go through a level's sentences before one comes back. */
-const RECENT_ATTEMPT_COUNT = 40;
 
 const skeleton = <CardsSkeleton heights={[150, 140]} />;
 
@@ -36,7 +32,7 @@ function TranslationRound({ initialPrompts }: { initialPrompts: TranslationPromp
 function TranslationLoader({ focus }: { focus: string | undefined }) {
   const strings = useDictionary(translationDictionary);
   const prompts = useTutorPrompts('translation', useProfile().level ?? 'beginner', translationPromptSchema);
-  const attempts = useLatestRecords(translationHistory, RECENT_ATTEMPT_COUNT);
+  const attempts = useRecentAttempts();
 
   if (prompts.data?.length && (attempts.data || attempts.error)) {
     const recentPromptIds = (attempts.data ?? []).map(({ promptId }) => promptId);
@@ -45,7 +41,7 @@ function TranslationLoader({ focus }: { focus: string | undefined }) {
     );
   }
   return (
-    <Screen title={strings.title} width="narrow">
+    <Screen title={strings.title} width="full">
       <ResourceView resource={prompts} skeleton={skeleton}>
         {({ length }) =>
           length > 0 ? skeleton : <EmptyState title={strings.emptyTitle} message={strings.emptyMessage} />

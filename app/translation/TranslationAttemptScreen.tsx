@@ -13,11 +13,12 @@ export function TranslationAttemptScreen({ route }: StaticScreenProps<{ attemptI
   const navigation = useNavigation();
   const strings = useDictionary(translationDictionary);
   const resource = useRecord('translationAttempts', route.params.attemptId, translationAttemptSchema);
-  const footer = <Button label={strings.practiceMore} onPress={() => navigation.navigate('Translate')} />;
+  const openTranslate = () => navigation.navigate('Translate', undefined, { pop: true });
+  const footer = <Button label={strings.practiceMore} onPress={openTranslate} />;
   return (
     <RecordGate title={strings.title} resource={resource}>
       {(attempt) => (
-        <Screen title={strings.title} width="narrow" footer={footer}>
+        <Screen title={strings.title} width="full" footer={footer}>
           <TranslationFeedback attempt={attempt} />
         </Screen>
       )}

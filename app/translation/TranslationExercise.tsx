@@ -1,85 +1,59 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { QuotaBadge } from '@/components/tutor/QuotaBadge';
-import { TutorNotice, useCanRequestTutor } from '@/components/tutor/TutorNotice';
-import { Button, Chip, Notice, Row, Screen, TextField } from '@/components/ui';
+import { Button, Row, Screen, useDialog } from '@/components/ui';
 import { translationDictionary } from '@/constants/i18n/translation';
-import { findTranslationProblem } from '@/domain/writing/translationAttempt';
-import { MAX_TRANSLATION_LENGTH } from '@/domain/writing/writingLimits';
 import type { TranslationPrompt } from '@/domain/writing/writingPrompts';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useStudyTimer } from '@/hooks/useStudyTimer';
 
-import { SourceCard } from './SourceCard';
+import { AnswerForm } from './AnswerForm';
 import { TranslationFeedback } from './TranslationFeedback';
 import { useTranslationGrading } from './useTranslationGrading';
 
 const FILL = { flex: 1 };
 
 export function TranslationExercise({ prompt, onNext }: { prompt: TranslationPrompt; onNext: () => void }) {
+  const navigation = useNavigation();
   const strings = useDictionary(translationDictionary);
+  const { confirm } = useDialog();
   const [userEn, setUserEn] = useState('');
-  const [isHintShown, setIsHintShown] = useState(false);
   const grading = useTranslationGrading(prompt.id);
-  const canRequest = useCanRequestTutor();
+  const hasUngradedText = userEn.trim() !== '' && !grading.data;
   useStudyTimer();
-  const screenProps = { title: strings.title, width: 'narrow', headerTrailing: <QuotaBadge /> } as const;
 
-  if (grading.data) {
-    const resultActions = (
-      <Row gap="md">
-        {grading.data.verdict !== 'correct' && (
-          <Button variant="secondary" label={strings.tryAgain} onPress={grading.reset} style={FILL} />
-        )}
-        <Button label={strings.next} onPress={onNext} style={FILL} />
-      </Row>
-    );
+  async function discardAnswer(leave: () => void) {
+    if (!hasUngradedText || (await confirm({ ...strings.discardDialog, isDestructive: true }))) leave();
+  }
+
+  usePreventRemove(hasUngradedText, ({ data }) => void discardAnswer(() => navigation.dispatch(data.action)));
+
+  if (!grading.data) {
     return (
-      <Screen key="result" {...screenProps} footer={resultActions}>
-        <TranslationFeedback attempt={grading.data} />
-      </Screen>
+      <AnswerForm
+        prompt={prompt}
+        userEn={userEn}
+        isGrading={grading.isPending}
+        error={grading.error}
+        onChange={setUserEn}
+        onSubmit={() => grading.mutate(userEn)}
+        onSkip={() => void discardAnswer(onNext)}
+      />
     );
   }
 
-  const problem = findTranslationProblem(userEn);
-  const messages = { tooLong: strings.tooLong(MAX_TRANSLATION_LENGTH), noEnglish: strings.noEnglish };
-  const footer = (
-    <>
-      <TutorNotice error={grading.error} />
-      <Row gap="md">
-        <Button variant="secondary" label={strings.skip} disabled={grading.isPending} onPress={onNext} />
-        <Button
-          label={strings.submit}
-          disabled={problem !== null || !canRequest}
-          isLoading={grading.isPending}
-          onPress={() => grading.mutate(userEn)}
-          style={FILL}
-        />
-      </Row>
-    </>
+  const actions = (
+    <Row gap="md">
+      {grading.data.verdict !== 'correct' && (
+        <Button variant="secondary" label={strings.tryAgain} onPress={grading.reset} style={FILL} />
+      )}
+      <Button label={strings.next} onPress={onNext} style={FILL} />
+    </Row>
   );
   return (
-    <Screen {...screenProps} footer={footer}>
-      <SourceCard sourceZh={prompt.sourceZh}>
-        {isHintShown ? (
-          <Notice tone="gold" icon="bulb" message={prompt.hint} />
-        ) : (
-          <Row>
-            <Chip icon="bulb-outline" label={strings.showHint} onPress={() => setIsHintShown(true)} />
-          </Row>
-        )}
-      </SourceCard>
-      <TextField
-        label={strings.answer}
-        placeholder={strings.placeholder}
-        multiline
-        autoCorrect={false}
-        spellCheck={false}
-        value={userEn}
-        onChangeText={setUserEn}
-        hint={`${userEn.length}/${MAX_TRANSLATION_LENGTH}`}
-        error={problem && userEn.trim() !== '' ? messages[problem] : undefined}
-      />
+    <Screen title={strings.title} width="full" headerTrailing={<QuotaBadge />} footer={actions}>
+      <TranslationFeedback attempt={grading.data} />
     </Screen>
   );
 }

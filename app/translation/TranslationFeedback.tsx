@@ -2,6 +2,7 @@ import { ReportMistakeButton } from '@/components/ReportMistakeButton';
 import { ErrorCard } from '@/components/tutor/ErrorCard';
 import {
   Card,
+  Columns,
   IconButton,
   Illustration,
   Row,
@@ -10,7 +11,6 @@ import {
   Text,
   useAnnouncement,
 } from '@/components/ui';
-import { WordCard } from '@/components/WordCard';
 import { translationDictionary } from '@/constants/i18n/translation';
 import { toneColors } from '@/constants/theme';
 import { splitAtSpans } from '@/domain/writing/splitAtSpans';
@@ -19,7 +19,7 @@ import { useDictionary } from '@/hooks/useDictionary';
 import { usePronunciation } from '@/hooks/usePronunciation';
 
 import { SourceCard } from './SourceCard';
-import { getReviewOrigin } from './getReviewOrigin';
+import { VocabularyTips } from './VocabularyTips';
 
 const VERDICT_APPEARANCES = {
   correct: { tone: 'success', illustration: 'party-popper' },
@@ -49,14 +49,49 @@ function CorrectedSentence({ attempt }: { attempt: TranslationAttempt }) {
   );
 }
 
-export function TranslationFeedback({ attempt }: { attempt: TranslationAttempt }) {
+function ModelAnswer({ text }: { text: string }) {
   const strings = useDictionary(translationDictionary);
   const pronounce = usePronunciation();
-  const { verdict, errors, tips, modelAnswer, sourceZh, userEn, correctedEn } = attempt;
+  return (
+    <>
+      <SectionHeader title={strings.modelAnswer} />
+      <Card>
+        <Row>
+          <Text variant="reading" selectable style={{ flex: 1 }}>
+            {text}
+          </Text>
+          <IconButton
+            icon="volume-high"
+            color="accent"
+            label={strings.listen}
+            onPress={() => pronounce({ term: text, audioKey: null })}
+          />
+        </Row>
+      </Card>
+    </>
+  );
+}
+
+export function TranslationFeedback({ attempt }: { attempt: TranslationAttempt }) {
+  const strings = useDictionary(translationDictionary);
+  const { id, verdict, errors, modelAnswer, sourceZh, userEn, correctedEn } = attempt;
   const { tone, illustration } = VERDICT_APPEARANCES[verdict];
   useAnnouncement(strings.verdicts[verdict]);
 
-  return (
+  const references = (
+    <>
+      <ModelAnswer text={modelAnswer} />
+      <VocabularyTips attempt={attempt} />
+      <ReportMistakeButton
+        getSubject={() => ({
+          target: { type: 'tutorFeedback', feature: 'translation', recordId: id },
+          excerpt: [sourceZh, userEn, `${verdict}: ${correctedEn}`].join('\n'),
+        })}
+      />
+    </>
+  );
+
+  const corrections = (
     <>
       <SourceCard sourceZh={sourceZh} />
       <Card tone={tone}>
@@ -73,30 +108,8 @@ export function TranslationFeedback({ attempt }: { attempt: TranslationAttempt }
       {errors.map((error) => (
         <ErrorCard key={error.span.start} error={error} />
       ))}
-      <SectionHeader title={strings.modelAnswer} />
-      <Card>
-        <Row>
-          <Text variant="reading" selectable style={{ flex: 1 }}>
-            {modelAnswer}
-          </Text>
-          <IconButton
-            icon="volume-high"
-            color="accent"
-            label={strings.listen}
-            onPress={() => pronounce({ term: modelAnswer, audioKey: null })}
-          />
-        </Row>
-      </Card>
-      <SectionHeader title={strings.tips} />
-      {tips.map((tip) => (
-        <WordCard key={tip.term} text={tip.term} entry={tip} origin={getReviewOrigin(attempt)} />
-      ))}
-      <ReportMistakeButton
-        getSubject={() => ({
-          target: { type: 'tutorFeedback', feature: 'translation' },
-          excerpt: [sourceZh, userEn, `${verdict}: ${correctedEn}`].join('\n'),
-        })}
-      />
     </>
   );
+
+  return <Columns widthRatio={3 / 2} first={corrections} second={references} />;
 }

@@ -1,14 +1,13 @@
 import { Card, ListRow } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { tutorDictionary } from '@/constants/i18n/tutor';
-import { getProfilePath } from '@/domain/sync/recordPaths';
-import { errorHistorySchema, suggestPractice } from '@/domain/tutor/suggestPractice';
-import { useDocument } from '@/hooks/data/useDocument';
+import { suggestPractice } from '@/domain/tutor/suggestPractice';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useNow } from '@/hooks/useNow';
 import { useProfile } from '@/hooks/useProfile';
 
 import { PRACTICE_ILLUSTRATIONS, useOpenPractice } from './practices';
+import { useErrorHistory } from './useErrorHistory';
 
 export function PracticeSuggestionRow() {
   const strings = useDictionary(tutorDictionary);
@@ -17,9 +16,7 @@ export function PracticeSuggestionRow() {
   const profile = useProfile();
   const level = profile.level ?? 'beginner';
   const goal = profile.goal ?? 'general';
-  const errorHistory =
-    useDocument(getProfilePath(profile.id), errorHistorySchema).data?.recentErrorCategories ?? [];
-  const suggestion = suggestPractice(level, goal, errorHistory, useNow());
+  const suggestion = suggestPractice(level, goal, useErrorHistory(), useNow());
   const focus = suggestion.type === 'translation' ? suggestion.focus : null;
 
   return (

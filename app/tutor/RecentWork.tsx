@@ -5,57 +5,76 @@ import type { HistorySource } from '@/app/progress/HistorySource';
 import { useLatestRecords } from '@/app/progress/useLatestRecords';
 import { speakingHistory } from '@/app/speaking/speakingHistory';
 import { translationHistory } from '@/app/translation/translationHistory';
-import { ResourceView } from '@/components/ResourceView';
 import { CardsSkeleton } from '@/components/tutor/CardsSkeleton';
-import { EmptyState, ListCard, SectionHeader } from '@/components/ui';
+import { EmptyState, ErrorState, ListCard, LockedState, SectionHeader } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { tutorDictionary } from '@/constants/i18n/tutor';
+import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
 
-const ROW_COUNT = 4;
+import { useOpenPractice } from './practices';
 
-function useRecentRows<Item>(source: HistorySource<Item>, getTime: (record: Item) => number) {
-  const resource = useLatestRecords(source, ROW_COUNT);
-  const rows = resource.data?.map((record) => ({
+function listRows<Item>(
+  source: HistorySource<Item>,
+  records: Item[] = [],
+  getTime: (record: Item) => number,
+) {
+  return records.map((record) => ({
     time: getTime(record),
     element: <source.Row key={source.getId(record)} record={record} action={null} />,
   }));
-  return { ...resource, data: rows };
 }
 
-export function RecentWork() {
+export function RecentWork({ rowCount }: { rowCount: number }) {
   const navigation = useNavigation();
   const strings = useDictionary(tutorDictionary);
   const { seeAll } = useDictionary(commonDictionary);
-  const translations = useRecentRows(translationHistory, (attempt) => attempt.createdAt);
-  const essays = useRecentRows(essayHistory, (essay) => essay.updatedAt);
-  const speakingSessions = useRecentRows(speakingHistory, (session) => session.createdAt);
-  const rows = [translations, essays, speakingSessions]
-    .flatMap(({ data }) => data ?? [])
+  const isLocked = useAccess().state === 'denied';
+  const openPractice = useOpenPractice();
+  const translations = useLatestRecords(translationHistory, rowCount);
+  const essays = useLatestRecords(essayHistory, rowCount);
+  const speakingSessions = useLatestRecords(speakingHistory, rowCount);
+  // Opening a prompt creates its draft, which is no work yet.
+  const startedEssays = essays.data?.filter(({ text }) => text !== '');
+  const rows = [
+    ...listRows(translationHistory, translations.data, (attempt) => attempt.createdAt),
+    ...listRows(essayHistory, startedEssays, (essay) => essay.updatedAt),
+    ...listRows(speakingHistory, speakingSessions.data, (session) => session.createdAt),
+  ]
     .sort((left, right) => right.time - left.time)
-    .slice(0, ROW_COUNT);
-  const openHistory = () => navigation.navigate('Progress', { collection: translationHistory.collection });
+    .slice(0, rowCount);
 
+  function renderContent() {
+    if (rows.length > 0) return <ListCard>{rows.map(({ element }) => element)}</ListCard>;
+
+    const unloadedLists = [translations, essays, speakingSessions].filter(({ data }) => data === undefined);
+    const error = unloadedLists.find((list) => list.error)?.error;
+    const reload = () => unloadedLists.forEach((list) => void list.refetch());
+    if (error) return <ErrorState error={error} onRetry={reload} isInline />;
+    if (unloadedLists.length > 0) return <CardsSkeleton heights={[200]} />;
+
+    const startTranslating = () => openPractice({ type: 'translation', focus: null });
+    if (isLocked)
+      return <LockedState message={strings.lockedMessage} onSubscribe={startTranslating} isInline />;
+    return (
+      <EmptyState
+        illustration="robot"
+        title={strings.emptyTitle}
+        message={strings.emptyMessage}
+        action={{ label: strings.emptyAction, onPress: startTranslating }}
+        isInline
+      />
+    );
+  }
+
+  const openHistory = () => navigation.navigate('Progress', { collection: translationHistory.collection });
   return (
     <>
       <SectionHeader
         title={strings.recent}
         action={rows.length > 0 ? { label: seeAll, onPress: openHistory } : undefined}
       />
-      {rows.length > 0 ? (
-        <ListCard>{rows.map(({ element }) => element)}</ListCard>
-      ) : (
-        <ResourceView resource={translations} skeleton={<CardsSkeleton heights={[140]} />} isInline>
-          {() => (
-            <EmptyState
-              illustration="robot"
-              title={strings.emptyTitle}
-              message={strings.emptyMessage}
-              isInline
-            />
-          )}
-        </ResourceView>
-      )}
+      {renderContent()}
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { AppError } from '@/domain/AppError';
 import { getTaipeiDate } from '@/domain/time/taipeiTime';
@@ -9,10 +10,12 @@ import { createProfile, createSubscription } from '@/tests/support/accountFixtur
 import { TEST_UID } from '@/tests/support/createTestAuth';
 import { createTestServices, type TestServicesOptions } from '@/tests/support/createTestServices';
 import { renderApp, restartApp, setAppState, setOnline } from '@/tests/support/renderApp';
+import { setWindowSize } from '@/tests/support/setWindowSize';
 import {
   createEssay,
   createGradedEssay,
   createTranslationAttempt,
+  ESSAY_WITH_TENSE_ERROR,
   essayPrompt,
   translationPrompt,
 } from '@/tests/support/writingFixtures';
@@ -39,6 +42,8 @@ function renderTutor(
 
 const createUsage = (count: number) => ({ [getAiUsagePath(TEST_UID, getTaipeiDate(Date.now()))]: { count } });
 
+beforeEach(() => setWindowSize(390, 844));
+
 describe('the hub', () => {
   test('shows the requests left and recent work', async () => {
     await renderTutor('/tutor', { ...createUsage(3), [`${ESSAYS_PATH}/essay`]: createGradedEssay() });
@@ -53,6 +58,26 @@ describe('the hub', () => {
     await user.press(await findButton(/^Translate.*Locked/));
 
     expect(await screen.findByRole('radio', { name: /Smart/ })).toBeOnTheScreen();
+  });
+
+  test('leaves a blank draft out of recent work', async () => {
+    await renderTutor('/tutor', { [`${ESSAYS_PATH}/essay`]: createEssay({ text: '' }) });
+
+    expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
+  });
+
+  test('a point of grammar opens a sentence that trains it', async () => {
+    const articlePrompt = {
+      ...translationPrompt,
+      id: 'umbrella',
+      focus: 'article',
+      sourceZh: '我需要一把傘。',
+    };
+    const { user } = await renderTutor('/tutor', { 'tutorPrompts/umbrella': articlePrompt });
+
+    await user.press(await findButton('Article'));
+
+    expect(await screen.findByText('我需要一把傘。')).toBeOnTheScreen();
   });
 
   test("Home's suggestion names a recurring error", async () => {
@@ -84,6 +109,23 @@ describe('Translate', () => {
     for (const text of ['The past needs "went".', 'We visited the night market yesterday.', '夜市']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
+  });
+
+  test('a tip has its usage note and says that the answer used it', async () => {
+    const { user } = await typeTranslation();
+
+    await user.press(await findButton('Check'));
+
+    expect(await screen.findByTestId('word-card')).toHaveTextContent(/at the night market。.*You used this/);
+  });
+
+  test.each(['Back', 'Skip'])('%s asks before it discards an unsent answer', async (buttonName) => {
+    const { user, field } = await typeTranslation('We went');
+
+    await user.press(await findButton(buttonName));
+    await user.press(await findButton('Keep writing'));
+
+    expect(field).toHaveDisplayValue('We went');
   });
 
   test('a corrected sentence joins the review queue', async () => {
@@ -154,6 +196,36 @@ describe('Essay', () => {
 
     expect(screen.getByText('80/120')).toBeOnTheScreen();
     expect(await findButton('Submit')).toBeDisabled();
+  });
+
+  test('a title over the limit is kept whole and cannot be submitted', async () => {
+    await renderEssay();
+    const title = `${'a'.repeat(119)}ㄋㄧˇ`;
+
+    fireEvent.changeText(await screen.findByLabelText('Title (optional)'), title);
+
+    expect(screen.getByLabelText('Title (optional)')).toHaveDisplayValue(title);
+    expect(await findButton('Submit')).toBeDisabled();
+  });
+
+  test('the keyboard leaves only the text, its counter and Done', async () => {
+    await renderEssay();
+    fireEvent(await screen.findByLabelText('Your essay'), 'focus');
+
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 344 } }));
+
+    expect(screen.getAllByRole('button', { name: /Done|Submit/ })).toEqual([await findButton('Done')]);
+    act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  });
+
+  test('on a wide screen a revision has the previous errors beside it', async () => {
+    setWindowSize(1440, 900);
+
+    await renderEssay(createEssay({ previousEssayId: 'previous' }), {
+      [`${ESSAYS_PATH}/previous`]: createGradedEssay({ id: 'previous' }),
+    });
+
+    expect(await screen.findByText('The past needs "hired".')).toBeOnTheScreen();
   });
 
   test('a draft typed offline survives a kill in the background and syncs', async () => {
@@ -230,6 +302,39 @@ describe('Essay', () => {
     await user.press(await findButton('rented'));
 
     expect(screen.getByText('The past needs "hired".')).toBeOnTheScreen();
+  });
+
+  test('Previous mark wraps around to the last', async () => {
+    const { user } = await renderEssay(createGradedEssay());
+
+    await user.press(await findButton('Previous mark'));
+
+    expect(screen.getByText('2 / 2')).toBeOnTheScreen();
+  });
+
+  test('an upgrade marked among the errors opens its own tab', async () => {
+    const essay = createGradedEssay();
+    const start = ESSAY_WITH_TENSE_ERROR.indexOf('very big');
+    const reason = { 'zh-TW': '更精準。', en: 'More precise.' };
+    essay.feedback?.vocab.push({
+      span: { start, end: start + 8 },
+      original: 'very big',
+      suggestions: ['huge'],
+      reason,
+    });
+    const { user } = await renderEssay(essay);
+
+    await user.press(await findButton('very big'));
+
+    expect(screen.getByRole('tab', { name: 'Upgrades 1' })).toBeSelected();
+  });
+
+  test('a wide screen lists every error beside the essay', async () => {
+    setWindowSize(1440, 900);
+
+    await renderEssay(createGradedEssay());
+
+    expect(await screen.findAllByText(/^The past needs/)).toHaveLength(2);
   });
 
   test('Add to review queues each corrected sentence', async () => {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 
 import { Badge, Card, Row, Stack, Text } from '@/components/ui';
 import { tutorDictionary } from '@/constants/i18n/tutor';
@@ -7,7 +8,14 @@ import type { WritingError } from '@/domain/writing/writingError';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useLanguage } from '@/hooks/useLanguage';
 
-interface ChangeCardProps {
+export interface ChangeCardOptions extends Pick<ViewProps, 'onLayout'> {
+  trailing?: ReactNode;
+  /** In a list of cards that can be pressed, only the selected one has a colored border. */
+  isSelected?: boolean;
+  onPress?(): void;
+}
+
+interface ChangeCardProps extends ChangeCardOptions {
   /** An error's original is struck through. An upgrade's is correct as it stands. */
   tone: 'error' | 'accent';
   label: string;
@@ -15,16 +23,16 @@ interface ChangeCardProps {
   /** Empty to remove the original. */
   replacement: string;
   reason: LocalizedText;
-  trailing?: ReactNode;
 }
 
-export function ChangeCard({ tone, label, original, replacement, reason, trailing }: ChangeCardProps) {
+export function ChangeCard(props: ChangeCardProps) {
+  const { tone, label, original, replacement, reason, trailing, isSelected, ...cardProps } = props;
   const strings = useDictionary(tutorDictionary);
   const language = useLanguage();
   const change = replacement === '' ? strings.removal(original) : strings.change(original, replacement);
 
   return (
-    <Card tone={tone}>
+    <Card tone={isSelected === false ? undefined : tone} aria-current={isSelected} {...cardProps}>
       <Stack gap="xs">
         <Row justify="space-between">
           <Badge tone={tone} label={label} />
@@ -47,7 +55,7 @@ export function ChangeCard({ tone, label, original, replacement, reason, trailin
   );
 }
 
-export function ErrorCard({ error, trailing }: { error: WritingError; trailing?: ReactNode }) {
+export function ErrorCard({ error, ...options }: { error: WritingError } & ChangeCardOptions) {
   const { categories } = useDictionary(tutorDictionary);
   const { category, original, fix, reason } = error;
   return (
@@ -57,7 +65,7 @@ export function ErrorCard({ error, trailing }: { error: WritingError; trailing?:
       original={original}
       replacement={fix}
       reason={reason}
-      trailing={trailing}
+      {...options}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { Text } from '@/components/ui';
-import { toneColors, type Tone } from '@/constants/theme';
+import { toneColors } from '@/constants/theme';
 import { splitAtSpans } from '@/domain/writing/splitAtSpans';
 import type { Span } from '@/domain/writing/writingError';
 import { useTheme } from '@/hooks/useTheme';
@@ -7,22 +7,24 @@ import { useTheme } from '@/hooks/useTheme';
 interface MarkedTextProps<Mark> {
   text: string;
   marks: Mark[];
-  tone?: Tone;
+  /** Tells the marks on correct text from errors, which are the default. */
+  isSuggestion?(mark: Mark): boolean;
   selectedMark?: Mark;
   onSelect?(mark: Mark): void;
 }
 
 /** The learner's text with each mark underlined. */
 export function MarkedText<Mark extends { span: Span }>(props: MarkedTextProps<Mark>) {
-  const { text, marks, tone = 'error', selectedMark, onSelect } = props;
+  const { text, marks, isSuggestion, selectedMark, onSelect } = props;
   const { colors } = useTheme();
-  const { text: markColor, tint } = toneColors[tone];
 
   return (
     <Text variant="reading">
       {splitAtSpans(text, marks).map(({ text: partText, start, mark }) => {
         if (!mark) return partText;
         const isSelected = mark === selectedMark;
+        const isError = !isSuggestion?.(mark);
+        const { text: markColor, tint } = toneColors[isError ? 'error' : 'accent'];
         return (
           <Text
             key={start}
@@ -31,6 +33,7 @@ export function MarkedText<Mark extends { span: Span }>(props: MarkedTextProps<M
             color={isSelected ? 'onAccent' : markColor}
             style={{
               textDecorationLine: 'underline',
+              textDecorationStyle: isError ? 'solid' : 'dotted',
               backgroundColor: colors[isSelected ? markColor : tint],
             }}
           >

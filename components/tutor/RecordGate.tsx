@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { ResourceView } from '@/components/ResourceView';
-import { ErrorState, Screen } from '@/components/ui';
+import { ErrorState, Screen, useGoBack } from '@/components/ui';
+import { commonDictionary } from '@/constants/i18n/common';
 import { AppError } from '@/domain/AppError';
 import type { Resource } from '@/hooks/data/Resource';
+import { useDictionary } from '@/hooks/useDictionary';
 
 import { CardsSkeleton } from './CardsSkeleton';
 
@@ -17,11 +19,13 @@ interface RecordGateProps<Item> {
 }
 
 export function RecordGate<Item>({ title, resource, children }: RecordGateProps<Item>) {
+  const { back } = useDictionary(commonDictionary);
+  const goBack = useGoBack();
   if (resource.data) return children(resource.data);
   return (
     <Screen title={title}>
       <ResourceView resource={resource} skeleton={<CardsSkeleton heights={[130, 220, 100]} />}>
-        {() => <ErrorState error={NOT_FOUND_ERROR} />}
+        {() => <ErrorState error={NOT_FOUND_ERROR} action={{ label: back, onPress: goBack }} />}
       </ResourceView>
     </Screen>
   );

@@ -28,5 +28,9 @@ export function TutorGate({ title, skeleton, children }: TutorGateProps) {
     return isOnline ? skeleton : <OfflineState />;
   }
 
-  return <Screen title={title}>{renderState()}</Screen>;
+  return (
+    <Screen title={title} width="full">
+      {renderState()}
+    </Screen>
+  );
 }

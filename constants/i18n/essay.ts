@@ -27,6 +27,14 @@ export const essayDictionary = defineDictionary({
     bandScale: (maxBand: number) => `/ ${maxBand} 級`,
     bandResult: (band: number, maxBand: number) => `級分 ${band}，滿分 ${maxBand}`,
     criteria: { cohesion: '組織', syntax: '句型', grammar: '文法', vocabulary: '字彙' },
+    guide: '評分重點',
+    criterionAdvice: {
+      cohesion: '一段一個重點，用轉承語連接句子',
+      syntax: '長短句交錯，試著用子句',
+      grammar: '檢查時態、冠詞和單複數',
+      vocabulary: '用字具體，少重複同一個字',
+    },
+    previousErrors: '上一版的錯誤',
     estimateNote: '級分是語言表現的估計值，不評內容，也不等於學測分數。',
     revision: (previousBand: number, band: number, previousErrorCount: number, errorCount: number) =>
       `和上一版相比：${previousBand} 級 → ${band} 級，錯誤 ${previousErrorCount} 處 → ${errorCount} 處`,
@@ -69,6 +77,14 @@ export const essayDictionary = defineDictionary({
     bandScale: (maxBand) => `of ${maxBand}`,
     bandResult: (band, maxBand) => `Band ${band} of ${maxBand}`,
     criteria: { cohesion: 'Cohesion', syntax: 'Syntax', grammar: 'Grammar', vocabulary: 'Vocabulary' },
+    guide: 'What the band rewards',
+    criterionAdvice: {
+      cohesion: 'One idea a paragraph, with linking words',
+      syntax: 'A mix of short and long sentences',
+      grammar: 'Right tenses, articles and plurals',
+      vocabulary: 'Specific words, seldom repeated',
+    },
+    previousErrors: 'Errors in your last version',
     estimateNote: 'The band estimates your language, not your ideas, and is not a GSAT score.',
     revision: (previousBand, band, previousErrorCount, errorCount) =>
       `Since your last version: band ${previousBand} → ${band}, errors ${previousErrorCount} → ${errorCount}`,

@@ -46,11 +46,11 @@ export function updateErrorHistory(
   return [...categories, ...history].slice(0, RECENT_ERROR_COUNT);
 }
 
-function findRepeatedCategory(history: ErrorCategory[]): ErrorCategory | undefined {
-  const countErrors = (category: ErrorCategory) => history.filter((entry) => entry === category).length;
-  return history
-    .filter((category) => countErrors(category) >= MIN_REPEAT_COUNT)
-    .sort((left, right) => countErrors(right) - countErrors(left))[0];
+/** Returns the categories that translations train, the most often missed first, then the latest missed. */
+export function rankCategories(history: ErrorCategory[]): { category: ErrorCategory; errorCount: number }[] {
+  return [...new Set([...history, ...TRAINABLE_CATEGORIES])]
+    .map((category) => ({ category, errorCount: history.filter((entry) => entry === category).length }))
+    .sort((left, right) => right.errorCount - left.errorCount);
 }
 
 /** Suggests practice for an error that keeps recurring, and otherwise the day's turn in the goal's rotation. */
@@ -60,7 +60,7 @@ export function suggestPractice(
   history: ErrorCategory[],
   now: number,
 ): PracticeSuggestion {
-  const focus = findRepeatedCategory(history);
+  const focus = rankCategories(history).find(({ errorCount }) => errorCount >= MIN_REPEAT_COUNT)?.category;
   if (focus) return { type: 'translation', focus };
 
   // A beginner is not ready for 120 words.

@@ -89,3 +89,38 @@ test('check 11: a deleted translation disappears on both devices', async ({
   await tablet.reload();
   await expect(tablet.getByText('No translations yet')).toBeVisible();
 });
+
+test('writing: a deletion marker clears the error history', async ({ signIn, backend }) => {
+  const { uid } = await signIn(subscriber);
+  await backend.firestore.doc(`users/${uid}`).update({ recentErrorCategories: ['tense'] });
+
+  await backend.writeDocument(`users/${uid}/deletions/essays_first`, { deletedAt: Date.now() });
+
+  await expect
+    .poll(() => backend.readDocument(`users/${uid}`), { timeout: GRADING_TIMEOUT_MS })
+    .toMatchObject({ recentErrorCategories: [] });
+});
+
+test('writing: a Zhuyin composition across the length limit ends whole', async ({ page, signIn }) => {
+  await signIn(subscriber);
+  await page.goto('/translate');
+  const field = page.getByLabel('Your translation');
+  await field.fill('a'.repeat(299));
+  const session = await page.context().newCDPSession(page);
+
+  for (const text of ['ㄋ', 'ㄋㄧ', 'ㄋㄧˇ']) {
+    await session.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+  }
+  await session.send('Input.dispatchKeyEvent', {
+    type: 'rawKeyDown',
+    key: 'Enter',
+    windowsVirtualKeyCode: 229,
+  });
+  await session.send('Input.insertText', { text: '你' });
+
+  await expect(field).toHaveValue(`${'a'.repeat(299)}你`);
+});

@@ -1,4 +1,5 @@
 import { ReviewNote } from '@/app/exams/results/ReviewNote';
+import { PromptCard } from '@/app/essay/PromptCard';
 import { essayPromptSchema, essayPromptSourceSchema } from '@/domain/writing/writingPrompts';
 import { useDictionary } from '@/hooks/useDictionary';
 
@@ -30,12 +31,24 @@ function EssayPromptForm() {
 }
 
 function EssayPromptPreview({ documents }: PreviewProps) {
+  const strings = useDictionary(writingFormDictionary);
   const [prompt] = selectDocuments(documents, 'tutorPrompts', essayPromptSchema);
   if (!prompt) return null;
   return (
     <>
-      <ReviewNote icon="create-outline" tone="accent" title={prompt.title} text={prompt.prompt} />
-      <ReviewNote icon="create-outline" tone="accent" title={prompt.titleZh} text={prompt.promptZh} />
+      <PromptCard prompt={prompt} />
+      <ReviewNote
+        icon="create-outline"
+        tone="accent"
+        title={strings.prompt}
+        text={`${prompt.prompt}\n${prompt.promptZh}`}
+      />
+      <ReviewNote
+        icon="key-outline"
+        tone="gold"
+        title={strings.topicKeywords}
+        text={prompt.topicKeywords.join(', ')}
+      />
     </>
   );
 }
