@@ -51,6 +51,11 @@ describe('word lists', () => {
     ]);
   });
 
+  it('reads a no-break space as a space', () => {
+    const { items } = parseText('單字,詞性,中文\ncatch\u00A0on,phr.,流行', wordListCsvFormat);
+    expect(items[0]?.term).toBe('catch on');
+  });
+
   it('keeps commas and quotation marks inside a cell', () => {
     const { items } = parseText(
       '單字,詞性,中文,例句\nlantern,n.,燈籠,"""Look, a lantern!"""',
@@ -60,7 +65,8 @@ describe('word lists', () => {
   });
 
   it.each([
-    ['單字,中文\nlantern,燈籠', /No header row has these columns/],
+    ['單字,中文\nlantern,燈籠', /lacks these columns: Part of speech\.$/],
+    ['', /The file is empty/],
     ['單字,詞性,中文\n', /No row follows/],
     [`${WORD_CSV}tea,n.,`, /Row 3: "Meaning" is empty/],
     [`${WORD_CSV}wish,n./v.,願望`, /Row 3: "n\.\/v\." is not one part of speech/],
@@ -95,6 +101,21 @@ describe('questions', () => {
     expect(parseQuestion('Q,,,,color | colour,說明,').items).toMatchObject([
       { type: 'fillIn', acceptedAnswers: ['color', 'colour'] },
     ]);
+  });
+
+  it.each(['a', 'I', 'face', '12'])('reads the fill-in answer %s', (answer) => {
+    expect(parseQuestion(`Q,,,,${answer},說明,`).items).toMatchObject([{ acceptedAnswers: [answer] }]);
+  });
+
+  it.each(['B', 'b', 'Ｂ', '(B)', 'A、C', 'AC'])(
+    'refuses the answer %s in a row without options',
+    (answer) => {
+      expect(parseQuestion(`Q,,,,${answer},說明,`).problems[0]?.en).toMatch(/the row has none/);
+    },
+  );
+
+  it("reads points in Excel's scientific format", () => {
+    expect(parseQuestion('Q,x,y,z,B,說明,1.0E+01').items).toMatchObject([{ points: 10 }]);
   });
 
   it.each([

@@ -58,18 +58,20 @@ export function parseCsv<Item>(
     );
   }
 
-  const requiredColumns = format.columns.filter((column) => column.isRequired);
-  const headerIndex = rows.findIndex((row) =>
-    requiredColumns.every((column) => findColumnIndex(row, column) >= 0),
+  const missingColumnsByRow = rows.map((row) =>
+    format.columns.filter((column) => column.isRequired && findColumnIndex(row, column) < 0),
   );
+  const headerIndex = missingColumnsByRow.findIndex((columns) => columns.length === 0);
   const headerRow = rows[headerIndex];
-  if (!headerRow) {
-    return refuse({
-      'zh-TW': `找不到標題列，至少要有這些欄位：${requiredColumns.map(({ header }) => header['zh-TW']).join('、')}。`,
-      en: `No header row has these columns: ${requiredColumns.map(({ header }) => header.en).join(', ')}.`,
-    });
-  }
-  return parseRows(rows, headerIndex, headerRow, format);
+  if (headerRow) return parseRows(rows, headerIndex, headerRow, format);
+
+  // The row that lacks the fewest columns is the one that was meant as the header.
+  const [missingColumns] = missingColumnsByRow.sort((left, right) => left.length - right.length);
+  if (!missingColumns) return refuse({ 'zh-TW': '這個檔案是空的。', en: 'The file is empty.' });
+  return refuse({
+    'zh-TW': `標題列缺少這些欄位：${missingColumns.map(({ header }) => header['zh-TW']).join('、')}。`,
+    en: `The header row lacks these columns: ${missingColumns.map(({ header }) => header.en).join(', ')}.`,
+  });
 }
 
 function parseRows<Item>(
@@ -86,7 +88,7 @@ function parseRows<Item>(
 
   rows.forEach((row, rowIndex) => {
     if (rowIndex <= headerIndex || isBlank(row)) return;
-    const getCell = (columnName: string) => row[columnIndexes.get(columnName) ?? -1]?.trim() ?? '';
+    const getCell = (columnName: string) => cleanCell(row[columnIndexes.get(columnName) ?? -1] ?? '');
     const emptyColumn = format.columns.find(({ name, isRequired }) => isRequired && getCell(name) === '');
     const result = format.parseRow(getCell);
     if (!isBlank(row.slice(headerRow.length))) {
@@ -126,6 +128,11 @@ export function normalizeLabel(text: string): string {
 function findColumnIndex(row: string[], { header, aliases = [] }: CsvColumn): number {
   const labels = [header['zh-TW'], header.en, ...aliases].map(normalizeLabel);
   return row.findIndex((cell) => labels.includes(normalizeLabel(cell)));
+}
+
+/** Text copied from a web page has no-break spaces, at which a line would not wrap. */
+function cleanCell(cell: string): string {
+  return cell.replaceAll('\u00A0', ' ').trim();
 }
 
 function isBlank(cells: string[]): boolean {

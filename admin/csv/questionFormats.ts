@@ -9,6 +9,7 @@ export type GroupSource = PaperSource['sections'][number]['groups'][number];
 export type ItemSource = GroupSource['items'][number];
 
 const OPTION_LETTERS = Array.from({ length: 10 }, (_, index) => getOptionLetter(index));
+const ANSWER_SEPARATOR_PATTERN = /[\s,;、/().]/g;
 const EXAMPLE_OPTIONS = ['go', 'goes', 'going', 'gone'];
 
 const QUESTION_COLUMNS: CsvColumn[] = [
@@ -47,13 +48,10 @@ function parseChoices(getCell: (columnName: string) => string): Choices {
   const cells = OPTION_LETTERS.map(getCell);
   const options = cells.filter((cell) => cell !== '');
   if (cells.slice(0, options.length).includes('')) {
-    return { problem: { 'zh-TW': '選項之間不能有空格。', en: 'An option is empty between two others.' } };
+    return { problem: { 'zh-TW': '中間有選項沒填。', en: 'An option is empty between two others.' } };
   }
   const answer = getCell('answer');
-  const letters = answer
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[\s,;、/().]/g, '');
+  const letters = answer.normalize('NFKC').toUpperCase().replace(ANSWER_SEPARATOR_PATTERN, '');
   const answerIndexes = [...new Set(letters)].map((letter) => OPTION_LETTERS.indexOf(letter)).sort();
   if (answerIndexes.length === 0 || answerIndexes.some((index) => index < 0 || index >= options.length)) {
     return {
@@ -64,6 +62,25 @@ function parseChoices(getCell: (columnName: string) => string): Choices {
     };
   }
   return { options, answerIndexes };
+}
+
+/** Returns true for "B", "(b)", "A、C" and "AC", and false for words, "a" and "I" among them. */
+function namesOptions(answer: string): boolean {
+  if (answer === 'a' || answer === 'I') return false;
+  const parts = answer.normalize('NFKC').split(ANSWER_SEPARATOR_PATTERN);
+  return parts.every((part) => /^([A-J]*|[a-j])$/.test(part));
+}
+
+function parseTypedAnswers(answer: string): { acceptedAnswers: string[] } | { problem: LocalizedText } {
+  if (namesOptions(answer)) {
+    return {
+      problem: {
+        'zh-TW': `答案「${answer}」是選項代號，但這一列沒有選項。選項欄的標題要用 A、B、C……`,
+        en: `The answer "${answer}" names an option, but the row has none. Head the option columns A, B, C and so on.`,
+      },
+    };
+  }
+  return { acceptedAnswers: answer.split(/\s*[|｜\n]\s*/).filter((text) => text !== '') };
 }
 
 export const quizCsvFormat: CsvFormat<QuizQuestion> = {
@@ -94,7 +111,8 @@ export const examItemCsvFormat: CsvFormat<ItemSource> = {
   ],
   parseRow(getCell) {
     const pointsText = getCell('points').normalize('NFKC') || '1';
-    if (!/^\d+(\.\d+)?$/.test(pointsText)) {
+    const points = Number(pointsText);
+    if (!Number.isFinite(points)) {
       return {
         problem: {
           'zh-TW': `配分「${pointsText}」不是數字。`,
@@ -102,14 +120,11 @@ export const examItemCsvFormat: CsvFormat<ItemSource> = {
         },
       };
     }
-    const fields = { stem: getCell('stem'), points: Number(pointsText), explanation: getCell('explanation') };
-    const hasOptions = OPTION_LETTERS.some((letter) => getCell(letter) !== '');
-    // One letter with no options means that the option columns have headers that this format lacks.
-    if (!hasOptions && !/^[A-J]$/.test(getCell('answer'))) {
-      const acceptedAnswers = getCell('answer')
-        .split(/\s*[|｜\n]\s*/)
-        .filter((answer) => answer !== '');
-      return { item: { ...fields, type: 'fillIn', options: [], answerIndexes: [], acceptedAnswers } };
+    const fields = { stem: getCell('stem'), points, explanation: getCell('explanation') };
+    if (OPTION_LETTERS.every((letter) => getCell(letter) === '')) {
+      const result = parseTypedAnswers(getCell('answer'));
+      if ('problem' in result) return result;
+      return { item: { ...fields, type: 'fillIn', options: [], answerIndexes: [], ...result } };
     }
 
     const choices = parseChoices(getCell);

@@ -47,11 +47,12 @@ function describeIssue(issue: z.core.$ZodIssue): LocalizedText {
     case 'invalid_value':
       return {
         'zh-TW': `必須是 ${issue.values.join('、')} 之一。`,
-        en: `Use one of: ${issue.values.join(', ')}.`,
+        en: `Use one of: ${issue.values.join(', ')}. Found ${JSON.stringify(issue.input)}.`,
       };
     case 'invalid_type':
       if (issue.expected === 'int') return { 'zh-TW': '請輸入整數。', en: 'Enter a whole number.' };
-      if (issue.expected === 'number') return { 'zh-TW': '請輸入數字。', en: 'Enter a number.' };
+      if (issue.expected === 'number')
+        return { 'zh-TW': '請輸入數字。', en: `Enter a number, not ${JSON.stringify(issue.input)}.` };
       return { 'zh-TW': '格式不正確。', en: issue.message };
     default:
       return { 'zh-TW': '格式不正確。', en: issue.message };

@@ -202,6 +202,14 @@ describe('invalid content', () => {
     ],
     ['English in the Chinese track', {}, { 'zh.vtt': ENGLISH_SRT }, /chineseSubtitleFile: .*no Chinese/],
     ['subtitles without cues', {}, { 'en.srt': 'WEBVTT\n' }, /englishSubtitleFile: The file has no cues/],
+    ['JSON in UTF-16', {}, { 'content.json': Buffer.from('{}', 'utf16le') }, /content\.json: .*not UTF-8/],
+    [
+      'a time without an offset',
+      { publishAt: '2027-03-01 00:00' },
+      {},
+      /publishAt: .*such as.*"2027-03-01 00:00"/,
+    ],
+    ['an unknown level', { level: 'Upper' }, {}, /level: Use one of.*Found "Upper"/],
     ['malformed JSON', {}, { 'content.json': '{' }, /content\.json: Expected JSON/],
   ])('names the file and field of %s', async (_description, overrides, files, expectedMessage) => {
     await expect(publishIssue(overrides, files)).rejects.toThrow(expectedMessage);
@@ -221,6 +229,12 @@ describe('invalid content', () => {
     await publishIssue();
     await expect(backend.publishFiles(createItemFiles('issues/other', createIssueJson()))).rejects.toThrow(
       /month: "march" already has/,
+    );
+  });
+
+  it('names a missing content.json', async () => {
+    await expect(backend.publishFiles({ 'issues/march/content.json.txt': '{}' })).rejects.toThrow(
+      /content\.json: The file does not exist/,
     );
   });
 

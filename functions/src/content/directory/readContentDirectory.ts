@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { z } from 'zod';
@@ -10,9 +10,14 @@ import { parseSource, type FieldPath } from '@/domain/publishing/contentProblem'
 import type { ContentKind } from '../ContentKind';
 import { CONTENT_KINDS } from '../contentKinds';
 import type { ContentSubmission } from '../prepareContent';
+import { readJsonFile } from './readJsonFile';
 import { resolveFileFields, type LocalFile } from './resolveFileFields';
 
-const itemSchema = z.looseObject({ publishAt: z.iso.datetime({ offset: true }).optional() });
+const publishAtSchema = z.iso.datetime({
+  offset: true,
+  error: ({ input }) => `Write a time such as "2027-03-01T00:00:00+08:00", not ${JSON.stringify(input)}.`,
+});
+const itemSchema = z.looseObject({ publishAt: publishAtSchema.optional() });
 const itemListSchema = z.array(itemSchema.extend({ id: z.string() }));
 
 /** Where an item is written: a JSON file, and the item's index if the file is a list. */
@@ -40,19 +45,16 @@ export async function readContentDirectory(rootDirectory: string): Promise<Conte
     directory.problems.push({ file, fieldPath: [], message });
 
   async function readJson<Data>(file: string, schema: z.ZodType<Data>): Promise<Data | null> {
-    try {
-      const text = new TextDecoder('utf-8', { fatal: true }).decode(
-        await readFile(path.join(rootDirectory, file)),
-      );
-      const { source, problems } = parseSource(schema, JSON.parse(text));
-      problems?.forEach((problem) =>
-        directory.problems.push({ file, fieldPath: problem.path, message: problem.message.en }),
-      );
-      return source;
-    } catch (error) {
-      reportFileProblem(file, `Expected JSON in UTF-8, not Big5 or UTF-16. ${String(error)}`);
+    const result = await readJsonFile(path.join(rootDirectory, file));
+    if ('problem' in result) {
+      reportFileProblem(file, result.problem);
       return null;
     }
+    const { source, problems } = parseSource(schema, result.value);
+    problems?.forEach((problem) =>
+      directory.problems.push({ file, fieldPath: problem.path, message: problem.message.en }),
+    );
+    return source;
   }
 
   async function addItem(
