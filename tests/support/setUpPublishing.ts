@@ -13,6 +13,7 @@ export function setUpPublishing() {
     const collections = await firestore.listCollections();
     await Promise.all(collections.map((collection) => firestore.recursiveDelete(collection)));
     await objectStorage.deletePrefix('content/issues/');
+    await objectStorage.deletePrefix('content/themeVideos/');
   });
 
   async function publishFiles(files: FixtureFiles) {

@@ -11,6 +11,7 @@ import type { FunctionDependencies } from '../core/FunctionDependencies';
 import { requireEditor } from '../core/guards';
 import { updateContentStatus } from './contentStore';
 import { createContentUpload } from './createContentUpload';
+import { deleteReplacedFiles } from './deleteReplacedFiles';
 import { publishDueContent } from './publishDueContent';
 
 /** Building an item loads the pronouncing dictionary and the preview video. */
@@ -48,6 +49,9 @@ export function createContentFunctions(dependencies: FunctionDependencies) {
     }),
     publishDueContent: createScheduledFunction({ schedule: '*/5 * * * *' }, () =>
       publishDueContent(firestore, getNow()),
+    ),
+    deleteReplacedFiles: createScheduledFunction({ schedule: '0 4 * * 0', timeoutSeconds: 1800 }, () =>
+      deleteReplacedFiles(dependencies),
     ),
   };
 }
