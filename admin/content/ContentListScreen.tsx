@@ -1,12 +1,14 @@
 import { useState } from 'react';
 
-import { Button, EmptyState, ListCard, Screen, SegmentedControl, TextField } from '@/components/ui';
+import { SearchField } from '@/components/SearchField';
+import { Button, EmptyState, ListCard, Screen, SegmentedControl } from '@/components/ui';
 import { getQueryTokens, matchesQueryTokens } from '@/domain/content/searchTokens';
 import type { DocumentFilter } from '@/domain/database/documentQuery';
 import { CONTENT_STATUSES, contentItemSchema, type ContentStatus } from '@/domain/publishing/contentItem';
 import { useDocumentPages } from '@/hooks/data/useDocumentPages';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useSearchText } from '@/hooks/useSearchText';
 
 import { contentDictionary } from '../i18n/content';
 import type { EditorKind } from '../kinds/EditorKind';
@@ -36,8 +38,8 @@ function ContentList({ kind, onOpen }: { kind: EditorKind; onOpen: (contentId: s
   const strings = useDictionary(contentDictionary);
   const language = useLanguage();
   const [status, setStatus] = useState<ContentStatus | 'all'>('all');
-  const [searchText, setSearchText] = useState('');
-  const queryTokens = getQueryTokens(searchText);
+  const search = useSearchText();
+  const queryTokens = getQueryTokens(search.query);
 
   const filters: DocumentFilter[] = [['kind', '==', kind.name]];
   if (status !== 'all') filters.push(['status', '==', status]);
@@ -72,13 +74,7 @@ function ContentList({ kind, onOpen }: { kind: EditorKind; onOpen: (contentId: s
       headerTrailing={<Button size="small" icon="add" {...createAction} />}
     >
       <DraftList kind={kind} onOpen={onOpen} />
-      <TextField
-        label={strings.search}
-        isLabelHidden
-        placeholder={strings.search}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <SearchField search={search} label={strings.search} placeholder={strings.search} />
       <SegmentedControl
         label={strings.statusFilter}
         options={statusOptions}

@@ -52,6 +52,7 @@ export function useContentCheck(form: UseFormReturn<EditorValues>, { kind, conte
     const values = form.getValues();
     const { problems } = parseSource(kind.sourceSchema, values.source);
     if (problems) return showProblems(problems);
+    if (!(await form.trigger('publishAt'))) return null;
     const response = await functions.call(previewContentCallable, { kind: kind.name, contentId, ...values });
     if (response.status === 'refused') return showProblems(response.problems);
     setFindings({ problems: [], missingWords: response.missingWords });

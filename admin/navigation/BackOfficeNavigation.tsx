@@ -1,11 +1,8 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { useDictionary } from '@/hooks/useDictionary';
-
 import { ContentEditorScreen } from '../content/ContentEditorScreen';
 import { ContentListScreen } from '../content/ContentListScreen';
-import { shellDictionary } from '../i18n/shell';
 import { ReportsScreen } from '../reports/ReportsScreen';
 import type { BackOfficeRoutes } from './routes';
 import { SidebarLayout } from './SidebarLayout';
@@ -24,9 +21,8 @@ const linking: LinkingOptions<BackOfficeRoutes> = {
 };
 
 export function BackOfficeNavigation() {
-  const { name } = useDictionary(shellDictionary);
   return (
-    <NavigationContainer linking={linking} documentTitle={{ formatter: () => `Moonread ${name}` }}>
+    <NavigationContainer linking={linking} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={({ state, navigation, children }) => (

@@ -47,9 +47,7 @@ export function SidebarLayout({ route, dispatch, children }: SidebarLayoutProps)
         </Row>
         {isWide && <ScrollView contentContainerStyle={styles.menu}>{menu}</ScrollView>}
       </View>
-      <View role="main" style={styles.fill}>
-        {children}
-      </View>
+      <View style={styles.fill}>{children}</View>
       <Sheet isVisible={isMenuOpen} title={strings.menu} onClose={() => setIsMenuOpen(false)}>
         {menu}
       </Sheet>

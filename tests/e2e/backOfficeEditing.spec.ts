@@ -127,3 +127,16 @@ test('back office: a new translation prompt keeps its references in the answer k
     .poll(() => backend.readDocument('answerKeys/typed-prompt'))
     .toMatchObject({ references: ['I like tea.', 'I love tea.'] });
 });
+
+test('back office: a date without a time stops publication', async ({ page, signIn, backend }) => {
+  await scheduleVideo(backend, 'half-typed', 'Half Typed');
+  await signIn({ isEditor: true });
+  await page.goto(`${BACK_OFFICE_URL}/content/themeVideos/half-typed`);
+  const field = page.locator('input[type=datetime-local]');
+  await field.fill('');
+  await field.pressSequentially('03012099');
+
+  await getButton(page, 'Publish').click();
+
+  await expect(page.getByRole('alert')).toHaveText('Enter both a date and a time, or clear the field.');
+});

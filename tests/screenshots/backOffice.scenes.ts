@@ -3,11 +3,13 @@ import { formDictionary } from '@/admin/i18n/form';
 import { magazineFormDictionary } from '@/admin/i18n/magazine';
 import { paperFormDictionary } from '@/admin/i18n/paper';
 import { shellDictionary } from '@/admin/i18n/shell';
+import { commonDictionary } from '@/constants/i18n/common';
 import { reportsDictionary } from '@/constants/i18n/reports';
 import { DEV_PORTS } from '@/dev/stack/addresses';
 import { chooseFile, createTextFile, DESKTOP, getButton, getGroup } from '@/tests/support/browser/backOffice';
 import { capture } from '@/tests/support/browser/capture';
 import { expect, test } from '@/tests/support/browser/fixtures';
+import { disruptServers, setOffline } from '@/tests/support/browser/network';
 import { BACK_OFFICE_URL } from '@/tests/support/browser/testStack';
 
 test('report a mistake', async ({ page, signIn, language }) => {
@@ -79,6 +81,25 @@ test.describe('on a computer', () => {
     await page.goto(`${BACK_OFFICE_URL}/content/themeVideos`);
     await expect(page.getByText(contentDictionary[language].drafts)).toBeVisible();
     await capture(page, 'back-office-drafts');
+  });
+
+  test('back office when missing, empty, loading and offline', async ({ page, signIn, language }) => {
+    const strings = contentDictionary[language];
+    await signIn({ isEditor: true });
+    await page.goto(`${BACK_OFFICE_URL}/content/unknown`);
+    await expect(page.getByText(strings.notFoundTitle)).toBeVisible();
+    await capture(page, 'back-office-missing');
+    await page.goto(`${BACK_OFFICE_URL}/content/issues`);
+    await page.getByRole('tab', { name: strings.statuses.withdrawn }).click();
+    await expect(page.getByText(strings.noMatchTitle)).toBeVisible();
+    await capture(page, 'back-office-empty');
+
+    await disruptServers(page, 'unresponsive', ['firestore']);
+    await getButton(page, shellDictionary[language].reports).click();
+    await capture(page, 'back-office-loading');
+    await setOffline(page, true);
+    await getButton(page, commonDictionary[language].retry).waitFor();
+    await capture(page, 'back-office-offline');
   });
 
   test('back office upload', async ({ page, signIn, language }) => {
