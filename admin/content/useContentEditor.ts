@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 
-import { useDialog, useToast } from '@/components/ui';
+import { useDialog, useLeaveGuard, useToast } from '@/components/ui';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useServices } from '@/hooks/useRuntime';
 
@@ -11,7 +11,6 @@ import { isAnyUploading, UploadManager } from '../uploads/UploadManager';
 import type { EditorValues } from './drafts';
 import { useContentCheck, type BuiltContent } from './useContentCheck';
 import { useDraftAutosave } from './useDraftAutosave';
-import { useLeaveGuard } from './useLeaveGuard';
 import type { OpenedContent } from './useOpenedContent';
 import { usePublishing } from './usePublishing';
 
@@ -39,7 +38,10 @@ export function useContentEditor(content: OpenedContent, onClose: () => void) {
   const [isFinished, setIsFinished] = useState(false);
 
   // Leaving waits for a render, in which the guard is lifted.
-  useLeaveGuard(!isFinished && (isUploading || draftStatus === 'failed'));
+  useLeaveGuard(!isFinished && (isUploading || draftStatus === 'failed'), {
+    ...strings.leaveDialog,
+    isDestructive: true,
+  });
   useEffect(() => {
     if (isFinished) onClose();
   }, [isFinished, onClose]);

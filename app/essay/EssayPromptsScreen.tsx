@@ -1,50 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { useLatestRecords } from '@/app/progress/useLatestRecords';
-import { ResourceView } from '@/components/ResourceView';
-import { CardsSkeleton } from '@/components/tutor/CardsSkeleton';
 import { QuotaBadge } from '@/components/tutor/QuotaBadge';
 import { TutorGate } from '@/components/tutor/TutorGate';
-import {
-  EmptyState,
-  Grid,
-  ListCard,
-  ListRow,
-  Screen,
-  SectionHeader,
-  SegmentedControl,
-} from '@/components/ui';
-import { commonDictionary } from '@/constants/i18n/common';
+import { Columns, ListCard, ListRow, Screen, SectionHeader } from '@/components/ui';
 import { essayDictionary } from '@/constants/i18n/essay';
-import { LEVELS } from '@/domain/level';
 import { isGraded } from '@/domain/writing/essay';
-import { essayPromptSchema, type EssayPrompt } from '@/domain/writing/writingPrompts';
-import { useColumnCount } from '@/hooks/useColumnCount';
+import type { EssayPrompt } from '@/domain/writing/writingPrompts';
+import { useHasTwoColumns } from '@/hooks/useColumnCount';
 import { useDictionary } from '@/hooks/useDictionary';
-import { useProfile } from '@/hooks/useProfile';
-import { useTutorPrompts } from '@/hooks/useTutorPrompts';
+import { useLayout } from '@/hooks/useLayout';
 
+import { CriteriaGuide } from './CriteriaGuide';
 import { essayHistory } from './essayHistory';
-import { PromptCard } from './PromptCard';
+import { PromptList, PromptListSkeleton } from './PromptList';
 import { useEssayDrafts } from './useEssayDrafts';
 
 const RECENT_ESSAY_COUNT = 10;
-const MIN_CARD_WIDTH = 320;
 
-const skeleton = <CardsSkeleton heights={[104, 104, 104]} />;
-
-function PromptPicker() {
+function TopicPicker() {
   const navigation = useNavigation();
   const strings = useDictionary(essayDictionary);
-  const { levels } = useDictionary(commonDictionary);
-  const columnCount = useColumnCount(MIN_CARD_WIDTH);
-  const [level, setLevel] = useState(useProfile().level ?? 'beginner');
-  const prompts = useTutorPrompts('essay', level, essayPromptSchema);
+  const { isMedium } = useLayout();
+  const hasTwoColumns = useHasTwoColumns();
   const { openNewDraft } = useEssayDrafts();
-  const drafts = (useLatestRecords(essayHistory, RECENT_ESSAY_COUNT).data ?? []).filter(
-    (essay) => !isGraded(essay),
-  );
+  const essays = useLatestRecords(essayHistory, RECENT_ESSAY_COUNT).data ?? [];
+  const drafts = essays.filter((essay) => !isGraded(essay));
   const startedDrafts = drafts.filter(({ text }) => text !== '');
 
   /** Reuses the topic's blank draft, so that looking at a prompt twice leaves only one. */
@@ -54,24 +35,11 @@ function PromptPicker() {
     else openNewDraft({ promptId, title, prompt, text: '', previousEssayId: null });
   }
 
-  function renderPrompts(loadedPrompts: EssayPrompt[]) {
-    if (loadedPrompts.length === 0) return <EmptyState title={strings.emptyPrompts} isInline />;
-    return (
-      <Grid columnCount={columnCount} gap="md">
-        {loadedPrompts.map((prompt) => (
-          <PromptCard
-            style={{ flexGrow: 1 }}
-            key={prompt.id}
-            prompt={prompt}
-            onPress={() => openTopic(prompt.id, prompt.title, `${prompt.prompt}\n${prompt.promptZh}`)}
-          />
-        ))}
-      </Grid>
-    );
-  }
+  const openPrompt = ({ id, title, prompt, promptZh }: EssayPrompt) =>
+    openTopic(id, title, `${prompt}\n${promptZh}`);
 
-  return (
-    <Screen title={strings.title} width="full" headerTrailing={<QuotaBadge />}>
+  const ownTopics = (
+    <>
       <ListCard>
         <ListRow
           illustration="pencil"
@@ -90,24 +58,22 @@ function PromptPicker() {
           </ListCard>
         </>
       )}
-      <SectionHeader title={strings.prompts} />
-      <SegmentedControl
-        label={strings.level}
-        options={LEVELS.map((value) => ({ value, label: levels[value] }))}
-        value={level}
-        onChange={setLevel}
-      />
-      <ResourceView resource={prompts} skeleton={skeleton} isInline>
-        {renderPrompts}
-      </ResourceView>
+      {hasTwoColumns && <CriteriaGuide />}
+    </>
+  );
+
+  return (
+    <Screen title={strings.title} width="full" headerTrailing={<QuotaBadge />}>
+      <Columns widthRatio={1 / 2} first={ownTopics} second={<PromptList onSelect={openPrompt} />} />
+      {isMedium && !hasTwoColumns && <CriteriaGuide />}
     </Screen>
   );
 }
 
 export function EssayPromptsScreen() {
   return (
-    <TutorGate title={useDictionary(essayDictionary).title} skeleton={skeleton}>
-      <PromptPicker />
+    <TutorGate title={useDictionary(essayDictionary).title} skeleton={<PromptListSkeleton />}>
+      <TopicPicker />
     </TutorGate>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { QuotaBadge } from '@/components/tutor/QuotaBadge';
 import { TutorNotice, useCanRequestTutor } from '@/components/tutor/TutorNotice';
@@ -54,10 +54,11 @@ export function AnswerForm({
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasSpareRoom = isMedium && !isKeyboardVisible;
   const scrollRef = useRef<ScrollView>(null);
+  const fieldOffset = useRef(0);
 
   // The keyboard shortens the page, and on a small phone the field would end up behind it.
   useEffect(() => {
-    if (isKeyboardVisible) scrollRef.current?.scrollToEnd();
+    if (isKeyboardVisible) scrollRef.current?.scrollTo({ y: fieldOffset.current });
   }, [isKeyboardVisible]);
 
   const problem = findTranslationProblem(userEn);
@@ -83,18 +84,20 @@ export function AnswerForm({
       <SourceCard sourceZh={prompt.sourceZh}>
         <Hint hint={prompt.hint} />
       </SourceCard>
-      <TextField
-        label={strings.answer}
-        placeholder={strings.placeholder}
-        multiline
-        autoCorrect={false}
-        spellCheck={false}
-        value={userEn}
-        onChangeText={onChange}
-        hint={`${userEn.length}/${MAX_TRANSLATION_LENGTH}`}
-        error={problem && userEn.trim() !== '' ? messages[problem] : undefined}
-        style={hasSpareRoom && { minHeight: TALL_FIELD_HEIGHT }}
-      />
+      <View onLayout={(event) => (fieldOffset.current = event.nativeEvent.layout.y)}>
+        <TextField
+          label={strings.answer}
+          placeholder={strings.placeholder}
+          multiline
+          autoCorrect={false}
+          spellCheck={false}
+          value={userEn}
+          onChangeText={onChange}
+          hint={`${userEn.length}/${MAX_TRANSLATION_LENGTH}`}
+          error={problem && userEn.trim() !== '' ? messages[problem] : undefined}
+          style={hasSpareRoom && { minHeight: TALL_FIELD_HEIGHT }}
+        />
+      </View>
       {isMedium && actions}
     </>
   );

@@ -1,8 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { QuotaBadge } from '@/components/tutor/QuotaBadge';
-import { Button, Row, Screen, useDialog } from '@/components/ui';
+import { Button, Row, Screen, useDialog, useLeaveGuard } from '@/components/ui';
 import { translationDictionary } from '@/constants/i18n/translation';
 import type { TranslationPrompt } from '@/domain/writing/writingPrompts';
 import { useDictionary } from '@/hooks/useDictionary';
@@ -15,19 +14,18 @@ import { useTranslationGrading } from './useTranslationGrading';
 const FILL = { flex: 1 };
 
 export function TranslationExercise({ prompt, onNext }: { prompt: TranslationPrompt; onNext: () => void }) {
-  const navigation = useNavigation();
   const strings = useDictionary(translationDictionary);
   const { confirm } = useDialog();
   const [userEn, setUserEn] = useState('');
   const grading = useTranslationGrading(prompt.id);
   const hasUngradedText = userEn.trim() !== '' && !grading.data;
+  const discardDialog = { ...strings.discardDialog, isDestructive: true };
+  useLeaveGuard(hasUngradedText, discardDialog);
   useStudyTimer();
 
-  async function discardAnswer(leave: () => void) {
-    if (!hasUngradedText || (await confirm({ ...strings.discardDialog, isDestructive: true }))) leave();
+  async function skipSentence() {
+    if (!hasUngradedText || (await confirm(discardDialog))) onNext();
   }
-
-  usePreventRemove(hasUngradedText, ({ data }) => void discardAnswer(() => navigation.dispatch(data.action)));
 
   if (!grading.data) {
     return (
@@ -38,7 +36,7 @@ export function TranslationExercise({ prompt, onNext }: { prompt: TranslationPro
         error={grading.error}
         onChange={setUserEn}
         onSubmit={() => grading.mutate(userEn)}
-        onSkip={() => void discardAnswer(onNext)}
+        onSkip={() => void skipSentence()}
       />
     );
   }

@@ -22,7 +22,7 @@ export const translationDictionary = defineDictionary({
     usedTip: '你用到了',
     recent: '最近翻過的句子',
     introTitle: '說法不只一種',
-    introMessage: '照你自己的方式翻就好。AI 家教會保留你的寫法，只修正有錯的地方，再附上參考答案。',
+    introMessage: '照你的方式翻，AI 家教只改有錯的地方。',
     discardDialog: { title: '捨棄還沒送出的翻譯？', confirmLabel: '捨棄', cancelLabel: '繼續作答' },
     emptyTitle: '這個程度還沒有題目',
     emptyMessage: '新題目上架前，可以先在設定中換個程度。',
@@ -52,8 +52,7 @@ export const translationDictionary = defineDictionary({
     usedTip: 'You used this',
     recent: 'Recent sentences',
     introTitle: 'There is more than one answer',
-    introMessage:
-      'Put it your own way. The tutor keeps your wording, fixes only what is wrong, and adds a model answer.',
+    introMessage: 'Put it your own way. The tutor fixes only what is wrong.',
     discardDialog: {
       title: 'Discard your translation?',
       confirmLabel: 'Discard',

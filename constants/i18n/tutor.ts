@@ -49,9 +49,9 @@ export const tutorDictionary = defineDictionary({
     lockedMessage:
       'The AI tutor corrects your translations and essays, scores your speech and explains every error.',
     entries: {
-      translation: { title: 'Translate', summary: 'One sentence at a time, corrected at once' },
-      essay: { title: 'Essay', summary: 'Inline corrections, a band and advice' },
-      speaking: { title: 'Speaking', summary: 'Words, repetition, role-play and free talk' },
+      translation: { title: 'Translate', summary: 'One sentence, corrected at once' },
+      essay: { title: 'Essay', summary: 'Corrections, a band and advice' },
+      speaking: { title: 'Speaking', summary: 'From single words to free talk' },
     },
     locked: 'Locked',
     suggestion: (practice) => `Today's AI practice: ${practice}`,
@@ -86,6 +86,6 @@ export const tutorDictionary = defineDictionary({
     remove: 'remove',
     change: (original, fix) => `Change ${original} to ${fix}`,
     removal: (original) => `Remove ${original}`,
-    fixCount: (errorCount) => formatCount(errorCount, 'correction'),
+    fixCount: (errorCount) => formatCount(errorCount, 'fix', 'fixes'),
   },
 });

@@ -7,12 +7,13 @@ import { defineContentKind } from '../ContentKind';
 import { buildEbook } from './buildEbook';
 import { buildGlossaryEntry, createGlossary } from './buildGlossary';
 import { buildLessonDocuments, summarizeLesson } from './buildLessonDocuments';
+import { joinTitles } from './joinTitles';
 
 export const issueKind = defineContentKind({
   name: 'issues',
   ownerCollection: 'issues',
   sourceSchema: issueSourceSchema,
-  getTitle: ({ title, titleZh }) => `${title}｜${titleZh}`,
+  getTitle: joinTitles,
   getDefaultPublishAt: ({ month }) => getTaipeiMonthStart(month),
   getUniqueKey: ({ level, month }) => ({ value: `${level} ${month}`, path: ['month'] }),
 

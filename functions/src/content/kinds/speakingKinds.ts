@@ -8,6 +8,7 @@ import {
 
 import { findUnknownWords, parsePrompt } from '../../speaking/engine/lexicon/parsePrompt';
 import { defineContentKind, type BuildContext, type ContentKind } from '../ContentKind';
+import { joinTitles } from './joinTitles';
 
 /** Refuses text that the learner must say but the speech engine could not score. */
 function checkPronunciations(text: string, path: FieldPath, { reportProblem }: BuildContext): void {
@@ -19,10 +20,6 @@ function checkPronunciations(text: string, path: FieldPath, { reportProblem }: B
   });
 }
 
-function joinTitles({ title, titleZh }: { title: string; titleZh: string }): string {
-  return `${title}｜${titleZh}`;
-}
-
 function buildPrompt(kind: string, source: object, { contentId }: BuildContext) {
   return [{ path: `tutorPrompts/${contentId}`, data: { ...source, kind } }];
 }
@@ -31,7 +28,7 @@ const sentenceSetKind = defineContentKind({
   name: 'speakingSentences',
   ownerCollection: 'tutorPrompts',
   sourceSchema: sentenceSetSourceSchema,
-  getTitle: (source) => joinTitles(source),
+  getTitle: joinTitles,
   async build(source, context) {
     source.sentences.forEach(({ en }, index) => checkPronunciations(en, ['sentences', index, 'en'], context));
     return buildPrompt('sentenceSet', source, context);
@@ -42,7 +39,7 @@ const scenarioKind = defineContentKind({
   name: 'speakingScenarios',
   ownerCollection: 'tutorPrompts',
   sourceSchema: scenarioSourceSchema,
-  getTitle: (source) => joinTitles(source),
+  getTitle: joinTitles,
   async build(source, context) {
     findScenarioProblems(source.steps).forEach(({ path, message }) => context.reportProblem(path, message));
     source.steps.forEach(({ replies }, stepIndex) =>
@@ -58,7 +55,7 @@ const topicKind = defineContentKind({
   name: 'speakingTopics',
   ownerCollection: 'tutorPrompts',
   sourceSchema: topicSourceSchema,
-  getTitle: (source) => joinTitles(source),
+  getTitle: joinTitles,
   async build(source, context) {
     source.reactions.forEach(({ keywords }, index) =>
       checkPronunciations(keywords.join(' '), ['reactions', index, 'keywords'], context),

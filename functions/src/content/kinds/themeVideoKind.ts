@@ -6,13 +6,14 @@ import { themeVideoSourceSchema } from '@/domain/publishing/themeVideoSource';
 import { defineContentKind } from '../ContentKind';
 import { buildExplanations } from './buildExplanations';
 import { buildGlossaryEntry, createGlossary } from './buildGlossary';
+import { joinTitles } from './joinTitles';
 import { readCues } from './readCues';
 
 export const themeVideoKind = defineContentKind({
   name: 'themeVideos',
   ownerCollection: 'themeVideos',
   sourceSchema: themeVideoSourceSchema,
-  getTitle: ({ title, titleZh }) => `${title}｜${titleZh}`,
+  getTitle: joinTitles,
 
   async build(source, context) {
     const { category, year, level, title, titleZh, durationSec, thumbnailKey, videoKey } = source;

@@ -2,6 +2,7 @@ import { essayPromptSourceSchema, translationPromptSourceSchema } from '@/domain
 
 import { defineContentKind, type ContentKind } from '../ContentKind';
 import { buildGlossaryEntry } from './buildGlossary';
+import { joinTitles } from './joinTitles';
 
 const translationPromptKind = defineContentKind({
   name: 'translationPrompts',
@@ -21,7 +22,7 @@ const essayPromptKind = defineContentKind({
   name: 'essayPrompts',
   ownerCollection: 'tutorPrompts',
   sourceSchema: essayPromptSourceSchema,
-  getTitle: ({ title, titleZh }) => `${title}｜${titleZh}`,
+  getTitle: joinTitles,
   build: async (prompt, { contentId }) => [
     { path: `tutorPrompts/${contentId}`, data: { ...prompt, kind: 'essay' } },
   ],

@@ -1,0 +1,3 @@
+export function joinTitles({ title, titleZh }: { title: string; titleZh: string }): string {
+  return `${title}｜${titleZh}`;
+}
