@@ -1,6 +1,15 @@
 import type { Language } from '@/domain/language';
 
-export type LegalDocument = Record<
-  Language,
-  { title: string; sections: { heading: string; paragraphs: string[] }[] }
->;
+export interface Credit {
+  name: string;
+  /** The authors and the license. */
+  attribution: string;
+}
+
+export interface LegalSection {
+  heading: string;
+  paragraphs?: string[];
+  credits?: Credit[];
+}
+
+export type LegalDocument = Record<Language, { title: string; sections: LegalSection[] }>;

@@ -2,45 +2,58 @@ import type { LegalDocument } from './LegalDocument';
 
 /** Names and licenses read the same in both languages. */
 const artwork = [
-  'Noto Sans TC, Noto Sans: Adobe, Google and the Noto Project Authors (SIL Open Font License 1.1)',
-  'Fraunces: the Fraunces Project Authors (SIL Open Font License 1.1)',
-  'Fluent Emoji: Microsoft (MIT)',
-  'Ionicons: Ionic (MIT)',
+  {
+    name: 'Noto Sans TC, Noto Sans',
+    attribution: 'Adobe, Google and the Noto Project Authors (SIL Open Font License 1.1)',
+  },
+  { name: 'Fraunces', attribution: 'The Fraunces Project Authors (SIL Open Font License 1.1)' },
+  { name: 'Fluent Emoji', attribution: 'Microsoft (MIT)' },
+  { name: 'Ionicons', attribution: 'Ionic (MIT)' },
 ];
 
 const speech = [
-  'CMU Pronouncing Dictionary: Carnegie Mellon University (BSD)',
-  'vosk-model-small-en-us-0.15, Vosk: Alpha Cephei (Apache-2.0)',
-  'speechocean762: Junbo Zhang, Zhiwen Zhang, Yongqing Wang, Zhiyong Yan, Qiong Song, Yukai Huang, Ke Li, Daniel Povey, Yujun Wang (CC BY 4.0)',
-  'Festival, Flite, CMU ARCTIC: University of Edinburgh, Carnegie Mellon University, HTS Working Group',
+  { name: 'CMU Pronouncing Dictionary', attribution: 'Carnegie Mellon University (BSD)' },
+  { name: 'vosk-model-small-en-us-0.15, Vosk', attribution: 'Alpha Cephei (Apache-2.0)' },
+  {
+    name: 'speechocean762',
+    attribution:
+      'Junbo Zhang, Zhiwen Zhang, Yongqing Wang, Zhiyong Yan, Qiong Song, Yukai Huang, Ke Li, Daniel Povey, Yujun Wang (CC BY 4.0)',
+  },
+  {
+    name: 'Festival, Flite, CMU ARCTIC',
+    attribution: 'University of Edinburgh, Carnegie Mellon University, HTS Working Group',
+  },
 ];
 
 const writing = [
-  'ELLIPSE Corpus: Crossley, Tian, Baffour, Franklin, Kim, Morris, Benner, Picou, Boser (CC BY 4.0)',
-  'ASAP 2.0: Crossley et al. (CC BY 4.0)',
-  'ErAConD: Xun Yuan, Derek Pham, Sam Davidson, Zhou Yu (MIT)',
-  'Tatoeba contributors (CC BY 2.0 FR)',
-  'Mozilla Common Voice sentences (CC0)',
-  'CC-CEDICT: MDBG and contributors (CC BY-SA 4.0)',
-  'SCOWL dictionaries: Kevin Atkinson (MIT, BSD)',
-  'wink-nlp: GRAYPE Systems (MIT)',
+  {
+    name: 'ELLIPSE Corpus',
+    attribution: 'Crossley, Tian, Baffour, Franklin, Kim, Morris, Benner, Picou, Boser (CC BY 4.0)',
+  },
+  { name: 'ASAP 2.0', attribution: 'Crossley et al. (CC BY 4.0)' },
+  { name: 'ErAConD', attribution: 'Xun Yuan, Derek Pham, Sam Davidson, Zhou Yu (MIT)' },
+  { name: 'Tatoeba', attribution: 'Tatoeba contributors (CC BY 2.0 FR)' },
+  { name: 'Common Voice sentences', attribution: 'Mozilla (CC0)' },
+  { name: 'CC-CEDICT', attribution: 'MDBG and contributors (CC BY-SA 4.0)' },
+  { name: 'SCOWL dictionaries', attribution: 'Kevin Atkinson (MIT, BSD)' },
+  { name: 'wink-nlp', attribution: 'GRAYPE Systems (MIT)' },
 ];
 
 export const credits: LegalDocument = {
   'zh-TW': {
     title: '致謝與授權',
     sections: [
-      { heading: '字型與插圖', paragraphs: artwork },
-      { heading: '發音、旁白與口說評分', paragraphs: speech },
-      { heading: '寫作批改', paragraphs: writing },
+      { heading: '字型與插圖', credits: artwork },
+      { heading: '發音、旁白與口說評分', credits: speech },
+      { heading: '寫作批改', credits: writing },
     ],
   },
   en: {
     title: 'Credits',
     sections: [
-      { heading: 'Fonts and illustrations', paragraphs: artwork },
-      { heading: 'Phonetics, narration and speech scoring', paragraphs: speech },
-      { heading: 'Writing feedback', paragraphs: writing },
+      { heading: 'Fonts and illustrations', credits: artwork },
+      { heading: 'Phonetics, narration and speech scoring', credits: speech },
+      { heading: 'Writing feedback', credits: writing },
     ],
   },
 };

@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui';
 import { settingsDictionary } from '@/constants/i18n/settings';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useSession } from '@/hooks/useSession';
+import { useTheme } from '@/hooks/useTheme';
 
 import { SettingsSection } from './SettingsSection';
 import { useSignOut } from './useSignOut';
@@ -12,6 +13,7 @@ import { useSignOut } from './useSignOut';
 export function AccountSection() {
   const navigation = useNavigation();
   const strings = useDictionary(settingsDictionary);
+  const { colors } = useTheme();
   const { email, signInMethod } = useSession().user;
   const { signOut, isSigningOut } = useSignOut();
 
@@ -27,7 +29,7 @@ export function AccountSection() {
         title={strings.signOut}
         hasChevron={false}
         disabled={isSigningOut}
-        trailing={isSigningOut && <ActivityIndicator aria-hidden />}
+        trailing={isSigningOut && <ActivityIndicator color={colors.accent} aria-hidden />}
         onPress={() => signOut()}
       />
       <ListRow

@@ -13,6 +13,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { settingsDictionary } from '@/constants/i18n/settings';
+import { spacing } from '@/constants/layout';
 import { getErrorCode } from '@/domain/AppError';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -84,11 +85,10 @@ export function DeleteAccountScreen() {
         <Text role="heading" aria-level={2} variant="heading" align="center">
           {strings.headline}
         </Text>
-        <Text color="mutedText" align="center">
-          {strings.consequences}
-        </Text>
       </Stack>
-      <Card>
+      <BillingWarning />
+      <Card style={{ gap: spacing.md }}>
+        <Text variant="label">{strings.consequences}</Text>
         <Stack role="list">
           {strings.deletedItems.map((item) => (
             <Row key={item} role="listitem" gap="md">
@@ -100,7 +100,6 @@ export function DeleteAccountScreen() {
           ))}
         </Stack>
       </Card>
-      <BillingWarning />
     </Screen>
   );
 }

@@ -5,12 +5,12 @@ import { Card, Columns, ListCard, Screen, Stack, Text } from '@/components/ui';
 import { spacing } from '@/constants/layout';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
-import type { LegalDocument } from '@/legal/LegalDocument';
+import type { LegalSection } from '@/legal/LegalDocument';
 import { LEGAL_DOCUMENT_NAMES, LEGAL_DOCUMENTS, type LegalDocumentName } from '@/legal/legalDocuments';
 
 import { LegalRow } from './LegalRow';
 
-function LegalSection({ heading, paragraphs }: LegalDocument['en']['sections'][number]) {
+function Section({ heading, paragraphs = [], credits = [] }: LegalSection) {
   return (
     <Stack gap="sm">
       <Text role="heading" aria-level={2} variant="subheading" color="accent">
@@ -20,6 +20,14 @@ function LegalSection({ heading, paragraphs }: LegalDocument['en']['sections'][n
         <Text key={paragraph} selectable>
           {paragraph}
         </Text>
+      ))}
+      {credits.map(({ name, attribution }) => (
+        <Stack key={name} gap="none">
+          <Text variant="label">{name}</Text>
+          <Text variant="secondary" color="mutedText" selectable>
+            {attribution}
+          </Text>
+        </Stack>
       ))}
     </Stack>
   );
@@ -39,7 +47,7 @@ export function LegalScreen({ route }: StaticScreenProps<{ document: LegalDocume
         first={
           <Card variant="hero" style={[styles.article, isMedium && styles.paddedArticle]}>
             {sections.map((section) => (
-              <LegalSection key={section.heading} {...section} />
+              <Section key={section.heading} {...section} />
             ))}
           </Card>
         }

@@ -1,12 +1,14 @@
 import { ListRow } from '@/components/ui';
-import { radii, spacing } from '@/constants/layout';
-import { fontFamilies } from '@/constants/typography';
+import { radii, sizes, spacing } from '@/constants/layout';
+import { fontFamilies, textVariants } from '@/constants/typography';
+import { useTextScale } from '@/hooks/useTextScale';
 import { useTheme } from '@/hooks/useTheme';
 
 import type { ReminderTimeRowProps } from './ReminderTimeRow.types';
 
 export function ReminderTimeRow({ title, value, onChange }: ReminderTimeRowProps) {
   const { colors, scheme } = useTheme();
+  const textScale = useTextScale();
   const input = (
     <input
       type="time"
@@ -15,6 +17,8 @@ export function ReminderTimeRow({ title, value, onChange }: ReminderTimeRowProps
       // The value is empty while a part of the time is cleared.
       onChange={({ target }) => target.value && onChange(target.value)}
       style={{
+        boxSizing: 'border-box',
+        minHeight: sizes.touchTarget,
         padding: spacing.sm,
         border: 'none',
         borderRadius: radii.small,
@@ -22,7 +26,7 @@ export function ReminderTimeRow({ title, value, onChange }: ReminderTimeRowProps
         color: colors.text,
         colorScheme: scheme,
         fontFamily: fontFamilies.regular,
-        fontSize: 16,
+        fontSize: Math.round(textVariants.body.size * textScale),
       }}
     />
   );

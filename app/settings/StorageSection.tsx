@@ -18,7 +18,7 @@ export function StorageSection() {
       <ListRow
         icon="download-outline"
         title={strings.title}
-        value={summary}
+        subtitle={summary}
         onPress={() => navigation.navigate('Downloads')}
       />
       {downloads.length > 0 && (

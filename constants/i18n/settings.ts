@@ -47,7 +47,7 @@ export const settingsDictionary = defineDictionary({
     deleteAccount: '刪除帳號',
     deletion: {
       headline: '永久刪除你的帳號',
-      consequences: '以下資料會全部刪除，而且無法復原。',
+      consequences: '以下資料刪除後無法復原',
       deletedItems: [
         '觀看進度、學習時間與連續天數',
         '測驗成績、遊戲成績與複習卡',
@@ -116,7 +116,7 @@ export const settingsDictionary = defineDictionary({
     deleteAccount: 'Delete account',
     deletion: {
       headline: 'Delete your account for good',
-      consequences: "All of this is deleted and can't be restored.",
+      consequences: "This can't be restored afterwards",
       deletedItems: [
         'Watch progress, study time and streak',
         'Test results, game scores and review cards',
