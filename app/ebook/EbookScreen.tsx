@@ -1,22 +1,20 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 
-import { useGatedDocuments } from '@/app/player/useGatedDocuments';
+import { getIssuePath } from '@/app/magazine/issueQueries';
 import { ErrorState, LockedState, OfflineState, Screen } from '@/components/ui';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { ebookDictionary } from '@/constants/i18n/ebook';
 import { getErrorCode } from '@/domain/AppError';
-import { ebookIssueSchema } from '@/domain/content/ebookIssue';
 import { issueSchema } from '@/domain/content/issue';
+import { identifierSchema } from '@/domain/identifier';
+import { useDocument } from '@/hooks/data/useDocument';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStudyTimer } from '@/hooks/useStudyTimer';
 
-import { CoverSkeleton } from './CoverSkeleton';
 import { EbookReader } from './EbookReader';
 import { useSavedReaderStore } from './readerStore';
-
-const EBOOKS = { name: 'ebookIssues', schema: ebookIssueSchema };
-const ISSUES = { name: 'issues', schema: issueSchema };
+import { useEbookIssue } from './useEbookIssue';
 
 export function EbookScreen({ route }: StaticScreenProps<{ issueId: string }>) {
   const { issueId } = route.params;
@@ -25,19 +23,23 @@ export function EbookScreen({ route }: StaticScreenProps<{ issueId: string }>) {
   const isOnline = useIsOnline();
   const { bottomInset } = useScreenLayout();
   const store = useSavedReaderStore();
-  const { content: ebook, summary: lockedIssue, error, refetch } = useGatedDocuments(issueId, EBOOKS, ISSUES);
+  const { content: ebook, summary: lockedIssue, error, refetch } = useEbookIssue(issueId);
+  // The catalog is stored on the device, so its title and cover show while the e-book loads.
+  const isValidId = identifierSchema.safeParse(issueId).success;
+  const issue = useDocument(isValidId ? getIssuePath(issueId) : null, issueSchema).data;
+  const title = (ebook ?? issue)?.title ?? strings.title;
   const errorCode = error && getErrorCode(error);
-  const isMissing = errorCode === 'notFound';
-  const isReadable = ebook !== undefined && !isMissing;
-  useStudyTimer({ isStudying: isReadable });
+  const isLoading = isOnline && !error && !lockedIssue;
+  useStudyTimer({ isStudying: ebook !== undefined });
 
-  if (isReadable && store) {
+  if (ebook || isLoading) {
     return (
-      <Screen title={ebook.title} body="list" width="wide">
+      <Screen title={title} body="list" width="full">
         <EbookReader
           key={issueId}
           ebook={ebook}
           store={store}
+          coverKey={(ebook ?? issue)?.coverKey}
           bottomInset={bottomInset}
           links={{
             openLesson: (lessonId) => navigation.navigate('Lesson', { lessonId }),
@@ -49,8 +51,7 @@ export function EbookScreen({ route }: StaticScreenProps<{ issueId: string }>) {
   }
 
   function renderState() {
-    if (isMissing) return <ErrorState error={error} />;
-    if (isReadable) return <CoverSkeleton />;
+    if (errorCode === 'notFound') return <ErrorState error={error} />;
     if (lockedIssue) {
       const openPaywall = () => navigation.navigate('Subscription', { feature: 'ebook' });
       return (
@@ -66,11 +67,11 @@ export function EbookScreen({ route }: StaticScreenProps<{ issueId: string }>) {
         />
       );
     }
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <CoverSkeleton />;
+    return <ErrorState error={error} onRetry={refetch} />;
   }
 
   return (
-    <Screen title={lockedIssue?.title ?? strings.title} width="wide">
+    <Screen title={title} width="full">
       {renderState()}
     </Screen>
   );

@@ -1,17 +1,15 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { EbookIssue } from '@/domain/content/ebookIssue';
-import { type PageMessage, type PageMessageOf, parsePageMessage } from '@/domain/ebook/pageMessage';
+import type { PageMessage, PageMessageOf } from '@/domain/article/pageMessage';
 import { getChosenIndex } from '@/domain/ebook/quizAnswers';
 import { findPageIndex, listReaderPages } from '@/domain/ebook/readerPages';
-import { convertListedWord, findArticleWord, type SelectedWord } from '@/domain/ebook/selectedWord';
 import { createGlossaryIndex } from '@/domain/glossary/glossaryIndex';
 import { useHaptics } from '@/hooks/useHaptics';
-import { usePronunciation } from '@/hooks/usePronunciation';
 
-import type { FrameConnection, PageFrameHandle } from './frame/PageFrame.types';
 import { getIssueProgress, type ReaderStore, updateIssueProgress } from './readerStore';
+import { useReaderLookup } from './useReaderLookup';
 
 export interface ReaderLinks {
   openLesson(lessonId: string): void;
@@ -21,32 +19,17 @@ export interface ReaderLinks {
 /** Holds the state of an open e-book, and applies the messages of its page to that state. */
 export function useReader(ebook: EbookIssue, store: ReaderStore, links: ReaderLinks | undefined) {
   const haptics = useHaptics();
-  const pronounce = usePronunciation();
   const pages = useMemo(() => listReaderPages(ebook), [ebook]);
   const glossaryIndex = useMemo(() => createGlossaryIndex(ebook.glossary), [ebook]);
   const { pageId, answers } = useStore(store, (state) => getIssueProgress(state, ebook.issueId));
   const pageIndex = findPageIndex(pages, pageId);
-  const [connection, setConnection] = useState<FrameConnection | null>(null);
-  const [selection, setSelection] = useState<{ word: SelectedWord; message: PageMessage } | null>(null);
-  const clearSelection = () => setSelection(null);
+  const { selectWord, showParagraphWords, ...lookup } = useReaderLookup(ebook, pages, glossaryIndex);
 
-  function savePage(index: number) {
+  function openPage(index: number) {
     const page = pages[index];
     if (!page) return;
     updateIssueProgress(store, ebook.issueId, { pageId: page.id });
-    clearSelection();
-  }
-
-  function openPage(index: number) {
-    if (!pages[index]) return;
-    savePage(index);
-    connection?.send({ type: 'showPage', pageIndex: index });
-  }
-
-  function selectWord(message: PageMessage, word: SelectedWord | null) {
-    if (!word) return;
-    setSelection({ word, message });
-    pronounce(word.entry ?? { term: word.text, audioKey: null });
+    lookup.clearSelection();
   }
 
   function saveAnswers(quizId: string, chosenIndexes: Record<string, number>) {
@@ -63,24 +46,19 @@ export function useReader(ebook: EbookIssue, store: ReaderStore, links: ReaderLi
     else haptics.playError();
   }
 
-  function handleMessage(data: unknown, frame: PageFrameHandle) {
-    const message = parsePageMessage(data);
-    const page = message && 'pageIndex' in message ? pages[message.pageIndex] : undefined;
-    switch (message?.type) {
-      case 'ready':
-        return setConnection({ send: (command) => frame.postMessage(JSON.stringify(command)) });
+  function handleMessage(message: PageMessage) {
+    const page = 'pageIndex' in message ? pages[message.pageIndex] : undefined;
+    switch (message.type) {
       case 'swipeToPage':
-        return savePage(message.pageIndex);
       case 'openPage':
         return openPage(message.pageIndex);
       case 'selectWord':
-        return selectWord(message, findArticleWord(message, pages, glossaryIndex));
-      case 'selectListedWord': {
-        const listedWord = ebook.wordList[message.wordIndex];
-        return selectWord(message, listedWord ? convertListedWord(listedWord) : null);
-      }
+      case 'selectListedWord':
+        return selectWord(message);
+      case 'listWords':
+        return showParagraphWords(message);
       case 'clearSelection':
-        return clearSelection();
+        return lookup.clearSelection();
       case 'answerQuestion':
         return answerQuestion(message);
       case 'resetQuiz':
@@ -94,8 +72,12 @@ export function useReader(ebook: EbookIssue, store: ReaderStore, links: ReaderLi
     }
   }
 
-  const state = { pages, pageIndex, glossaryIndex, answers, selection, connection };
-  return { ...state, openPage, clearSelection, handleMessage };
+  const shortcuts = {
+    ArrowLeft: () => openPage(pageIndex - 1),
+    ArrowRight: () => openPage(pageIndex + 1),
+    Escape: lookup.clearSelection,
+  };
+  return { ...lookup, pages, pageIndex, glossaryIndex, answers, shortcuts, openPage, handleMessage };
 }
 
 export type Reader = ReturnType<typeof useReader>;

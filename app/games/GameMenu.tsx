@@ -1,92 +1,124 @@
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { COVER_ASPECT_RATIO } from '@/app/magazine/IssueCover';
 import { CatalogImage } from '@/components/CatalogImage';
-import { Badge, Card, FadeIn, Icon, Illustration, Row, Screen, Stack, Text } from '@/components/ui';
+import {
+  Card,
+  getGridRowStyle,
+  Grid,
+  GridCell,
+  Row,
+  Screen,
+  ScreenList,
+  SectionHeader,
+  Stack,
+  Text,
+} from '@/components/ui';
+import { ebookDictionary } from '@/constants/i18n/ebook';
 import { gamesDictionary } from '@/constants/i18n/games';
-import { radii, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import type { EbookIssue } from '@/domain/content/ebookIssue';
-import { GAME_MODES, type GameMode, gameResultSchema } from '@/domain/games/gameResult';
+import { GAME_MODES, type GameMode } from '@/domain/games/gameResult';
 import { MIN_MATCHING_WORD_COUNT } from '@/domain/games/matchingBoard';
 import { listDistinctWords, ROUND_WORD_COUNT } from '@/domain/games/roundWords';
-import { getRecordCollectionPath } from '@/domain/sync/recordPaths';
-import { useDocumentList } from '@/hooks/data/useDocumentList';
+import { useColumnCount } from '@/hooks/useColumnCount';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useIsPhoneLandscape } from '@/hooks/useIsPhoneLandscape';
 import { useLayout } from '@/hooks/useLayout';
-import { useSession } from '@/hooks/useSession';
+import { usePronunciation } from '@/hooks/usePronunciation';
 
-import { MODE_ILLUSTRATIONS } from './modeIllustrations';
+import { ModeCard } from './ModeCard';
 import { SoundToggle } from './SoundToggle';
+import { WordRow } from './WordRow';
 
-function ModeCard({ issueId, mode, onPress }: { issueId: string; mode: GameMode; onPress: () => void }) {
-  const strings = useDictionary(gamesDictionary);
-  const [bestResult] =
-    useDocumentList(
-      {
-        collectionPath: getRecordCollectionPath(useSession().user.uid, 'gameResults'),
-        filters: [
-          ['issueId', '==', issueId],
-          ['mode', '==', mode],
-        ],
-        orderBy: ['score', 'desc'],
-        limit: 1,
-      },
-      gameResultSchema,
-    ).data ?? [];
+const MIN_MODE_WIDTH = 340;
+const MIN_WORD_WIDTH = 240;
 
-  return (
-    <Card variant="hero" onPress={onPress} style={styles.mode}>
-      <Illustration name={MODE_ILLUSTRATIONS[mode]} size={64} />
-      <Stack gap="xs" flex={1}>
-        <Row wrap>
-          <Text variant="heading">{strings.modes[mode]}</Text>
-          {bestResult && (
-            <Badge
-              tone="gold"
-              icon="trophy"
-              label={strings.bestScore(`${bestResult.score}/${bestResult.wordCount}`)}
-            />
-          )}
-        </Row>
-        <Text variant="secondary" color="mutedText">
-          {strings.modeDescriptions[mode]}
-        </Text>
-      </Stack>
-      <Icon name="play-circle" size={40} color="accent" />
-    </Card>
-  );
+interface GameMenuProps {
+  issue: EbookIssue;
+  onStart(mode: GameMode): void;
 }
 
-export function GameMenu({ issue, onStart }: { issue: EbookIssue; onStart(mode: GameMode): void }) {
+function MenuHeader({ issue, wordCount, onStart }: GameMenuProps & { wordCount: number }) {
   const strings = useDictionary(gamesDictionary);
-  const { isNarrow } = useLayout();
-  const wordCount = listDistinctWords(issue.wordList).length;
+  const { pageTitles } = useDictionary(ebookDictionary);
+  const { isNarrow, isMedium } = useLayout();
+  const hasCover = !useIsPhoneLandscape() && !isNarrow;
+  const columnCount = useColumnCount(MIN_MODE_WIDTH);
   const modes = GAME_MODES.filter((mode) => mode !== 'matching' || wordCount >= MIN_MATCHING_WORD_COUNT);
 
   return (
-    <Screen title={strings.title} width="narrow" headerTrailing={<SoundToggle />}>
-      <Stack align="center" gap="xs" style={styles.issue}>
-        {!isNarrow && <CatalogImage mediaKey={issue.coverKey} aspectRatio={3 / 4} style={styles.cover} />}
-        <Text role="heading" aria-level={2} variant="title" font="display" align="center">
-          {issue.title}
-        </Text>
-        <Text variant="secondary" color="mutedText" align="center">
-          {strings.roundSummary(Math.min(wordCount, ROUND_WORD_COUNT), wordCount)}
-        </Text>
-      </Stack>
-      {modes.map((mode, index) => (
-        <FadeIn key={mode} index={index}>
-          <ModeCard issueId={issue.issueId} mode={mode} onPress={() => onStart(mode)} />
-        </FadeIn>
-      ))}
-      <Text variant="secondary" color="mutedText" align="center">
-        {strings.reviewNote}
-      </Text>
+    <Stack gap="lg">
+      <Row gap={isMedium ? 'xl' : 'lg'}>
+        {hasCover && (
+          <CatalogImage
+            mediaKey={issue.coverKey}
+            aspectRatio={COVER_ASPECT_RATIO}
+            style={isMedium ? styles.largeCover : styles.cover}
+          />
+        )}
+        <Stack gap="xs" flex={1}>
+          <Text role="heading" aria-level={2} variant="title" font="display">
+            {issue.title}
+          </Text>
+          <Text variant="secondary" color="mutedText">
+            {strings.roundSummary(Math.min(wordCount, ROUND_WORD_COUNT), wordCount)}
+            {'\n'}
+            {strings.reviewNote}
+          </Text>
+        </Stack>
+      </Row>
+      <Grid columnCount={Math.min(columnCount, modes.length)} gap="md">
+        {modes.map((mode) => (
+          <ModeCard key={mode} issueId={issue.issueId} mode={mode} onPress={() => onStart(mode)} />
+        ))}
+      </Grid>
+      <SectionHeader title={pageTitles.wordList} />
+    </Stack>
+  );
+}
+
+/** The game's modes, above the words that a round draws from. */
+export function GameMenu({ issue, onStart }: GameMenuProps) {
+  const strings = useDictionary(gamesDictionary);
+  const pronounce = usePronunciation();
+  const columnCount = useColumnCount(MIN_WORD_WIDTH);
+  const words = useMemo(() => listDistinctWords(issue.wordList), [issue.wordList]);
+
+  return (
+    <Screen title={strings.title} width="full" body="list" headerTrailing={<SoundToggle />}>
+      <ScreenList
+        // A FlatList cannot change its number of columns.
+        key={columnCount}
+        width="full"
+        data={words}
+        keyExtractor={({ word }) => word}
+        numColumns={columnCount}
+        initialNumToRender={5}
+        columnWrapperStyle={columnCount > 1 && getGridRowStyle('md')}
+        ListHeaderComponent={<MenuHeader issue={issue} wordCount={words.length} onStart={onStart} />}
+        renderItem={({ item }) => {
+          const card = (
+            <Card variant="list" style={styles.word}>
+              <WordRow entry={item} pronounce={pronounce} />
+            </Card>
+          );
+          return columnCount > 1 ? (
+            <GridCell columnCount={columnCount} gap="md">
+              {card}
+            </GridCell>
+          ) : (
+            card
+          );
+        }}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  issue: { paddingVertical: spacing.lg },
-  cover: { width: 150, marginBottom: spacing.md, borderRadius: radii.small },
-  mode: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: 20 },
+  cover: { width: 96 },
+  largeCover: { width: 144 },
+  word: { flexGrow: 1, justifyContent: 'center', paddingRight: spacing.md },
 });

@@ -1,35 +1,53 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 
-import { EmptyState, ErrorState, LockedState, Screen, Skeleton, SkeletonGroup } from '@/components/ui';
+import { useEbookIssue } from '@/app/ebook/useEbookIssue';
+import {
+  EmptyState,
+  ErrorState,
+  LockedState,
+  OfflineState,
+  Row,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  Stack,
+} from '@/components/ui';
 import { gamesDictionary } from '@/constants/i18n/games';
 import { magazineDictionary } from '@/constants/i18n/magazine';
 import { radii } from '@/constants/layout';
-import { AppError, getErrorCode } from '@/domain/AppError';
-import { ebookIssueSchema } from '@/domain/content/ebookIssue';
-import { identifierSchema } from '@/domain/identifier';
-import { useDocument } from '@/hooks/data/useDocument';
-import { useAccess } from '@/hooks/useAccess';
+import { getErrorCode } from '@/domain/AppError';
 import { useDictionary } from '@/hooks/useDictionary';
 
 import { Game } from './Game';
 
-const NOT_FOUND_ERROR = new AppError('notFound', 'The issue does not exist or is not published.');
+function MenuSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Row gap="lg">
+        <Skeleton width={96} height={128} />
+        <Stack gap="sm" flex={1}>
+          <Skeleton width="70%" height={28} />
+          <Skeleton width="50%" />
+        </Stack>
+      </Row>
+      <Skeleton height={104} radius={radii.hero} />
+      <Skeleton height={104} radius={radii.hero} />
+      <Skeleton width={96} height={24} />
+      <Skeleton height={66} radius={radii.card} />
+      <Skeleton height={66} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
 
 export function GameScreen({ route }: StaticScreenProps<{ issueId: string }>) {
   const strings = useDictionary(gamesDictionary);
   const { browseLibrary } = useDictionary(magazineDictionary);
   const navigation = useNavigation();
-  const access = useAccess();
-  const issueId = identifierSchema.safeParse(route.params.issueId).data;
-  const content = useDocument(
-    issueId && access.hasAccess ? `ebookIssues/${issueId}` : null,
-    ebookIssueSchema,
-  );
-  const issue = content.data;
-  if (access.hasAccess && issue && issue.wordList.length > 0) return <Game key={issue.id} issue={issue} />;
+  const { content: issue, summary: lockedIssue, error, refetch } = useEbookIssue(route.params.issueId);
+  if (issue && issue.wordList.length > 0) return <Game key={issue.id} issue={issue} />;
 
   function renderState() {
-    if (access.state === 'denied') {
+    if (lockedIssue) {
       const openPlans = () => navigation.navigate('Subscription', { feature: 'game' });
       return <LockedState message={strings.lockedMessage} onSubscribe={openPlans} />;
     }
@@ -37,24 +55,17 @@ export function GameScreen({ route }: StaticScreenProps<{ issueId: string }>) {
       label: browseLibrary,
       onPress: () => navigation.navigate('Tabs', { screen: 'Magazines' }, { pop: true }),
     };
-    // The rules deny an issue that is missing or withdrawn.
-    if (!issueId || issue === null || getErrorCode(content.error) === 'accessDenied')
-      return <ErrorState error={NOT_FOUND_ERROR} action={browse} />;
     if (issue)
       return <EmptyState title={strings.noWordsTitle} message={strings.noWordsMessage} action={browse} />;
-    const { error, refetch } = access.hasAccess ? content : access;
-    if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
-    return (
-      <SkeletonGroup>
-        <Skeleton height={140} radius={radii.hero} />
-        <Skeleton height={104} radius={radii.card} />
-        <Skeleton height={104} radius={radii.card} />
-      </SkeletonGroup>
-    );
+    if (!error) return <MenuSkeleton />;
+    if (getErrorCode(error) === 'notFound') return <ErrorState error={error} action={browse} />;
+    if (getErrorCode(error) !== 'offline') return <ErrorState error={error} onRetry={refetch} />;
+    const review = { label: strings.openReview, onPress: () => navigation.navigate('Review') };
+    return <OfflineState message={strings.offlineMessage} onRetry={refetch} secondaryAction={review} />;
   }
 
   return (
-    <Screen title={strings.title} width="narrow">
+    <Screen title={strings.title} width="full">
       {renderState()}
     </Screen>
   );

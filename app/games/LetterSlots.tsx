@@ -12,10 +12,11 @@ interface LetterSlotsProps {
   word: string;
   /** Null shows only the first letter and the punctuation. */
   result: 'correct' | 'incorrect' | null;
+  isLarge: boolean;
 }
 
 /** One slot for each letter of `word`. */
-export function LetterSlots({ word, result }: LetterSlotsProps) {
+export function LetterSlots({ word, result, isLarge }: LetterSlotsProps) {
   const styles = useStyles();
   const strings = useDictionary(gamesDictionary);
   const letterCount = [...word].filter((character) => LETTER_PATTERN.test(character)).length;
@@ -23,8 +24,13 @@ export function LetterSlots({ word, result }: LetterSlotsProps) {
   function renderSlot(character: string, index: number, isFirstWord: boolean) {
     const isShown = result !== null || (isFirstWord && index === 0) || !LETTER_PATTERN.test(character);
     return (
-      <View key={index} style={[styles.slot, result && styles[result]]}>
-        <Text variant="heading" font="display" align="center" maxFontSizeMultiplier={1}>
+      <View key={index} style={[styles.slot, isLarge && styles.largeSlot, result && styles[result]]}>
+        <Text
+          variant={isLarge ? 'numeral' : 'heading'}
+          font="display"
+          align="center"
+          maxFontSizeMultiplier={1}
+        >
           {isShown ? character : '\u00A0'}
         </Text>
       </View>
@@ -58,6 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.neutralTint,
     borderRadius: spacing.sm,
   },
+  largeSlot: { width: 52 },
   correct: { backgroundColor: colors.successTint },
   incorrect: { backgroundColor: colors.errorTint },
 }));

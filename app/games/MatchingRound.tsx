@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { FadeIn, Row } from '@/components/ui';
+import { FadeIn, Stack } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { gamesDictionary } from '@/constants/i18n/games';
 import type { WordListEntry } from '@/domain/content/ebookIssue';
@@ -9,6 +9,7 @@ import { getItemAt } from '@/domain/games/getItemAt';
 import { createBoards, isBoardComplete, matchPair } from '@/domain/games/matchingBoard';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useHaptics } from '@/hooks/useHaptics';
+import { useIsPhoneLandscape } from '@/hooks/useIsPhoneLandscape';
 import { usePreference } from '@/hooks/usePreference';
 import { usePronunciation } from '@/hooks/usePronunciation';
 
@@ -29,6 +30,8 @@ export function MatchingRound({ round, recordAnswer, finishRound }: RoundProps) 
   const { playSelection } = useHaptics();
   const pronounce = usePronunciation();
   const [isSoundEnabled] = usePreference('isGameSoundEnabled');
+  // Five rows do not fit on a phone on its side, so there the words stand above the meanings.
+  const isTransposed = useIsPhoneLandscape();
   const [boards, setBoards] = useState(() => createBoards(round.words, Math.random));
   const [boardIndex, setBoardIndex] = useState(0);
   const [selection, setSelection] = useState<Selection>({});
@@ -82,19 +85,24 @@ export function MatchingRound({ round, recordAnswer, finishRound }: RoundProps) 
       doneCount={boards.flatMap(({ matchedEntries }) => matchedEntries).length}
       instruction={strings.matchingInstruction}
     >
-      {board.words.map((word, index) => (
-        <FadeIn key={word.word} index={index} style={styles.row}>
-          <Row gap="md" align="stretch" style={styles.tiles}>
-            {renderTile('word', word)}
-            {renderTile('meaning', getItemAt(board.meanings, index))}
-          </Row>
-        </FadeIn>
-      ))}
+      <Stack style={[styles.grow, isTransposed ? styles.row : styles.board]}>
+        {board.words.map((word, index) => (
+          <FadeIn key={word.word} index={index} style={isTransposed ? styles.fill : styles.pair}>
+            <Stack style={[styles.grow, !isTransposed && styles.row]}>
+              {renderTile('word', word)}
+              {renderTile('meaning', getItemAt(board.meanings, index))}
+            </Stack>
+          </FadeIn>
+        ))}
+      </Stack>
     </RoundLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, maxHeight: 128 },
-  tiles: { flexGrow: 1 },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  row: { flexDirection: 'row' },
+  board: { justifyContent: 'center' },
+  pair: { flexGrow: 1, maxHeight: 184 },
 });

@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useDictionary } from '@/hooks/useDictionary';
 
 import { AnswerMotion } from './AnswerMotion';
+import { useHasLargeBoard } from './useHasLargeBoard';
 
 export type TileState = 'idle' | 'selected' | 'correct' | 'incorrect';
 
@@ -25,6 +26,8 @@ export function MatchingTile({ label, isEnglish, state, onPress }: MatchingTileP
   const styles = useStyles();
   const { matched } = useDictionary(gamesDictionary);
   const { incorrect } = useDictionary(commonDictionary);
+  const isLarge = useHasLargeBoard();
+  const phoneFontSize = label.length <= MAX_LARGE_LABEL_LENGTH ? 19 : 16;
   const result = state === 'correct' || state === 'incorrect' ? state : null;
   const status = { correct: matched, incorrect };
 
@@ -40,7 +43,7 @@ export function MatchingTile({ label, isEnglish, state, onPress }: MatchingTileP
         style={[styles.tile, styles[state]]}
       >
         <Text
-          size={label.length <= MAX_LARGE_LABEL_LENGTH ? 19 : 16}
+          size={isLarge ? 25 : phoneFontSize}
           font={isEnglish ? 'display' : 'regular'}
           color={LABEL_COLORS[state]}
           align="center"
@@ -50,7 +53,7 @@ export function MatchingTile({ label, isEnglish, state, onPress }: MatchingTileP
         </Text>
       </Touchable>
       {result && (
-        <View style={styles.resultIcon}>
+        <View testID="matching-result" style={styles.resultIcon}>
           <Icon
             name={result === 'correct' ? 'checkmark-circle' : 'close-circle'}
             size={18}

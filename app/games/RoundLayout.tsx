@@ -1,10 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, FadeIn, ProgressBar, Row, Screen, Text, useDialog } from '@/components/ui';
+import { Badge, FadeIn, ProgressBar, Row, Screen, Text, useLeaveGuard } from '@/components/ui';
 import { gamesDictionary } from '@/constants/i18n/games';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useIsPhoneLandscape } from '@/hooks/useIsPhoneLandscape';
 
 import { SoundToggle } from './SoundToggle';
 import type { Round } from './useGame';
@@ -22,18 +22,14 @@ const MIN_SHOWN_STREAK_COUNT = 2;
 /** The frame of a running round. Once a word is answered, leaving asks first, by any button or gesture. */
 export function RoundLayout({ round, doneCount, instruction, footer, children }: RoundLayoutProps) {
   const strings = useDictionary(gamesDictionary);
-  const navigation = useNavigation();
-  const { confirm } = useDialog();
+  const isPhoneLandscape = useIsPhoneLandscape();
   const progress = strings.progress(doneCount, round.words.length);
 
-  usePreventRemove(doneCount > 0, async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: strings.leaveTitle,
-      message: strings.leaveMessage,
-      confirmLabel: strings.leave,
-      cancelLabel: strings.keepPlaying,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+  useLeaveGuard(doneCount > 0, {
+    title: strings.leaveTitle,
+    message: strings.leaveMessage,
+    confirmLabel: strings.leave,
+    cancelLabel: strings.keepPlaying,
   });
 
   return (
@@ -41,7 +37,7 @@ export function RoundLayout({ round, doneCount, instruction, footer, children }:
       header="close"
       title={strings.modes[round.mode]}
       subtitle={progress}
-      width="narrow"
+      width={isPhoneLandscape ? 'wide' : 'regular'}
       headerTrailing={<SoundToggle />}
       toolbar={<ProgressBar value={doneCount / round.words.length} label={progress} />}
       footer={footer}

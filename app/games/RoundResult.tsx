@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { getScoreTone } from '@/app/exams/scoreDisplay';
-import { PronounceButton } from '@/components/PronounceButton';
 import {
   Badge,
   Button,
   Card,
+  Columns,
   FadeIn,
   Illustration,
   ListCard,
-  ListRow,
   ProgressRing,
   Row,
   Screen,
@@ -24,10 +23,14 @@ import { spacing } from '@/constants/layout';
 import type { EbookIssue, WordListEntry } from '@/domain/content/ebookIssue';
 import { createMissedWordCard } from '@/domain/games/roundWords';
 import { getReviewCardId } from '@/domain/review/createReviewCard';
+import { useHasTwoColumns } from '@/hooks/useColumnCount';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useIsPhoneLandscape } from '@/hooks/useIsPhoneLandscape';
+import { useLayout } from '@/hooks/useLayout';
 import { usePronunciation } from '@/hooks/usePronunciation';
 
 import { getRoundScore, type Round } from './useGame';
+import { WordRow } from './WordRow';
 
 interface RoundResultProps {
   issue: EbookIssue;
@@ -46,10 +49,11 @@ function RoundScoreCard({ round }: { round: Round }) {
   const imperfectRank = tone === 'success' ? 'good' : 'low';
   const rank = score === wordCount ? 'perfect' : imperfectRank;
   const scoreText = strings.score(score, wordCount);
+  const { isNarrow } = useLayout();
   useAnnouncement(scoreText);
 
   return (
-    <Card variant="hero" style={styles.scoreCard}>
+    <Card role="status" variant="hero" style={[styles.scoreCard, !isNarrow && styles.horizontal]}>
       <ProgressRing value={score / wordCount} tone={tone} label={scoreText} size={112}>
         <Text variant="numeral" maxFontSizeMultiplier={1.2}>
           {score}
@@ -58,8 +62,8 @@ function RoundScoreCard({ round }: { round: Round }) {
           / {wordCount}
         </Text>
       </ProgressRing>
-      <Stack gap="xs" flex={1} align="flex-start">
-        <Illustration name={RANK_ILLUSTRATIONS[rank]} size={44} />
+      <Stack gap="xs" flex={isNarrow ? undefined : 1} align={isNarrow ? 'center' : 'flex-start'}>
+        {!isNarrow && <Illustration name={RANK_ILLUSTRATIONS[rank]} size={44} />}
         <Text role="heading" aria-level={2} variant="heading">
           {strings.headlines[rank]}
         </Text>
@@ -75,13 +79,8 @@ function WordRows({ words }: { words: WordListEntry[] }) {
   const pronounce = usePronunciation();
   return (
     <ListCard>
-      {words.map(({ word, zh, audioKey }) => (
-        <ListRow
-          key={word}
-          title={word}
-          subtitle={zh}
-          action={<PronounceButton term={word} onPress={() => pronounce({ term: word, audioKey })} />}
-        />
+      {words.map((entry) => (
+        <WordRow key={entry.word} entry={entry} pronounce={pronounce} />
       ))}
     </ListCard>
   );
@@ -90,6 +89,8 @@ function WordRows({ words }: { words: WordListEntry[] }) {
 export function RoundResult({ issue, round, onPlayAgain, onChangeMode }: RoundResultProps) {
   const strings = useDictionary(gamesDictionary);
   const navigation = useNavigation();
+  const hasTwoColumns = useHasTwoColumns();
+  const areActionsInline = useIsPhoneLandscape() || hasTwoColumns;
   const { words, missedWords } = round;
   const correctWords = words.filter((entry) => !missedWords.includes(entry));
 
@@ -98,27 +99,18 @@ export function RoundResult({ issue, round, onPlayAgain, onChangeMode }: RoundRe
     navigation.navigate('ReviewSession', { cardIds });
   }
 
-  return (
-    <Screen
-      header="close"
-      title={strings.modes[round.mode]}
-      subtitle={issue.title}
-      width="narrow"
-      footer={
-        <Row gap="md">
-          <Button
-            variant="secondary"
-            label={strings.changeMode}
-            onPress={onChangeMode}
-            style={styles.action}
-          />
-          <Button label={strings.playAgain} onPress={onPlayAgain} style={styles.action} />
-        </Row>
-      }
-    >
+  const actions = (
+    <Row gap="md">
+      <Button variant="secondary" label={strings.changeMode} onPress={onChangeMode} style={styles.action} />
+      <Button label={strings.playAgain} onPress={onPlayAgain} style={styles.action} />
+    </Row>
+  );
+  const summary = (
+    <>
       <FadeIn>
         <RoundScoreCard round={round} />
       </FadeIn>
+      {areActionsInline && actions}
       {missedWords.length > 0 && (
         <>
           <SectionHeader
@@ -128,17 +120,30 @@ export function RoundResult({ issue, round, onPlayAgain, onChangeMode }: RoundRe
           <WordRows words={missedWords} />
         </>
       )}
-      {correctWords.length > 0 && (
-        <>
-          <SectionHeader title={strings.correctWords} />
-          <WordRows words={correctWords} />
-        </>
-      )}
+    </>
+  );
+  const correctSection = correctWords.length > 0 && (
+    <>
+      <SectionHeader title={strings.correctWords} />
+      <WordRows words={correctWords} />
+    </>
+  );
+
+  return (
+    <Screen
+      header="close"
+      title={strings.modes[round.mode]}
+      subtitle={issue.title}
+      width={hasTwoColumns ? 'full' : 'regular'}
+      footer={!areActionsInline && actions}
+    >
+      <Columns first={summary} second={correctSection} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  scoreCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: 20 },
+  scoreCard: { alignItems: 'center', gap: spacing.lg, padding: 20 },
+  horizontal: { flexDirection: 'row' },
   action: { flex: 1 },
 });

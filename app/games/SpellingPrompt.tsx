@@ -11,6 +11,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { usePronunciation } from '@/hooks/usePronunciation';
 
 import { AnswerMotion } from './AnswerMotion';
+import { useHasLargeBoard } from './useHasLargeBoard';
 import { LetterSlots } from './LetterSlots';
 
 interface SpellingPromptProps {
@@ -23,14 +24,21 @@ export function SpellingPrompt({ entry, result }: SpellingPromptProps) {
   const language = useLanguage();
   const pronounce = usePronunciation();
   const { word, zh, partOfSpeech, audioKey, example } = entry;
+  const isLarge = useHasLargeBoard();
   useAnnouncement(zh);
 
   return (
-    <Card variant="hero" style={styles.card}>
+    <Card variant="hero" style={[styles.card, isLarge && styles.largeCard]}>
       <Row>
         <Stack gap="xs" flex={1}>
           <Badge tone="gold" label={PART_OF_SPEECH_LABELS[partOfSpeech][language]} />
-          <Text role="heading" aria-level={2} variant="title" testID="spelling-meaning">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="title"
+            size={isLarge ? 36 : undefined}
+            testID="spelling-meaning"
+          >
             {zh}
           </Text>
         </Stack>
@@ -43,7 +51,7 @@ export function SpellingPrompt({ entry, result }: SpellingPromptProps) {
         />
       </Row>
       <AnswerMotion result={result}>
-        <LetterSlots word={word} result={result} />
+        <LetterSlots word={word} result={result} isLarge={isLarge} />
       </AnswerMotion>
       {example && (
         <TermSentence
@@ -57,4 +65,7 @@ export function SpellingPrompt({ entry, result }: SpellingPromptProps) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.lg, padding: 20 } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg, padding: 20 },
+  largeCard: { gap: spacing.xxl, padding: spacing.xxl },
+});

@@ -1,13 +1,15 @@
 import { useRef, useState } from 'react';
 import { Platform, StyleSheet, type TextInput } from 'react-native';
 
-import { Button, FadeIn, Notice, Row, TextField } from '@/components/ui';
+import { Button, FadeIn, Notice, Row, Stack, TextField } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { gamesDictionary } from '@/constants/i18n/games';
+import { breakpoints, sizes } from '@/constants/layout';
 import type { WordListEntry } from '@/domain/content/ebookIssue';
 import { checkSpelling, type SpellingVerdict } from '@/domain/games/checkSpelling';
 import { getItemAt } from '@/domain/games/getItemAt';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useLayout } from '@/hooks/useLayout';
 
 import { RoundLayout } from './RoundLayout';
 import { SpellingPrompt } from './SpellingPrompt';
@@ -20,6 +22,9 @@ export function SpellingRound(props: RoundProps & { wordList: WordListEntry[] })
   const { round, wordList, recordAnswer, finishRound } = props;
   const strings = useDictionary(gamesDictionary);
   const commonStrings = useDictionary(commonDictionary);
+  const { width, height, isMedium } = useLayout();
+  // Under the prompt, the field would be behind the keyboard of a phone or tablet on its side.
+  const hasTwoPanes = isMedium && width > height && height < breakpoints.wide;
   const inputRef = useRef<TextInput>(null);
   const [wordIndex, setWordIndex] = useState(0);
   const [text, setText] = useState('');
@@ -53,11 +58,14 @@ export function SpellingRound(props: RoundProps & { wordList: WordListEntry[] })
     setVerdict(null);
   }
 
-  // The field is in the footer, so that it stays above the keyboard on a small phone.
-  const footer = (
+  const notice = (
     <>
       {result === 'correct' && <Notice tone="success" message={strings.correctNotice} />}
       {result === 'incorrect' && <Notice tone="error" message={strings.incorrectNotice(entry.word)} />}
+    </>
+  );
+  const form = (
+    <>
       <TextField
         ref={inputRef}
         isLabelHidden
@@ -97,17 +105,38 @@ export function SpellingRound(props: RoundProps & { wordList: WordListEntry[] })
       round={round}
       doneCount={result ? wordIndex + 1 : wordIndex}
       instruction={strings.spellingInstruction}
-      footer={footer}
+      // On an upright phone the field is in the footer, so that it stays above the keyboard.
+      footer={
+        !isMedium && (
+          <>
+            {notice}
+            {form}
+          </>
+        )
+      }
     >
-      <FadeIn key={wordIndex} style={styles.prompt}>
-        <SpellingPrompt entry={entry} result={result} />
-      </FadeIn>
+      <Stack gap="lg" style={hasTwoPanes ? styles.panes : styles.column}>
+        <FadeIn key={wordIndex} style={hasTwoPanes && styles.promptPane}>
+          <SpellingPrompt entry={entry} result={result} />
+        </FadeIn>
+        {isMedium && (
+          <Stack style={hasTwoPanes && styles.formPane}>
+            {form}
+            <Stack style={styles.notice}>{notice}</Stack>
+          </Stack>
+        )}
+      </Stack>
     </RoundLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  prompt: { flexGrow: 1, justifyContent: 'center' },
+  column: { flexGrow: 1, justifyContent: 'center' },
+  panes: { flexDirection: 'row', marginVertical: 'auto' },
+  promptPane: { flex: 3 },
+  formPane: { flex: 2 },
+  // The room is reserved, so that the centered prompt does not move when the verdict appears.
+  notice: { minHeight: sizes.button },
   input: { textAlign: 'center' },
   mainAction: { flex: 1 },
 });

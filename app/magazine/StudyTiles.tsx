@@ -5,6 +5,7 @@ import { Illustration, Row } from '@/components/ui';
 import { gamesDictionary } from '@/constants/i18n/games';
 import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useEbookPrefetch } from '@/hooks/useEbookPrefetch';
 
 /** Opens the issue's e-book and game, or the plans for a user without access. */
 export function StudyTiles({ issueId }: { issueId: string }) {
@@ -12,6 +13,7 @@ export function StudyTiles({ issueId }: { issueId: string }) {
   const navigation = useNavigation();
   const isLocked = useAccess().state === 'denied';
   const status = isLocked ? strings.locked : undefined;
+  useEbookPrefetch(issueId);
 
   return (
     <Row gap="md" align="stretch" wrap>

@@ -6,7 +6,7 @@ import { lessonContentSchema, lessonSchema } from '@/domain/content/lesson';
 import { LockedVideo } from './LockedVideo';
 import type { PlayableVideo } from './PlayableVideo';
 import { PlayerLoader } from './PlayerLoader';
-import { useGatedDocuments } from './useGatedDocuments';
+import { useGatedDocuments } from '@/hooks/useGatedDocuments';
 
 const CONTENTS = { name: 'lessonContents', schema: lessonContentSchema };
 const SUMMARIES = { name: 'lessons', schema: lessonSchema };

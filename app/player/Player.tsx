@@ -1,6 +1,7 @@
 import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import type { WatchProgress } from '@/domain/progress/watchProgress';
+import { useDocumentTitle } from '@/hooks/useDocumentTitle';
 
 import { ControlBar } from './controls/ControlBar';
 import type { PlayableVideo } from './PlayableVideo';
@@ -14,6 +15,7 @@ import { StudyPanel, type StudyTab } from './study/StudyPanel';
 import { StudySkeleton } from './study/StudySkeleton';
 import { WordLookupProvider } from './study/WordLookup';
 import { useFullscreen } from './useFullscreen';
+import { usePlayerShortcuts } from './usePlayerShortcuts';
 import { VideoStage } from './video/VideoStage';
 import { VideoDetails } from './VideoDetails';
 
@@ -30,10 +32,13 @@ export function Player({ video, startSec, progress }: PlayerProps) {
   const [store] = useState(() => createPlaybackStore(video.cues, video.durationSec));
   const context = useMemo(() => ({ video, store }), [video, store]);
   useWatchProgress({ video, store, startSec, progress });
+  useDocumentTitle(video.title);
 
   return (
     <PlayerContext value={context}>
-      <PlayerView />
+      <WordLookupProvider>
+        <PlayerView />
+      </WordLookupProvider>
     </PlayerContext>
   );
 }
@@ -53,19 +58,26 @@ function useIsStudyMounted(): boolean {
 /** Memoized, so that a new `progress` after each save does not render the player again. */
 const PlayerView = memo(function PlayerView() {
   const { isFullscreen, toggleFullscreen } = useFullscreen();
+  const shortcuts = usePlayerShortcuts(toggleFullscreen);
   const [tab, setTab] = useState<StudyTab>('transcript');
   const isStudyMounted = useIsStudyMounted();
 
   return (
-    <WordLookupProvider>
-      <PlaybackEffects onToggleFullscreen={toggleFullscreen} />
+    <>
+      <PlaybackEffects shortcuts={shortcuts} />
       <PlayerLayout
         isFullscreen={isFullscreen}
         stage={<VideoStage isFullscreen={isFullscreen} onToggleFullscreen={toggleFullscreen} />}
-        study={isStudyMounted ? <StudyPanel tab={tab} onTabChange={setTab} /> : <StudySkeleton />}
+        study={
+          isStudyMounted ? (
+            <StudyPanel tab={tab} onTabChange={setTab} shortcuts={shortcuts} />
+          ) : (
+            <StudySkeleton />
+          )
+        }
         details={<VideoDetails />}
         footer={<ControlBar />}
       />
-    </WordLookupProvider>
+    </>
   );
 });

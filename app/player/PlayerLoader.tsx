@@ -38,7 +38,7 @@ export function PlayerLoader({ mediaId, startSec, data: video, ...request }: Pla
   // Playing from 0 without knowing the saved position would overwrite it.
   const progressError = progress.data === undefined ? progress.error : null;
 
-  if (video && hasBeenOnline && !progressError && !isMissing) {
+  if (video && hasBeenOnline && !progressError) {
     const currentProgress = progress.isRevalidating ? undefined : progress.data;
     return <Player key={video.videoKey} video={video} startSec={startSec} progress={currentProgress} />;
   }

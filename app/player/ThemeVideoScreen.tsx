@@ -5,7 +5,7 @@ import { themeVideoContentSchema, themeVideoSchema } from '@/domain/content/them
 
 import { LockedVideo } from './LockedVideo';
 import { PlayerLoader } from './PlayerLoader';
-import { useGatedDocuments } from './useGatedDocuments';
+import { useGatedDocuments } from '@/hooks/useGatedDocuments';
 
 const CONTENTS = { name: 'themeVideoContents', schema: themeVideoContentSchema };
 const SUMMARIES = { name: 'themeVideos', schema: themeVideoSchema };

@@ -7,11 +7,16 @@ import { playerDictionary } from '@/constants/i18n/player';
 import { spacing } from '@/constants/layout';
 import { useDictionary } from '@/hooks/useDictionary';
 import { HAS_KEYBOARD_SHORTCUTS } from '@/hooks/useKeyboardShortcuts';
+import { useLayout } from '@/hooks/useLayout';
 
 import { PlaybackControls } from './controls/PlaybackControls';
 import { usePlayer } from './PlayerContext';
+import { ShortcutHints } from './ShortcutHints';
 import { SelectedWordCard } from './study/SelectedWordCard';
 import { useWordLookup } from './study/WordLookup';
+
+/** In a shorter window the word card comes first, because it would be out of view under the title. */
+const MIN_HEIGHT_FOR_LOWER_CARD = 700;
 
 /** What stands under the video when the player has two panes. */
 export function VideoDetails() {
@@ -20,14 +25,15 @@ export function VideoDetails() {
   const { video } = usePlayer();
   const { selection } = useWordLookup();
   const insets = useSafeAreaInsets();
+  const isShort = useLayout().height < MIN_HEIGHT_FOR_LOWER_CARD;
   const placement = video.kind === 'theme' ? video.year : strings.lessonNumber(video.lessonNumber);
 
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+      {isShort && <SelectedWordCard />}
       <Card style={styles.controls}>
         <PlaybackControls />
       </Card>
-      <SelectedWordCard />
       <Stack gap="xs">
         <Text role="heading" variant="title" font="display">
           {video.title}
@@ -36,12 +42,9 @@ export function VideoDetails() {
           {[video.titleZh, levels[video.level], placement].join('・')}
         </Text>
       </Stack>
+      {!isShort && <SelectedWordCard />}
       {!selection && <Notice icon="search" message={strings.wordHint} />}
-      {HAS_KEYBOARD_SHORTCUTS && (
-        <Text variant="caption" color="mutedText">
-          {strings.shortcuts}
-        </Text>
-      )}
+      {HAS_KEYBOARD_SHORTCUTS && <ShortcutHints />}
     </ScrollView>
   );
 }

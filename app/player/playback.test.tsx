@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as KeepAwake from 'expo-keep-awake';
-import { BackHandler, Dimensions, Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import {
   createLessonServices,
@@ -10,6 +10,7 @@ import {
   pressButton,
 } from '@/tests/support/openLesson';
 import { restartApp, setAppState } from '@/tests/support/renderApp';
+import { setWindowSize } from '@/tests/support/setWindowSize';
 import { createLesson, createLessonContent } from '@/tests/support/videoFixtures';
 import { emitVideoEvent, listVideoPlayers, playUntil, waitForPlayback } from '@/tests/support/videoPlayback';
 
@@ -136,9 +137,6 @@ describe('the device', () => {
 });
 
 describe('fullscreen', () => {
-  const portraitWindow = Dimensions.get('window');
-  afterEach(() => act(() => Dimensions.set({ window: portraitWindow })));
-
   test('hides the transcript and keeps the same player', async () => {
     const { player } = await openLesson();
     await pressButton('Full screen');
@@ -148,7 +146,7 @@ describe('fullscreen', () => {
 
   test('starts when the phone is turned sideways', async () => {
     await openLesson();
-    act(() => Dimensions.set({ window: { ...portraitWindow, width: 844, height: 390 } }));
+    setWindowSize(844, 390);
     expect(screen.getByRole('button', { name: 'Exit full screen' })).toBeOnTheScreen();
   });
 

@@ -4,12 +4,11 @@ import { useEffect, useState } from 'react';
 
 import { SECOND_MS } from '@/domain/time/duration';
 import { useHiddenSidebar } from '@/hooks/useHiddenSidebar';
-import { useLayout } from '@/hooks/useLayout';
+import { useIsPhoneLandscape } from '@/hooks/useIsPhoneLandscape';
 
 import { enterSystemFullscreen } from './platform/enterSystemFullscreen';
-import { useBackButton } from './useBackButton';
+import { useBackButton } from '@/hooks/useBackButton';
 
-const MAX_PHONE_LANDSCAPE_HEIGHT = 500;
 /** Time to turn the phone upright after leaving fullscreen, before rotation takes effect again. */
 const PORTRAIT_LOCK_MS = 3 * SECOND_MS;
 
@@ -21,9 +20,8 @@ const ORIENTATIONS = { followRotation: 'default', fullscreen: 'landscape', inlin
  */
 export function useFullscreen() {
   const navigation = useNavigation();
-  const { width, height } = useLayout();
   const [mode, setMode] = useState<keyof typeof ORIENTATIONS>('followRotation');
-  const isPhoneLandscape = width > height && height < MAX_PHONE_LANDSCAPE_HEIGHT;
+  const isPhoneLandscape = useIsPhoneLandscape();
   const isFullscreen = mode === 'fullscreen' || (mode === 'followRotation' && isPhoneLandscape);
   const toggleFullscreen = () => {
     if (!isFullscreen) setMode('fullscreen');

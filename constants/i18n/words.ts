@@ -10,6 +10,9 @@ export const wordsDictionary = defineDictionary({
     removeMessage: '這張卡片的複習進度也會一併刪除。',
     noMeaning: '這個字還沒有中文解釋。',
     closeCard: '關閉單字卡',
+    translation: '中文翻譯',
+    lookUpWords: '查單字',
+    wordListHint: '點單字聽發音，或把它加入複習。',
   },
   en: {
     pronounce: (term) => `Hear ${term}`,
@@ -20,5 +23,8 @@ export const wordsDictionary = defineDictionary({
     removeMessage: 'Your review progress for this card will be deleted too.',
     noMeaning: 'This word has no Chinese meaning yet.',
     closeCard: 'Close word card',
+    translation: 'Translation',
+    lookUpWords: 'Words',
+    wordListHint: 'Tap a word to hear it or save it for review.',
   },
 });

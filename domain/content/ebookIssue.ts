@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { articleParagraphSchema } from '@/domain/article/articleParagraph';
 import { glossaryEntrySchema, partOfSpeechSchema } from '@/domain/glossary/glossaryEntry';
 import { identifierSchema } from '@/domain/identifier';
 import { levelSchema } from '@/domain/level';
@@ -34,13 +35,13 @@ const ebookPageSchema = z.discriminatedUnion('type', [
     /** Null for an article that has no video lesson. */
     lessonId: identifierSchema.nullable(),
     pictureKey: z.string().nullable(),
-    paragraphs: z.array(bilingualTextSchema),
+    paragraphs: z.array(articleParagraphSchema),
   }),
   pageHeaderSchema.extend({ type: z.literal('quiz'), questions: z.array(quizQuestionSchema) }),
 ]);
 export type EbookPage = z.infer<typeof ebookPageSchema>;
 
-/** `ebookIssues/{issueId}`: needs access. All text is plain text, which the reader lays out. */
+/** `ebookIssues/{issueId}`: needs access. The reader lays it out as pages. */
 export const ebookIssueSchema = publishedDocumentSchema.extend({
   issueId: identifierSchema,
   level: levelSchema,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { articleParagraphSchema } from '@/domain/article/articleParagraph';
 import { glossaryEntrySchema } from '@/domain/glossary/glossaryEntry';
 import { identifierSchema } from '@/domain/identifier';
 import { levelSchema } from '@/domain/level';
@@ -58,8 +59,8 @@ export type Lesson = z.infer<typeof lessonSchema>;
 /** `lessonContents/{lessonId}`: needs access, and is the only document that the player reads. */
 export const lessonContentSchema = lessonHeaderSchema.extend({
   ...playbackSchema.shape,
-  /** Plain-text paragraphs, each with its translation. */
-  article: z.array(bilingualTextSchema),
+  /** The article's HTML is stored by paragraph, so that each keeps its translation. */
+  article: z.array(articleParagraphSchema),
   explanations: z.array(explanationSchema),
   nextLesson: lessonSummarySchema.nullable(),
 });

@@ -46,7 +46,9 @@ const articleSourceSchema = z.strictObject({
   ...titleFields,
   pictureKey: optionalMediaKeySchema,
   article: z
-    .array(z.strictObject({ en: requiredText(4000), zh: requiredText(4000) }))
+    .array(
+      z.strictObject({ en: requiredText(4000), zh: requiredText(4000), pictureKey: optionalMediaKeySchema }),
+    )
     .min(1)
     .max(100),
   quiz: z.array(quizQuestionSourceSchema).max(20).default([]),

@@ -89,6 +89,21 @@ test('ebook: arrow keys turn the page with the focus outside or inside the frame
   await expect(getHeading(page)).toBeInViewport();
 });
 
+test("ebook: the keyboard opens a paragraph's words and continues from there", async ({ page, signIn }) => {
+  await signIn({ subscription: 'value' });
+  await page.goto(SAMPLE_EBOOK_URL);
+  await getOpenPage(page).getByRole('button', { name: 'Start reading' }).press('Enter');
+  await getOpenPage(page).getByRole('button', { name: 'A Wish in the Sky' }).press('Enter');
+  await getOpenPage(page).getByRole('button', { name: 'Words' }).nth(1).press('Enter');
+  await expect(page.getByRole('dialog')).toContainText('villager');
+
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.keyboard.press('Tab');
+
+  await expect(getOpenPage(page).locator('summary').nth(2)).toBeFocused();
+});
+
 test('ebook: markup in a title is shown as text', async ({ page, signIn, backend }) => {
   const title = '<i>Fish</i> & "Chips"';
   const { uid } = await signIn({ subscription: 'value' });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getOpenPage } from '@/tests/support/browser/ebook';
 import { expect, test } from '@/tests/support/browser/fixtures';
 import { setOffline } from '@/tests/support/browser/network';
 import { readSampleLesson, readVideoState, seekVideo, waitForPosition } from '@/tests/support/browser/video';
@@ -135,5 +136,33 @@ test.describe('on a computer', () => {
     await page.keyboard.press('Space');
     await expect(page.getByRole('button', { name: 'Play', exact: true })).toBeVisible();
     expect((await readVideoState(page)).paused).toBe(true);
+  });
+
+  test('player: a word of the sentence is saved with the keyboard alone', async ({
+    page,
+    signIn,
+    backend,
+  }) => {
+    const { uid } = await signIn({ subscription: 'value' });
+    await page.goto(`/lessons/${(await readSampleLesson(backend)).id}`);
+    await waitForPosition(page, 0);
+
+    await page.keyboard.press('w');
+    await expect(page.getByRole('dialog').getByRole('button', { name: 'Close' })).toBeFocused();
+    for (const key of ['Tab', 'Enter', 'Tab', 'Enter']) await page.keyboard.press(key);
+
+    await expect.poll(() => backend.listDocuments(`users/${uid}/reviewCards`)).toHaveLength(1);
+  });
+
+  test('player: shortcuts work with the focus in the article', async ({ page, signIn, backend }) => {
+    await signIn({ subscription: 'value' });
+    await page.goto(`/lessons/${(await readSampleLesson(backend)).id}`);
+    await page.getByRole('tab', { name: 'Article' }).click();
+    await getOpenPage(page).getByText('lanterns', { exact: true }).first().click();
+    await expect(page.getByTestId('word-card')).toContainText('天燈');
+
+    await page.keyboard.press('Escape');
+
+    await expect(page.getByTestId('word-card')).toBeHidden();
   });
 });

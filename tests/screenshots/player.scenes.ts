@@ -2,7 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { commonDictionary } from '@/constants/i18n/common';
 import { playerDictionary } from '@/constants/i18n/player';
+import { wordsDictionary } from '@/constants/i18n/words';
+import { buildArticle } from '@/functions/src/content/kinds/buildArticle';
 import { capture } from '@/tests/support/browser/capture';
+import { getOpenPage, waitForFrameAssets } from '@/tests/support/browser/ebook';
 import { expect, test } from '@/tests/support/browser/fixtures';
 import { disruptServers, setOffline, setServiceBehaviors } from '@/tests/support/browser/network';
 import { readSampleLesson, seekVideo, waitForPosition } from '@/tests/support/browser/video';
@@ -12,6 +15,7 @@ const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
 
 test('player: studying', { tag: '@content' }, async ({ page, signIn, backend, language }) => {
+  test.slow();
   const strings = playerDictionary[language];
   await signIn({ subscription: 'value' });
   const lesson = await readSampleLesson(backend);
@@ -29,12 +33,20 @@ test('player: studying', { tag: '@content' }, async ({ page, signIn, backend, la
   await words.first().click();
   await capture(page, 'player-word');
 
-  await page.keyboard.press('Space');
+  await page.keyboard.press('w');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^end up/ })
+    .click();
+  await capture(page, 'player-sentence-words');
+
+  await pressButton(page, commonDictionary[language].close);
   await page.getByRole('tab', { name: strings.tabs.explanations }).click();
   await capture(page, 'player-explanations');
 
   await page.getByRole('tab', { name: strings.tabs.article }).click();
-  await page.getByRole('button', { name: strings.showTranslation }).first().click();
+  await getOpenPage(page).getByText(wordsDictionary[language].translation).first().click();
+  await waitForFrameAssets(page);
   await pressButton(page, strings.speed('1×'));
   await capture(page, 'player-article');
 
@@ -46,15 +58,50 @@ test('player: studying', { tag: '@content' }, async ({ page, signIn, backend, la
   await capture(page, 'player-end');
 });
 
-test('player: fullscreen', async ({ page, signIn, backend, language }) => {
-  await signIn({ subscription: 'value' });
-  await page.setViewportSize({ width: 844, height: 390 });
+test('player: a formatted article', { tag: '@content' }, async ({ page, signIn, backend, language }) => {
+  const { uid } = await signIn({ subscription: 'value' });
   const lesson = await readSampleLesson(backend);
-  const startSec = lesson.cues[3]?.startSec ?? 0;
-  await page.goto(`/lessons/${lesson.id}?startSec=${startSec}`);
-  await waitForPosition(page, startSec);
-  await pressButton(page, playerDictionary[language].pause);
-  await capture(page, 'player-fullscreen');
+  const article = buildArticle({
+    article: [
+      {
+        en: '<h2>Three steps</h2><ol><li>Write a <b>wish</b>.<li>Light the flame.<li>Let go <i>slowly</i>.</ol>',
+        zh: '三個步驟：寫下願望、點火、慢慢放手。',
+        pictureKey: null,
+      },
+      {
+        en: '<blockquote>Everything that goes up must come down.</blockquote><table><tr><th>Lantern<th>Reward<tr><td>Paper<td>NT$1<tr><td>Bamboo<td>NT$7</table>',
+        zh: '升上去的東西終究會掉下來。紙可換 1 元，竹框可換 7 元。',
+        pictureKey: lesson.thumbnailKey,
+      },
+    ],
+  });
+  await backend.writeDocument(`lessonContents/formatted-${uid}`, { ...lesson, article });
+  await page.goto(`/lessons/formatted-${uid}`);
+  await page.getByRole('tab', { name: playerDictionary[language].tabs.article }).click();
+  await getOpenPage(page).getByText('wish', { exact: true }).click();
+  await waitForFrameAssets(page);
+  await capture(page, 'player-article-formatted');
+
+  await getOpenPage(page).getByRole('table').scrollIntoViewIfNeeded();
+  await capture(page, 'player-article-table');
+});
+
+test.describe('in landscape', () => {
+  test.use({ viewport: { width: 844, height: 390 } });
+
+  test('player: fullscreen', async ({ page, signIn, backend, language }) => {
+    await signIn({ subscription: 'value' });
+    const lesson = await readSampleLesson(backend);
+    const startSec = lesson.cues[3]?.startSec ?? 0;
+    await page.goto(`/lessons/${lesson.id}?startSec=${startSec}`);
+    await waitForPosition(page, startSec);
+    await pressButton(page, playerDictionary[language].pause);
+    await capture(page, 'player-fullscreen');
+
+    await pressButton(page, playerDictionary[language].exitFullscreen);
+    await page.getByTestId('active-sentence').getByText('lanterns', { exact: true }).click();
+    await capture(page, 'player-landscape');
+  });
 });
 
 test('player: without access', { tag: '@content' }, async ({ page, signIn, backend, language }) => {

@@ -24,7 +24,9 @@ export function createEbook(overrides: Partial<EbookIssue> = {}): EbookIssue {
         ...titles,
         lessonId: 'tea_one',
         pictureKey: 'covers/issues/pingxi/1.webp',
-        paragraphs: [{ en: 'Lanterns rise. Visitors cheer.', zh: '天燈升起，遊客歡呼。' }],
+        paragraphs: [
+          { en: 'Lanterns rise. Visitors cheer.', zh: '天燈升起，遊客歡呼。', html: null, pictureKey: null },
+        ],
       },
       {
         type: 'quiz',

@@ -48,8 +48,8 @@ export function createLessonContent(overrides: Partial<LessonContent> = {}): Les
     ...lessonHeader,
     ...playback,
     article: [
-      { en: 'It began in Tainan. The drink caught on.', zh: '第一段的翻譯。' },
-      { en: 'People line up.', zh: '第二段的翻譯。' },
+      { en: 'It began in Tainan. The drink caught on.', zh: '第一段的翻譯。', html: null, pictureKey: null },
+      { en: 'People line up.', zh: '第二段的翻譯。', html: null, pictureKey: null },
     ],
     explanations: [
       { type: 'phrase', term: 'catch on', note: '指某事物開始流行。', example: null, startSec: 28 },

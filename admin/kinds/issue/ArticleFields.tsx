@@ -39,13 +39,14 @@ export function ArticleFields() {
         name="article"
         title={strings.article}
         itemName={strings.paragraph}
-        createItem={() => ({ en: '', zh: '' })}
+        createItem={() => ({ en: '', zh: '', pictureKey: null })}
         summarize={({ en }) => en}
       >
         <FieldRow>
-          <StringField name="en" label={strings.english} isMultiline />
+          <StringField name="en" label={strings.english} hint={strings.paragraphHint} isMultiline />
           <StringField name="zh" label={strings.chinese} isMultiline />
         </FieldRow>
+        <FileField name="pictureKey" label={strings.paragraphPicture} isOptional />
       </ListField>
       <ListField<QuestionValues>
         name="quiz"

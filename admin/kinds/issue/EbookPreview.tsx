@@ -5,7 +5,7 @@ import { EbookReader } from '@/app/ebook/EbookReader';
 import { createUnsavedReaderStore } from '@/app/ebook/readerStore';
 import { WordCard } from '@/components/WordCard';
 import type { EbookIssue } from '@/domain/content/ebookIssue';
-import { convertListedWord } from '@/domain/ebook/selectedWord';
+import { convertListedWord } from '@/domain/ebook/listedWord';
 
 /** The learners' reader, without its links and its saving of progress. */
 export function EbookPreview({ ebook }: { ebook: EbookIssue }) {

@@ -52,16 +52,13 @@ export function VideoPreview({ video: initialVideo }: { video: PlayableVideo }) 
           </Stack>
           <Stack gap="sm" style={[styles.pane, styles.study]}>
             {tabOptions.length > 1 && <SegmentedControl options={tabOptions} value={tab} onChange={setTab} />}
-            {tab === 'transcript' ? (
-              <Transcript />
-            ) : (
+            {tab === 'transcript' && <Transcript />}
+            {tab === 'explanations' && video.kind !== 'preview' && (
               <ScrollView contentContainerStyle={styles.studyContent}>
-                {tab === 'explanations' && video.kind !== 'preview' && (
-                  <Explanations explanations={video.explanations} />
-                )}
-                {tab === 'article' && video.kind === 'lesson' && <Article paragraphs={video.article} />}
+                <Explanations explanations={video.explanations} />
               </ScrollView>
             )}
+            {tab === 'article' && video.kind === 'lesson' && <Article paragraphs={video.article} />}
           </Stack>
         </Row>
       </WordLookupProvider>

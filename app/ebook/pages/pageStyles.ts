@@ -1,5 +1,23 @@
 import { columnWidths, radii, sizes } from '@/constants/layout';
 
+const sharedStyles = `
+.column { display: flex; flex-grow: 1; flex-direction: column; gap: 20px; width: 100%; max-width: ${columnWidths.regular - 24}px; margin: 0 auto; padding: 24px var(--gutter) 16px; }
+.column.wide { max-width: ${columnWidths.wide}px; }
+.heading::after { content: ''; display: block; width: 48px; height: 4px; margin-top: 16px; border-radius: 2px; background: var(--goldFill); }
+.heading .eyebrow { margin-bottom: 8px; }
+.eyebrow { color: var(--goldText); font: 700 0.8125rem/1.5 var(--bold); letter-spacing: 0.1em; text-transform: uppercase; }
+.hint { display: flex; align-items: center; gap: 8px; color: var(--mutedText); font-size: 0.875rem; }
+.folio { display: flex; justify-content: space-between; margin-top: auto; padding-top: 12px; border-top: 1px solid var(--border); color: var(--mutedText); font-size: 0.75rem; }
+.folio b { margin-right: 4px; font-family: var(--display); }
+.button { display: flex; align-items: center; justify-content: center; gap: 8px; min-height: ${sizes.button}px; padding: 8px 24px; border-radius: ${radii.card}px; font: 700 1rem/1.4 var(--bold); text-align: center; }
+.button.tinted { color: var(--accent); background: var(--accentTint); }
+.button.inverse { color: var(--media); background: var(--onMedia); }
+@media (hover: hover) { .button:hover, .entry:hover, .chip:hover, .listed-word:hover { filter: brightness(0.94); } }
+@media (min-width: 720px) and (min-height: 400px) {
+  h1 { font-size: 3rem; }
+  .column { padding-top: 36px; }
+}`;
+
 const coverStyles = `
 .full-bleed { position: relative; isolation: isolate; display: flex; flex-grow: 1; flex-direction: column; align-items: center; justify-content: center; gap: 20px; padding: 20px var(--gutter); color: var(--onMedia); text-align: center; text-wrap: balance; }
 .full-bleed .eyebrow, .full-bleed small { color: var(--onMediaSecondary); }
@@ -21,15 +39,24 @@ const coverStyles = `
 @media (max-height: 520px) {
   .closing { gap: 8px; padding-block: 12px; }
   .closing > .icon { display: none; }
+  .full-bleed { padding-block: 12px; }
 }
-@media (max-width: 719.98px) {
+@media (max-height: 320px) {
+  .closing { flex-flow: row wrap; align-content: center; gap: 4px 16px; }
+  .closing > :is(h1, p) { width: 100%; }
+  .closing > .eyebrow, .closing > .totals + p { display: none; }
+  .closing > .button { width: auto; }
+  .totals { width: 100%; padding: 6px 20%; }
+}
+@media (orientation: portrait), (max-width: 559.98px) {
+  .cover-art .picture { max-width: 560px; }
   /* The cover art shows the title, so the heading is for screen readers only. */
   .cover h1 { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }
 }
-@media (min-width: 720px) {
+@media (orientation: landscape) and (min-width: 560px) {
   .cover { flex-direction: row; gap: 6vw; text-align: left; }
-  .cover-art .picture { width: min((100vh - 80px) * 0.75, 42vw); }
-  .cover-text { align-items: flex-start; gap: 16px; max-width: 24rem; }
+  .cover-art .picture { width: min(84vh * 0.75, 42vw); }
+  .cover-text { align-items: flex-start; gap: clamp(2px, 2vh - 3px, 16px); max-width: 24rem; }
 }`;
 
 const contentsStyles = `
@@ -45,32 +72,34 @@ const contentsStyles = `
   .entries li + li { border: 0; }
   .entry { grid-template-columns: 1fr auto; align-items: baseline; gap: 12px; }
   .entry .picture { grid-column: 1 / -1; align-self: start; aspect-ratio: 16 / 10; }
-}`;
+}
+@media (min-width: 720px) and (orientation: portrait) { .entries { grid-template-columns: 1fr 1fr; } .entry .picture { aspect-ratio: 16 / 9; } }`;
 
 const articleStyles = `
 .hero .picture { width: 100%; max-height: 44vh; aspect-ratio: 16 / 9; }
-.paragraph { font-size: 1.125rem; line-height: 1.75; }
-.paragraph:first-child::first-letter { float: left; padding: 0.09em 0.1em 0 0; color: var(--accent); font: 700 3.6em/0.86 var(--display); }
-.word { border-radius: 4px; }
-.key-word { text-decoration: underline 2px var(--goldFill); text-underline-offset: 0.22em; }
-.word.selected { color: var(--accent); background: var(--accentTint); box-shadow: 0 0 0 2px var(--accentTint); }
-details { clear: both; margin-bottom: 6px; }
-summary { display: flex; align-items: center; gap: 8px; width: fit-content; min-height: ${sizes.touchTarget}px; color: var(--mutedText); font-size: 0.8125rem; }
-summary::-webkit-details-marker { display: none; }
-summary::after { content: ''; width: 0.45em; height: 0.45em; border: solid; border-width: 0 1.5px 1.5px 0; transform: translateY(-25%) rotate(45deg); }
-[open] summary::after { transform: translateY(25%) rotate(225deg); }
-details p { margin-bottom: 24px; padding-left: 14px; border-left: 2px solid var(--goldFill); color: var(--mutedText); line-height: 1.8; }
+.paragraph:first-child:not(:has(h2, blockquote, li, table))::first-letter { float: left; padding: 0.09em 0.1em 0 0; color: var(--accent); font: 700 3.6em/0.86 var(--display); }
+.article { display: flex; flex-grow: 1; flex-direction: column; }
+.extras { display: grid; gap: 20px; }
 .key-words { padding: 16px; border-radius: ${radii.card}px; background: var(--background); }
 .key-words div { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 10px; }
 .chip { min-height: ${sizes.touchTarget}px; padding: 6px 14px; border: 1px solid var(--border); border-radius: ${radii.option}px; background: var(--card); }
 .chip b { font-family: var(--display); }
 .chip span { color: var(--mutedText); font-size: 0.875rem; }
 .chip.selected { border-color: var(--accent); color: var(--accent); }
-@media (hover: hover) { .word:hover { background: var(--accentTint); } }
-@media (min-width: ${columnWidths.wide}px) {
-  .hero { width: ${columnWidths.wide}px; margin: 0 auto; padding: 24px var(--gutter) 0; }
-  .hero .picture { border-radius: ${radii.card}px; }
+@media (min-width: 720px) and (orientation: landscape) {
+  .article { display: grid; grid-template: auto auto 1fr auto / minmax(0, 1fr) clamp(220px, 32%, 360px); gap: 20px 5%; width: 100%; max-width: 1080px; margin: 0 auto; padding: clamp(16px, 5vh, 40px) var(--gutter) 16px; }
+  .article .column { display: contents; }
+  .hero { grid-area: 1 / 2; }
+  .hero .picture { max-height: none; border-radius: ${radii.card}px; }
+  .article .heading { grid-area: 1 / 1; align-self: end; }
+  .article .hint { grid-area: 2 / 1; }
+  .article .body { grid-area: 3 / 1; }
+  .extras { grid-area: 2 / 2 / 4; align-self: start; }
+  .article .folio { grid-area: 4 / 1 / 4 / 3; }
+}
+@media (min-width: 1000px) and (min-height: 560px) {
   .paragraph { font-size: 1.25rem; }
+  .extras { position: sticky; top: 24px; }
 }`;
 
 const quizStyles = `
@@ -102,4 +131,5 @@ const wordListStyles = `
 .example { margin-top: 8px; font-size: 0.9375rem; }
 @media (min-width: 720px) { .word-list { grid-template-columns: 1fr 1fr; } }`;
 
-export const pageStyles = coverStyles + contentsStyles + articleStyles + quizStyles + wordListStyles;
+export const pageStyles =
+  sharedStyles + coverStyles + contentsStyles + articleStyles + quizStyles + wordListStyles;

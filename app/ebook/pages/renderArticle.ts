@@ -1,13 +1,16 @@
 import { ebookDictionary } from '@/constants/i18n/ebook';
 import type { ArticlePage } from '@/domain/ebook/readerPages';
-import { segmentText, type TextSegment } from '@/domain/glossary/segmentText';
+import { segmentText } from '@/domain/glossary/segmentText';
 
-import { renderFolio, renderIcon, renderPicture } from './elements';
-import { markup, type Markup, sendOnPress } from './markup';
+import { renderFolio } from './elements';
+import { renderIcon, renderPicture } from '@/components/pageFrame/renderGraphics';
+import { renderParagraphs } from '@/components/pageFrame/renderParagraphs';
+import { markup, type Markup, sendOnPress } from '@/components/pageFrame/markup';
 import type { PageContext } from './PageContext';
 
-/** Lists the entries of the issue's word list that occur in `segments`. */
-function renderKeyWords(segments: TextSegment[], { ebook, language }: PageContext): Markup | null {
+/** Lists the entries of the issue's word list that occur in `page`. */
+function renderKeyWords(page: ArticlePage, { ebook, glossaryIndex, language }: PageContext): Markup | null {
+  const segments = page.paragraphs.flatMap(({ en }) => segmentText(en, glossaryIndex));
   const terms = new Set(segments.map(({ entry }) => entry?.term));
   const keyWords = [...ebook.wordList.entries()].filter(([, { word }]) => terms.has(word));
   if (keyWords.length === 0) return null;
@@ -26,43 +29,29 @@ function renderKeyWords(segments: TextSegment[], { ebook, language }: PageContex
 }
 
 export function renderArticle(page: ArticlePage, pageIndex: number, context: PageContext): Markup {
-  const { ebook, glossaryIndex, language, areTranslationsShown, hasLinks } = context;
+  const { ebook, language, hasLinks } = context;
   const strings = ebookDictionary[language];
   const keyTerms = new Set(ebook.wordList.map(({ word }) => word));
-  const paragraphs = page.paragraphs.map(({ en, zh }) => ({ segments: segmentText(en, glossaryIndex), zh }));
-
-  function renderSegment({ text, isWord, entry, startIndex }: TextSegment, paragraphIndex: number) {
-    if (!isWord) return text;
-    const className = entry && keyTerms.has(entry.term) ? 'word key-word' : 'word';
-    const press = sendOnPress({ type: 'selectWord', pageIndex, paragraphIndex, startIndex });
-    return markup`<span class="${className}" ${press}>${text}</span>`;
-  }
-
-  const body = paragraphs.map(
-    ({ segments, zh }, paragraphIndex) => markup`
-      <p class="paragraph" lang="en">${segments.map((segment) => renderSegment(segment, paragraphIndex))}</p>
-      <details ${areTranslationsShown && 'open'}>
-        <summary>${strings.translation}</summary>
-        <p lang="zh-TW">${zh}</p>
-      </details>`,
-  );
   const lessonButton = markup`
     <button class="button tinted" ${sendOnPress({ type: 'openLesson', pageIndex })}>
       ${renderIcon('play')}${strings.watchLesson}
     </button>`;
-  const allSegments = paragraphs.flatMap(({ segments }) => segments);
 
   return markup`
-    ${page.pictureKey !== null && markup`<div class="hero">${renderPicture(page.pictureKey)}</div>`}
-    <article class="column">
-      <header class="heading">
-        <p class="eyebrow">${strings.articleNumber(page.articleNumber)}</p>
-        <h1><span lang="en">${page.title}</span><small lang="zh-TW">${page.titleZh}</small></h1>
-      </header>
-      ${page.articleNumber === 1 && markup`<p class="hint">${renderIcon('speaker')}${strings.tapHint}</p>`}
-      <div class="body">${body}</div>
-      ${renderKeyWords(allSegments, context)}
-      ${hasLinks && page.lessonId !== null && lessonButton}
-      ${renderFolio(pageIndex, context)}
+    <article class="article">
+      ${page.pictureKey !== null && markup`<div class="hero">${renderPicture(page.pictureKey)}</div>`}
+      <div class="column">
+        <header class="heading">
+          <p class="eyebrow">${strings.articleNumber(page.articleNumber)}</p>
+          <h1><span lang="en">${page.title}</span><small lang="zh-TW">${page.titleZh}</small></h1>
+        </header>
+        ${page.articleNumber === 1 && markup`<p class="hint">${renderIcon('speaker')}${strings.tapHint}</p>`}
+        ${renderParagraphs(page.paragraphs, { ...context, pageIndex, keyTerms })}
+        <div class="extras">
+          ${renderKeyWords(page, context)}
+          ${hasLinks && page.lessonId !== null && lessonButton}
+        </div>
+        ${renderFolio(pageIndex, context)}
+      </div>
     </article>`;
 }

@@ -1,8 +1,9 @@
 import { ebookDictionary } from '@/constants/i18n/ebook';
 import type { ReaderPage } from '@/domain/ebook/readerPages';
 
-import { formatEdition, formatTwoDigits, renderFolio, renderPicture } from './elements';
-import { markup, type Markup, sendOnPress } from './markup';
+import { formatEdition, formatTwoDigits, renderFolio } from './elements';
+import { renderPicture } from '@/components/pageFrame/renderGraphics';
+import { markup, type Markup, sendOnPress } from '@/components/pageFrame/markup';
 import type { PageContext } from './PageContext';
 
 function renderEntry(page: ReaderPage, pageIndex: number, { ebook, language }: PageContext): Markup | null {

@@ -2,8 +2,9 @@ import { ebookDictionary } from '@/constants/i18n/ebook';
 import { scoreQuizzes } from '@/domain/ebook/quizAnswers';
 import { findPageIndex } from '@/domain/ebook/readerPages';
 
-import { formatEdition, renderIcon, renderPicture } from './elements';
-import { markup, type Markup, sendOnPress } from './markup';
+import { formatEdition } from './elements';
+import { renderIcon, renderPicture } from '@/components/pageFrame/renderGraphics';
+import { markup, type Markup, sendOnPress } from '@/components/pageFrame/markup';
 import type { PageContext } from './PageContext';
 
 function renderBackdrop({ ebook }: PageContext): Markup {

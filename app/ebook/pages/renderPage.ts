@@ -1,3 +1,4 @@
+import { listPictureKeys } from '@/domain/article/articleParagraph';
 import type { EbookIssue } from '@/domain/content/ebookIssue';
 import type { ReaderPage } from '@/domain/ebook/readerPages';
 
@@ -27,8 +28,8 @@ export function renderPage(page: ReaderPage, pageIndex: number, context: PageCon
 }
 
 /** Returns the storage keys of the pictures on `page`. */
-export function listPictureKeys(page: ReaderPage, ebook: EbookIssue): string[] {
+export function listPagePictureKeys(page: ReaderPage, ebook: EbookIssue): string[] {
   if (page.type === 'cover' || page.type === 'closing') return [ebook.coverKey];
-  const picturedPages = page.type === 'contents' ? ebook.pages : [page];
-  return picturedPages.flatMap((each) => (each.type === 'article' && each.pictureKey) || []);
+  if (page.type === 'contents') return listPictureKeys(ebook.pages.filter((each) => each.type === 'article'));
+  return page.type === 'article' ? listPictureKeys([page, ...page.paragraphs]) : [];
 }

@@ -5,8 +5,9 @@ import { getChosenIndex, scoreQuizzes } from '@/domain/ebook/quizAnswers';
 import type { QuizPage } from '@/domain/ebook/readerPages';
 import { getOptionLetter } from '@/domain/exams/exam';
 
-import { renderFolio, renderIcon } from './elements';
-import { markup, type Markup, sendOnPress } from './markup';
+import { renderFolio } from './elements';
+import { renderIcon } from '@/components/pageFrame/renderGraphics';
+import { markup, type Markup, sendOnPress } from '@/components/pageFrame/markup';
 import type { PageContext } from './PageContext';
 
 const RESULT_ICONS = { correct: 'check', incorrect: 'cross' } as const;

@@ -1,9 +1,11 @@
 import { ebookDictionary } from '@/constants/i18n/ebook';
+import { wordsDictionary } from '@/constants/i18n/words';
 import type { WordListEntry } from '@/domain/content/ebookIssue';
 import { PART_OF_SPEECH_LABELS } from '@/domain/glossary/glossaryEntry';
 
-import { renderFolio, renderIcon } from './elements';
-import { markup, type Markup, sendOnPress } from './markup';
+import { renderFolio } from './elements';
+import { renderIcon } from '@/components/pageFrame/renderGraphics';
+import { markup, type Markup, sendOnPress } from '@/components/pageFrame/markup';
 import type { PageContext } from './PageContext';
 
 function renderWord(entry: WordListEntry, wordIndex: number, { language }: PageContext): Markup {
@@ -31,7 +33,7 @@ export function renderWordList(pageIndex: number, context: PageContext): Markup 
         <p class="eyebrow">${strings.wordCount(wordList.length)}</p>
         <h1>${strings.pageTitles.wordList}</h1>
       </header>
-      <p class="hint">${strings.wordListHint}</p>
+      <p class="hint">${wordsDictionary[context.language].wordListHint}</p>
       <ol class="word-list">${wordList.map((entry, index) => renderWord(entry, index, context))}</ol>
       ${renderFolio(pageIndex, context)}
     </div>`;

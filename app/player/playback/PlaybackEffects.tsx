@@ -16,8 +16,8 @@ function KeepAwake() {
 }
 
 /** A component of its own, so that what these effects subscribe to renders nothing else. */
-export function PlaybackEffects({ onToggleFullscreen }: { onToggleFullscreen: () => void }) {
-  const { pause, setSpeed, stepCue, toggleLoop, togglePlay } = usePlayer().store.getState();
+export function PlaybackEffects({ shortcuts }: { shortcuts: Record<string, () => void> }) {
+  const { pause, setSpeed } = usePlayer().store.getState();
   const isRunning = usePlayback(selectIsRunning);
   const isFocused = useIsFocused();
   const [speed] = usePreference('playbackRate');
@@ -30,13 +30,7 @@ export function PlaybackEffects({ onToggleFullscreen }: { onToggleFullscreen: ()
     if (!isFocused) pause();
   }, [isFocused, pause]);
 
-  useKeyboardShortcuts({
-    Space: togglePlay,
-    ArrowLeft: () => stepCue(-1),
-    ArrowRight: () => stepCue(1),
-    KeyR: toggleLoop,
-    KeyF: onToggleFullscreen,
-  });
+  useKeyboardShortcuts(shortcuts);
 
   return isRunning ? <KeepAwake /> : null;
 }

@@ -17,7 +17,13 @@ import { Transcript } from './Transcript';
 const TABS = ['transcript', 'explanations', 'article'] as const;
 export type StudyTab = (typeof TABS)[number];
 
-export function StudyPanel({ tab, onTabChange }: { tab: StudyTab; onTabChange: (tab: StudyTab) => void }) {
+interface StudyPanelProps {
+  tab: StudyTab;
+  onTabChange: (tab: StudyTab) => void;
+  shortcuts: Record<string, () => void>;
+}
+
+export function StudyPanel({ tab, onTabChange, shortcuts }: StudyPanelProps) {
   const strings = useDictionary(playerDictionary);
   const navigation = useNavigation();
   const { video, store } = usePlayer();
@@ -33,6 +39,25 @@ export function StudyPanel({ tab, onTabChange }: { tab: StudyTab; onTabChange: (
     };
   }
 
+  function renderTab() {
+    if (tab === 'transcript') return <Transcript />;
+    if (tab === 'article' && video.kind === 'lesson')
+      return <Article paragraphs={video.article} shortcuts={shortcuts} />;
+    return (
+      <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+        {video.kind === 'preview' ? (
+          <LockedState
+            isInline
+            title={strings.studyLockedTitle}
+            onSubscribe={() => navigation.navigate('Subscription', { feature: 'lesson' })}
+          />
+        ) : (
+          <Explanations explanations={video.explanations} />
+        )}
+      </ScrollView>
+    );
+  }
+
   return (
     <Stack gap="sm" flex={1}>
       <Row gap="none">
@@ -45,23 +70,7 @@ export function StudyPanel({ tab, onTabChange }: { tab: StudyTab; onTabChange: (
         </View>
         <ReportMistakeButton isIconOnly getSubject={startReport} />
       </Row>
-      {tab === 'transcript' ? (
-        <Transcript />
-      ) : (
-        <ScrollView key={tab} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
-          {video.kind === 'preview' && (
-            <LockedState
-              isInline
-              title={strings.studyLockedTitle}
-              onSubscribe={() => navigation.navigate('Subscription', { feature: 'lesson' })}
-            />
-          )}
-          {video.kind !== 'preview' && tab === 'explanations' && (
-            <Explanations explanations={video.explanations} />
-          )}
-          {video.kind === 'lesson' && tab === 'article' && <Article paragraphs={video.article} />}
-        </ScrollView>
-      )}
+      {renderTab()}
     </Stack>
   );
 }

@@ -1,14 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Skeleton, SkeletonGroup, Stack } from '@/components/ui';
 import { radii, sizes, spacing } from '@/constants/layout';
 
-const SENTENCE_WIDTHS = ['92%', '78%', '86%'] as const;
+const SENTENCE_WIDTHS = ['92%', '78%', '86%', '70%', '88%'] as const;
 
-export function StudySkeleton() {
+export function SentencesSkeleton({ style }: { style?: StyleProp<ViewStyle> }) {
   return (
-    <SkeletonGroup style={styles.group}>
-      <Skeleton height={sizes.touchTarget} radius={radii.option} />
+    <SkeletonGroup style={[styles.sentences, style]}>
       {SENTENCE_WIDTHS.map((width) => (
         <Stack key={width} gap="sm">
           <Skeleton width={width} height={18} />
@@ -19,4 +18,13 @@ export function StudySkeleton() {
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: spacing.xl } });
+export function StudySkeleton() {
+  return (
+    <Stack gap="xl" flex={1}>
+      <Skeleton height={sizes.touchTarget} radius={radii.option} />
+      <SentencesSkeleton />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ sentences: { flex: 1, gap: spacing.xl, overflow: 'hidden' } });

@@ -12,7 +12,7 @@ import { usePreference } from '@/hooks/usePreference';
 
 import { selectActiveCueIndex } from '../playback/createPlaybackStore';
 import { usePlayback } from '../PlayerContext';
-import { LookupText } from './LookupText';
+import { CueText } from './CueText';
 import { SentenceActions } from './SentenceActions';
 
 /** Each row subscribes to whether it is active, so that a change of cue renders two rows and not the list. */
@@ -36,20 +36,13 @@ export const TranscriptRow = memo(function TranscriptRow({ cue, index }: { cue: 
       style={[styles.row, isActive && styles.active]}
     >
       <View style={styles.text}>
-        <LookupText
-          variant="label"
-          size={17}
-          font={isActive ? 'bold' : 'regular'}
-          textId={`cue-${index}`}
-          text={cue.en}
-          getOrigin={() => ({ sentence: { en: cue.en, zh: cue.zh || null }, startSec: cue.startSec })}
-        />
+        <CueText cue={cue} cueIndex={index} isActive={isActive} />
         {isChineseShown && (
           <Text variant="secondary" color="mutedText">
             {cue.zh}
           </Text>
         )}
-        {isActive && <SentenceActions cueIndex={index} />}
+        {isActive && <SentenceActions cue={cue} cueIndex={index} />}
       </View>
       <Touchable aria-label={strings.playFrom(clock)} onPress={playCue} style={styles.time}>
         <Text

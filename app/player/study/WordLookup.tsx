@@ -1,18 +1,18 @@
 import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
 
+import type { CardWord } from '@/components/WordCard';
+import { WordListSheet } from '@/components/WordListSheet';
 import { createGlossaryIndex, type GlossaryIndex } from '@/domain/glossary/glossaryIndex';
-import type { TextSegment } from '@/domain/glossary/segmentText';
 
 import { selectIsRunning } from '../playback/createPlaybackStore';
 import { usePlayer } from '../PlayerContext';
+import type { VideoWord } from './videoWords';
 
 export interface WordSelection {
-  /** Identifies the cue or paragraph that `segment` is part of. */
-  textId: string;
-  segment: TextSegment;
-  sentence: { en: string; zh: string | null };
-  /** Where the video says the sentence. */
-  startSec: number;
+  tab: 'transcript' | 'article';
+  /** The index of the cue or paragraph that `word` is part of. */
+  textIndex: number;
+  word: VideoWord;
 }
 
 interface WordLookup {
@@ -20,9 +20,13 @@ interface WordLookup {
   selection: WordSelection | null;
   /** Shows the word's card and pauses the video. */
   selectWord(selection: WordSelection): void;
-  /** Closes the card, and resumes the video if the card paused it. */
+  /** Shows `words` in a sheet and pauses the video. */
+  showWordList(words: CardWord[]): void;
+  /** Closes the card or the sheet, and resumes the video if that paused it. */
   clearSelection(): void;
 }
+
+type LookupContent = { selection?: WordSelection; listedWords?: CardWord[] };
 
 const WordLookupContext = createContext<WordLookup | null>(null);
 
@@ -35,7 +39,7 @@ export function useWordLookup(): WordLookup {
 export function WordLookupProvider({ children }: { children: ReactNode }) {
   const { video, store } = usePlayer();
   const glossaryIndex = useMemo(() => createGlossaryIndex(video.glossary), [video.glossary]);
-  const [lookup, setLookup] = useState<{ selection: WordSelection; wasRunning: boolean } | null>(null);
+  const [lookup, setLookup] = useState<(LookupContent & { wasRunning: boolean }) | null>(null);
 
   useEffect(
     () =>
@@ -45,21 +49,29 @@ export function WordLookupProvider({ children }: { children: ReactNode }) {
     [store],
   );
 
-  const wordLookup = useMemo(
-    (): WordLookup => ({
+  const wordLookup = useMemo((): WordLookup => {
+    function openLookup(content: LookupContent) {
+      setLookup({ ...content, wasRunning: lookup?.wasRunning ?? selectIsRunning(store.getState()) });
+      store.getState().pause();
+    }
+    return {
       glossaryIndex,
       selection: lookup?.selection ?? null,
-      selectWord(selection) {
-        setLookup({ selection, wasRunning: lookup?.wasRunning ?? selectIsRunning(store.getState()) });
-        store.getState().pause();
-      },
+      selectWord: (selection) => openLookup({ selection }),
+      showWordList: (listedWords) => openLookup({ listedWords }),
       clearSelection() {
         setLookup(null);
         if (lookup?.wasRunning) store.getState().play();
       },
-    }),
-    [glossaryIndex, lookup, store],
-  );
+    };
+  }, [glossaryIndex, lookup, store]);
 
-  return <WordLookupContext value={wordLookup}>{children}</WordLookupContext>;
+  return (
+    <WordLookupContext value={wordLookup}>
+      {children}
+      {lookup?.listedWords && (
+        <WordListSheet words={lookup.listedWords} onClose={wordLookup.clearSelection} />
+      )}
+    </WordLookupContext>
+  );
 }

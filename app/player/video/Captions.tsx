@@ -1,24 +1,32 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { radii, spacing } from '@/constants/layout';
 import { findVisibleCue } from '@/domain/subtitles/cueLookup';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useLayout } from '@/hooks/useLayout';
 import { usePreference } from '@/hooks/usePreference';
 
 import { usePlayback } from '../PlayerContext';
 
 /** The system's largest text would cover the picture; the transcript shows the same text at any size. */
 const MAX_FONT_SCALE = 1.3;
-/** About 13 points on an upright phone. */
-const FONT_SIZE_PER_WIDTH = 0.034;
-const MIN_FONT_SIZE = 12;
-const MAX_FONT_SIZE = 19;
+/** The size follows the video's width: 13 points on an upright phone, and 19 on a phone on its side. */
+const FONT_SIZE = { base: 8, perPointOfWidth: 0.0135, min: 12, max: 36 };
 
 export function Captions() {
   const styles = useStyles();
-  const { width } = useLayout();
+  const [width, setWidth] = useState(0);
+  const { base, perPointOfWidth, min, max } = FONT_SIZE;
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.area}>
+      <CaptionText fontSize={Math.min(Math.max(base + width * perPointOfWidth, min), max)} />
+    </View>
+  );
+}
+
+function CaptionText({ fontSize }: { fontSize: number }) {
+  const styles = useStyles();
   const [mode] = usePreference('subtitleMode');
   const cue = usePlayback(({ cues, playhead }) => findVisibleCue(cues, playhead.positionSec));
   const english = mode === 'en' || mode === 'both' ? cue?.en : undefined;
@@ -26,7 +34,7 @@ export function Captions() {
   if (!english && !chinese) return null;
 
   const textProps = {
-    size: Math.min(Math.max(width * FONT_SIZE_PER_WIDTH, MIN_FONT_SIZE), MAX_FONT_SIZE),
+    size: fontSize,
     variant: 'heading',
     font: 'regular',
     align: 'center',
@@ -49,6 +57,7 @@ export function Captions() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  area: { pointerEvents: 'none' },
   box: {
     alignSelf: 'center',
     maxWidth: '100%',
@@ -56,6 +65,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.small,
     backgroundColor: colors.mediaScrim,
-    pointerEvents: 'none',
   },
 }));

@@ -31,10 +31,13 @@ export function StageOverlay({
   const insets = useSafeAreaInsets();
   const { isMedium } = useLayout();
   const { video, store } = usePlayer();
-  const { areControlsVisible, toggleControls, postponeHiding } = useControlVisibility(isFullscreen);
+  const { areControlsVisible, toggleControls, showControls } = useControlVisibility(isFullscreen);
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay, isFullscreen && insets]}>
+    <View
+      onPointerMove={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && showControls()}
+      style={[StyleSheet.absoluteFill, styles.overlay, isFullscreen && insets]}
+    >
       {!hasMessage && (
         <>
           <Pressable
@@ -48,7 +51,7 @@ export function StageOverlay({
           />
           <Captions />
           {isFullscreen && areControlsVisible && (
-            <View onPointerDown={postponeHiding} onTouchStart={postponeHiding} style={styles.controls}>
+            <View onPointerDown={showControls} onTouchStart={showControls} style={styles.controls}>
               <PlaybackControls isSingleRow={isMedium} />
             </View>
           )}

@@ -8,11 +8,11 @@ import { usePlayback } from '../PlayerContext';
 
 const HIDE_DELAY_MS = 4 * SECOND_MS;
 
-/** In fullscreen the controls hide during playback, a few seconds after the last touch. */
+/** In fullscreen the controls hide during playback, a few seconds after the last touch or mouse movement. */
 export function useControlVisibility(isFullscreen: boolean) {
   const isRunning = usePlayback(selectIsRunning);
   const [isHidden, setIsHidden] = useState(false);
-  const [touchCount, setTouchCount] = useState(0);
+  const [inputCount, setInputCount] = useState(0);
   const canHide = isFullscreen && isRunning;
   if (isHidden && !canHide) setIsHidden(false);
 
@@ -24,11 +24,14 @@ export function useControlVisibility(isFullscreen: boolean) {
       setIsHidden(!hasScreenReader);
     }, HIDE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [canHide, isHidden, touchCount]);
+  }, [canHide, isHidden, inputCount]);
 
   return {
     areControlsVisible: !isHidden,
     toggleControls: () => setIsHidden(!isHidden),
-    postponeHiding: () => setTouchCount((count) => count + 1),
+    showControls() {
+      setIsHidden(false);
+      if (canHide) setInputCount((count) => count + 1);
+    },
   };
 }

@@ -2,7 +2,9 @@ import type { FrameLocator, Locator, Page } from '@playwright/test';
 
 import { type EbookIssue, ebookIssueSchema } from '@/domain/content/ebookIssue';
 
-import type { Backend } from './fixtures';
+import { type Backend, expect } from './fixtures';
+
+const FONT_COUNT = 4;
 
 export const SAMPLE_EBOOK_URL = '/issues/intermediate-current/ebook';
 
@@ -12,6 +14,13 @@ export async function readSampleEbook(backend: Backend): Promise<EbookIssue> {
 
 export function getReaderFrame(page: Page): FrameLocator {
   return page.frameLocator('iframe[sandbox]');
+}
+
+/** Waits until the frame has its fonts and the open page has its pictures. */
+export async function waitForFrameAssets(page: Page): Promise<void> {
+  await expect(getOpenPage(page).locator('img:not([src])')).toHaveCount(0);
+  const body = getReaderFrame(page).locator('body');
+  await expect.poll(() => body.evaluate(async () => (await document.fonts.ready).size)).toBe(FONT_COUNT);
 }
 
 /** The neighboring pages are in the frame too, but inert. */

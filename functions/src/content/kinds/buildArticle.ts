@@ -1,25 +1,73 @@
-import { convert } from 'html-to-text';
+import { compile, type FormatCallback, type SelectorDefinition } from 'html-to-text';
 
-import type { BilingualText } from '@/domain/content/publication';
+import {
+  type ArticleParagraph,
+  BLOCK_TAGS,
+  INLINE_TAGS,
+  parseParagraph,
+} from '@/domain/article/articleParagraph';
 import type { ArticleSource } from '@/domain/publishing/issueSource';
 
 /** A tag starts with a letter, so the "<" of "2 < 3" is text. */
 const HTML_TAG_PATTERN = /<\/?[a-z][^<>]*>/i;
 
-/** Returns the article as plain-text paragraphs. */
-export function buildArticle({ article }: ArticleSource): BilingualText[] {
-  return article.map(({ en, zh }) => ({ en: stripHtml(en), zh: stripHtml(zh) }));
+/** The kept tag that stands for each of these. An article's title is its only `h1`. */
+const TAG_ALIASES = {
+  ...Object.fromEntries(['h1', 'h3', 'h4', 'h5', 'h6'].map((name) => [name, 'h2'])),
+  ...Object.fromEntries(['pre', 'section', 'figure', 'dt', 'dd'].map((name) => [name, 'div'])),
+  strong: 'b',
+  em: 'i',
+  cite: 'i',
+  del: 's',
+  figcaption: 'p',
+};
+
+const writeInlineTag: FormatCallback = (element, walk, builder, { tag }) => {
+  builder.addLiteral(`<${tag}>`);
+  walk(element.children, builder);
+  builder.addLiteral(`</${tag}>`);
+};
+
+const writeBlockTag: FormatCallback = (element, walk, builder, options) => {
+  builder.openBlock({ leadingLineBreaks: 1 });
+  writeInlineTag(element, walk, builder, options);
+  builder.closeBlock({ trailingLineBreaks: 1 });
+};
+
+function createSelector(selector: string, tag: string): SelectorDefinition {
+  return {
+    selector,
+    format: BLOCK_TAGS.includes(tag) ? 'writeBlockTag' : 'writeInlineTag',
+    options: { tag },
+  };
 }
 
-/** Text pasted from a web page keeps its words and loses its tags, scripts, links and images. */
-function stripHtml(text: string): string {
-  if (!HTML_TAG_PATTERN.test(text)) return text;
-  return convert(text, {
-    wordwrap: false,
-    selectors: [
-      { selector: 'a', format: 'inline' },
-      { selector: 'img', format: 'skip' },
-      ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({ selector, format: 'block' })),
-    ],
-  }).trim();
+/** Writes only the kept tags, without attributes and with a line break around each block. Scripts are dropped. */
+const sanitizeHtml = compile({
+  wordwrap: false,
+  encodeCharacters: { '&': '&amp;', '<': '&lt;', '>': '&gt;' },
+  formatters: { writeInlineTag, writeBlockTag },
+  selectors: [
+    ...[...BLOCK_TAGS, ...INLINE_TAGS].map((tag) => createSelector(tag, tag)),
+    ...Object.entries(TAG_ALIASES).map(([selector, tag]) => createSelector(selector, tag)),
+    { selector: 'br', format: 'inlineString', options: { string: '<br>\n' } },
+    { selector: 'a', format: 'inline' },
+    { selector: 'img', format: 'skip' },
+    { selector: 'hr', format: 'block' },
+  ],
+});
+
+function convertSourceText(source: string): { text: string; html: string | null } {
+  if (!HTML_TAG_PATTERN.test(source)) return { text: source, html: null };
+  const html = sanitizeHtml(source);
+  const { text } = parseParagraph({ en: source, html });
+  return { text: text.replace(/\s*\n\s*/g, '\n').trim(), html };
+}
+
+/** The English keeps its formatting. The translation is plain text. */
+export function buildArticle({ article }: Pick<ArticleSource, 'article'>): ArticleParagraph[] {
+  return article.map(({ en, zh, pictureKey }) => {
+    const { text, html } = convertSourceText(en);
+    return { en: text, zh: convertSourceText(zh).text, html, pictureKey };
+  });
 }

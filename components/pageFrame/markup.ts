@@ -1,6 +1,6 @@
 import { escapeUTF8 } from 'entities';
 
-import type { PageMessage } from '@/domain/ebook/pageMessage';
+import type { PageMessage } from '@/domain/article/pageMessage';
 
 /** HTML that is safe to insert. Only `markup` creates it. */
 class Markup {

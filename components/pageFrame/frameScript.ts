@@ -7,6 +7,7 @@ const pager = document.querySelector('main');
 const pictures = new Map();
 const renderedHtml = new WeakMap();
 let pageIndex = 0;
+let shortcutCodes = [];
 let pagerWidth = pager.clientWidth;
 
 function post(message) {
@@ -15,9 +16,9 @@ function post(message) {
   else parent.postMessage(text, '*');
 }
 
-function findSender(text) {
+function listSenders(text) {
   const senders = pager.children[pageIndex]?.querySelectorAll('[data-message]') ?? [];
-  return [...senders].find((sender) => sender.dataset.message === text);
+  return [...senders].filter((sender) => sender.dataset.message === text);
 }
 
 function fillPictures() {
@@ -36,11 +37,12 @@ function activatePage(index) {
 function replacePage(page, html) {
   const isOpenPageUpdate = renderedHtml.has(page) && page === pager.children[pageIndex];
   const oldFeedbackIds = [...page.querySelectorAll('.feedback')].map(({ id }) => id);
+  const focusedMessage = document.activeElement.dataset.message;
   renderedHtml.set(page, html);
   page.innerHTML = html;
   if (!isOpenPageUpdate) return;
   const feedback = [...page.querySelectorAll('.feedback')].find(({ id }) => !oldFeedbackIds.includes(id));
-  if (document.hasFocus()) (feedback ?? page).focus({ preventScroll: true });
+  if (document.hasFocus()) (feedback ?? listSenders(focusedMessage)[0] ?? page).focus({ preventScroll: true });
   feedback?.scrollIntoView({ block: 'nearest' });
 }
 
@@ -73,23 +75,26 @@ const commandHandlers = {
     pager.animate(keyframes, { duration: 240, easing: 'ease-out' });
   },
   setSelection({ message }) {
-    pager.querySelector('.selected')?.classList.remove('selected');
-    findSender(JSON.stringify(message))?.classList.add('selected');
+    for (const sender of pager.querySelectorAll('.selected')) sender.classList.remove('selected');
+    for (const sender of listSenders(JSON.stringify(message))) sender.classList.add('selected');
     revealSelection();
+  },
+  setShortcuts({ codes }) {
+    shortcutCodes = codes;
   },
   addPicture({ mediaKey, dataUri }) {
     pictures.set(mediaKey, dataUri);
     fillPictures();
   },
-  addFont({ family, dataUri }) {
-    document.fonts.add(new FontFace(family, 'url(' + dataUri + ')', { weight: '400 700', display: 'swap' }));
+  addFont({ family, source }) {
+    document.fonts.add(new FontFace(family, source, { weight: '400 700', display: 'swap' }));
   },
 };
 
-// react-native-webview dispatches on window on iOS and on document on Android; capturing receives both.
+// react-native-webview dispatches JSON text, on window on iOS and on document on Android; capturing receives both.
 addEventListener('message', ({ source, data }) => {
   if (source !== null && source !== parent) return;
-  const command = JSON.parse(data);
+  const command = typeof data === 'string' ? JSON.parse(data) : data;
   commandHandlers[command.type](command);
 }, true);
 
@@ -113,11 +118,11 @@ new ResizeObserver(() => {
 }).observe(pager);
 
 addEventListener('keydown', (event) => {
-  if (event.code === 'Escape') post({ type: 'clearSelection' });
-  const offset = { ArrowLeft: -1, ArrowRight: 1 }[event.code];
-  if (!offset || event.ctrlKey || event.metaKey || event.altKey) return;
+  const shortcutIndex = shortcutCodes.indexOf(event.code);
+  const isPress = event.code === 'Space' && event.target.matches('button, summary');
+  if (shortcutIndex === -1 || isPress || event.ctrlKey || event.metaKey || event.altKey) return;
   event.preventDefault();
-  if (!event.repeat) post({ type: 'openPage', pageIndex: pageIndex + offset });
+  if (!event.repeat) post({ type: 'pressShortcut', shortcutIndex });
 });
 
 post({ type: 'ready' });

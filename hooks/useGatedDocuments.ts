@@ -2,9 +2,9 @@ import type { z } from 'zod';
 
 import { AppError, getErrorCode } from '@/domain/AppError';
 import { identifierSchema } from '@/domain/identifier';
-import type { Resource } from '@/hooks/data/Resource';
-import { useDocument } from '@/hooks/data/useDocument';
-import { useAccess } from '@/hooks/useAccess';
+import type { Resource } from './data/Resource';
+import { useDocument } from './data/useDocument';
+import { useAccess } from './useAccess';
 
 interface Collection<T> {
   name: string;
@@ -12,15 +12,15 @@ interface Collection<T> {
 }
 
 interface GatedDocuments<Content, Summary> extends Omit<Resource<never>, 'data'> {
-  /** Defined only for a user with access. */
+  /** Defined only for a user with access, and not once the server has withdrawn it. */
   content: Content | undefined;
   /** Defined only for a user without access. */
   summary: Summary | undefined;
 }
 
-const NOT_FOUND_ERROR = new AppError('notFound', 'The video does not exist or is not published.');
+const NOT_FOUND_ERROR = new AppError('notFound', 'The document does not exist or is not published.');
 
-/** Reads the one document that the player needs: the paid content, or without access the public summary. */
+/** Reads the one document that a study screen needs: the paid content, or without access the public summary. */
 export function useGatedDocuments<Content, Summary>(
   id: string,
   contents: Collection<Content>,
@@ -37,8 +37,8 @@ export function useGatedDocuments<Content, Summary>(
   const isMissing = !isValidId || resource.data === null || getErrorCode(resource.error) === 'accessDenied';
   const { error, refetch } = access.state === 'unknown' ? access : resource;
   return {
-    content: content.data ?? undefined,
-    summary: summary.data ?? undefined,
+    content: isMissing ? undefined : (content.data ?? undefined),
+    summary: isMissing ? undefined : (summary.data ?? undefined),
     error: isMissing ? NOT_FOUND_ERROR : error,
     refetch,
   };

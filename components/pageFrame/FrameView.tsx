@@ -2,20 +2,19 @@ import { useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import { createFrameDocument } from './createFrameDocument';
-import type { PageFrameProps } from './PageFrame.types';
+import type { FrameCommand, FrameViewProps } from './frameProtocol';
 
 const DOCUMENT_URL = 'about:blank';
 /** The library opens any URL outside this list in the system browser, so the list has to match all. */
 const ORIGIN_WHITELIST = ['*'];
 
-export function PageFrame({ title, onMessage }: PageFrameProps) {
+export function FrameView({ title, html, onMessage }: FrameViewProps) {
   const webView = useRef<WebView>(null);
-  const [source] = useState(() => ({ html: createFrameDocument(), baseUrl: DOCUMENT_URL }));
+  const [source] = useState({ html, baseUrl: DOCUMENT_URL });
   const [restartCount, setRestartCount] = useState(0);
   // The system ends a web view's process under memory pressure, which leaves the view blank.
   const restart = () => setRestartCount((count) => count + 1);
-  const postMessage = (text: string) => webView.current?.postMessage(text);
+  const send = (command: FrameCommand) => webView.current?.postMessage(JSON.stringify(command));
 
   return (
     <WebView
@@ -24,7 +23,7 @@ export function PageFrame({ title, onMessage }: PageFrameProps) {
       aria-label={title}
       source={source}
       style={styles.webView}
-      onMessage={(event) => onMessage(event.nativeEvent.data, { postMessage })}
+      onMessage={(event) => onMessage(event.nativeEvent.data, send)}
       originWhitelist={ORIGIN_WHITELIST}
       // Android allows a navigation that this does not answer in 250 ms, so the document also has no links.
       onShouldStartLoadWithRequest={({ url }) => url === DOCUMENT_URL}

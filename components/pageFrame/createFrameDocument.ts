@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
-import { baseStyles } from '../pages/baseStyles';
-import { pageStyles } from '../pages/pageStyles';
+import { baseStyles } from './baseStyles';
 import { frameScript } from './frameScript';
+import { paragraphStyles } from './paragraphStyles';
 
 /** Returns the empty document that the app fills. It runs one script and can make no request. */
-export function createFrameDocument(): string {
+export function createFrameDocument(stylesheet: string): string {
   const nonce = randomUUID();
   const policy = [
     "default-src 'none'",
@@ -23,7 +23,7 @@ export function createFrameDocument(): string {
     <meta charset="utf-8">
     <meta http-equiv="Content-Security-Policy" content="${policy}">
     <meta name="viewport" content="width=device-width, initial-scale=1">
-    <style>${baseStyles}${pageStyles}</style>
+    <style>${baseStyles}${paragraphStyles}${stylesheet}</style>
   </head>
   <body>
     <main></main>

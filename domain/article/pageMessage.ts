@@ -2,10 +2,12 @@ import { z } from 'zod';
 
 const indexSchema = z.number().int().nonnegative();
 
-/** A message holds only indexes into the issue, so the page can supply no text, URL or id of its own. */
+/** A message holds only indexes into what the app sent, so the page can supply no text, URL or id of its own. */
 const pageMessageSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.enum(['ready', 'clearSelection', 'openGame']) }),
+  z.object({ type: z.enum(['ready', 'clearSelection', 'toggleTranslations', 'openGame']) }),
   z.object({ type: z.enum(['swipeToPage', 'openPage', 'openLesson', 'resetQuiz']), pageIndex: indexSchema }),
+  z.object({ type: z.literal('pressShortcut'), shortcutIndex: indexSchema }),
+  z.object({ type: z.literal('listWords'), pageIndex: indexSchema, paragraphIndex: indexSchema }),
   z.object({ type: z.literal('selectListedWord'), wordIndex: indexSchema }),
   z.object({
     type: z.literal('selectWord'),

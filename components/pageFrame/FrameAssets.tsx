@@ -4,10 +4,11 @@ import { useEffect } from 'react';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { useImageUri } from '@/hooks/data/useImageUri';
 
-import type { FontName, FrameConnection } from './PageFrame.types';
-import { readFontDataUri, readImageDataUri } from './readDataUri';
+import type { FontName, FrameConnection } from './frameProtocol';
+import { readFontSource } from './readFontSource';
+import { readImageDataUri } from './readImageDataUri';
 
-// The frame can reach neither the network nor the app's files, so it receives each file as a data URI.
+// The frame can reach neither the network nor the app's files, so it receives the content of each file.
 const QUERY_OPTIONS = { networkMode: 'offlineFirst', staleTime: Infinity, gcTime: MINUTE_MS } as const;
 
 /** Sends a picture to the frame once it has loaded. The page shows a gradient until then. */
@@ -24,15 +25,15 @@ export function FramePicture({ connection, mediaKey }: { connection: FrameConnec
   return null;
 }
 
-/** Sends a font to the frame once it has loaded. The page uses a system font until then. */
-export function FrameFont({ connection, family }: { connection: FrameConnection; family: FontName }) {
-  const { data: dataUri } = useQuery({
+/** Loads a font while the frame starts, and sends it. The page uses a system font until then. */
+export function FrameFont({ connection, family }: { connection: FrameConnection | null; family: FontName }) {
+  const { data: source } = useQuery({
     ...QUERY_OPTIONS,
-    queryKey: ['fontDataUri', family],
-    queryFn: () => readFontDataUri(family),
+    queryKey: ['fontSource', family],
+    queryFn: () => readFontSource(family),
   });
   useEffect(() => {
-    if (dataUri) connection.send({ type: 'addFont', family, dataUri });
-  }, [connection, family, dataUri]);
+    if (source) connection?.send({ type: 'addFont', family, source });
+  }, [connection, family, source]);
   return null;
 }

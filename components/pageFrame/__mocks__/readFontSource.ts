@@ -1,0 +1,3 @@
+export async function readFontSource(family: string): Promise<string> {
+  return `url(data:,${family})`;
+}

@@ -1,0 +1,3 @@
+export async function readImageDataUri(uri: string): Promise<string> {
+  return `data:,${uri}`;
+}
