@@ -5,7 +5,7 @@ const initialWindow = Dimensions.get('window');
 
 afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
 
-/** Resizes the window, as a rotation or Split View does, until the end of the test. */
+/** Resizes the window until the end of the test, at the default text size instead of the preset's double one. */
 export function setWindowSize(width: number, height: number): void {
-  act(() => Dimensions.set({ window: { ...initialWindow, width, height } }));
+  act(() => Dimensions.set({ window: { ...initialWindow, width, height, fontScale: 1 } }));
 }
