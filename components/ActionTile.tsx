@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '@/components/ui';
 import { spacing } from '@/constants/layout';
 import type { ColorName } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+
+export const ACTION_TILE_ICON_SIZE = 32;
 
 interface ActionTileProps {
   leading: ReactNode;
@@ -13,10 +16,15 @@ interface ActionTileProps {
   onPress: () => void;
 }
 
-/** A button that shares a wrapping row with others: two a row on a phone, one on a narrow one. */
+/** A button with an icon, which fills a cell of a Grid. */
 export function ActionTile({ leading, title, status, statusColor = 'mutedText', onPress }: ActionTileProps) {
+  const { isNarrow } = useLayout();
   return (
-    <Card onPress={onPress} aria-label={status ? `${title}, ${status}` : title} style={styles.tile}>
+    <Card
+      onPress={onPress}
+      aria-label={status ? `${title}, ${status}` : title}
+      style={[styles.tile, isNarrow && styles.narrowTile]}
+    >
       <View style={styles.leading}>{leading}</View>
       <View style={styles.labels}>
         <Text variant="secondary" font="bold">
@@ -35,13 +43,13 @@ export function ActionTile({ leading, title, status, statusColor = 'mutedText', 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: 156,
     minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,
   },
-  leading: { width: 36, alignItems: 'center' },
+  narrowTile: { gap: spacing.xs + 2, padding: spacing.sm },
+  leading: { width: ACTION_TILE_ICON_SIZE, alignItems: 'center' },
   labels: { flex: 1 },
 });

@@ -7,6 +7,8 @@ import { radii } from '@/constants/layout';
 
 import { MediaImage } from './MediaImage';
 
+export const THUMBNAIL_ASPECT_RATIO = 16 / 9;
+
 interface CatalogImageProps {
   mediaKey: string;
   aspectRatio?: number;
@@ -16,7 +18,12 @@ interface CatalogImageProps {
 }
 
 /** A cover or a thumbnail. It is decorative: the title beside it names the content. */
-export function CatalogImage({ mediaKey, aspectRatio = 16 / 9, style, placeholder }: CatalogImageProps) {
+export function CatalogImage({
+  mediaKey,
+  aspectRatio = THUMBNAIL_ASPECT_RATIO,
+  style,
+  placeholder,
+}: CatalogImageProps) {
   return (
     <View aria-hidden style={[styles.frame, { aspectRatio }, style]}>
       <LinearGradient colors={getCoverGradient(mediaKey)} style={StyleSheet.absoluteFill}>

@@ -4,6 +4,7 @@ import { AppError } from '@/domain/AppError';
 import { TEST_UID } from '@/tests/support/createTestAuth';
 import { createTestServices } from '@/tests/support/createTestServices';
 import { renderApp, restartApp, setOnline } from '@/tests/support/renderApp';
+import { setWindowSize } from '@/tests/support/setWindowSize';
 
 const findButton = (name: string) => screen.findByRole('button', { name });
 const findHome = () => screen.findByRole('heading', { name: "Let's read" });
@@ -91,6 +92,15 @@ describe('email', () => {
     await user.press(await findButton('Sign in'));
 
     expect(await screen.findByRole('alert')).toHaveTextContent('The email or password is incorrect.');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('mei@example.com');
+  });
+
+  it('keeps the typed address when a tablet is rotated', async () => {
+    setWindowSize(820, 1180);
+    await fillEmailForm('mei@example.com', 'long enough');
+
+    setWindowSize(1180, 820);
+
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('mei@example.com');
   });
 

@@ -1,54 +1,27 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-
-import { MediaImage } from '@/components/MediaImage';
-import { Button, EmptyState, IconButton, ListCard, ListRow, Screen, Text } from '@/components/ui';
-import { commonDictionary } from '@/constants/i18n/common';
+import { useOpenLibrary } from '@/app/magazine/useOpenLibrary';
+import { Button, Card, EmptyState, Grid, ListRow, Screen } from '@/components/ui';
 import { downloadsDictionary } from '@/constants/i18n/downloads';
-import { getDownloadId, OFFLINE_ACCESS_DAY_COUNT, type Download } from '@/domain/downloads/download';
+import { OFFLINE_ACCESS_DAY_COUNT } from '@/domain/downloads/download';
+import { useColumnCount } from '@/hooks/useColumnCount';
 import { useDictionary } from '@/hooks/useDictionary';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 
-import { formatFileSize } from './formatFileSize';
+import { DownloadItem } from './DownloadItem';
 import { useDownloads } from './useDownloads';
 
-function DownloadRow({ download, onDelete }: { download: Download; onDelete: (downloadId: string) => void }) {
-  const navigation = useNavigation();
-  const strings = useDictionary(downloadsDictionary);
-  const { levels } = useDictionary(commonDictionary);
-  const { formatMonth } = useFormatters();
-  const downloadId = getDownloadId(download.mediaId, download.kind);
-  const kindName = strings.kinds[download.kind];
-  const deleteLabel = strings.deleteOne(`${download.title} ${kindName}`);
-
-  return (
-    <ListRow
-      leading={<MediaImage mediaKey={download.coverKey} style={styles.cover} />}
-      title={download.title}
-      subtitle={`${kindName} · ${formatFileSize(download.bytes)}\n${formatMonth(download.month)} · ${levels[download.level]}`}
-      onPress={() => navigation.navigate('Pdf', { downloadId })}
-      action={
-        <IconButton
-          icon="trash-outline"
-          variant="plain"
-          color="mutedText"
-          label={deleteLabel}
-          onPress={() => onDelete(downloadId)}
-        />
-      }
-    />
-  );
-}
+const MIN_ITEM_WIDTH = 360;
+const MAX_COLUMN_COUNT = 2;
 
 export function DownloadsScreen() {
-  const navigation = useNavigation();
   const strings = useDictionary(downloadsDictionary);
+  const openLibrary = useOpenLibrary();
+  const { isMedium } = useLayout();
+  const columnCount = Math.min(MAX_COLUMN_COUNT, useColumnCount(MIN_ITEM_WIDTH));
   const { downloads, summary, deleteDownload, deleteAllDownloads } = useDownloads();
 
   if (downloads.length === 0) {
-    const openLibrary = () => navigation.navigate('Tabs', { screen: 'Magazines' }, { pop: true });
     return (
-      <Screen title={strings.title}>
+      <Screen title={strings.title} width="full">
         <EmptyState
           illustration="inbox-tray"
           title={strings.emptyTitle}
@@ -58,29 +31,31 @@ export function DownloadsScreen() {
       </Screen>
     );
   }
+
+  const deleteAllButton = (
+    <Button
+      variant="secondary"
+      size={isMedium ? 'small' : 'regular'}
+      icon="trash-outline"
+      label={strings.deleteAll}
+      onPress={deleteAllDownloads}
+    />
+  );
   return (
-    <Screen
-      title={strings.title}
-      subtitle={summary}
-      footer={
-        <Button
-          variant="secondary"
-          icon="trash-outline"
-          label={strings.deleteAll}
-          onPress={deleteAllDownloads}
+    <Screen title={strings.title} width="full" footer={!isMedium && deleteAllButton}>
+      <Card variant="list">
+        <ListRow
+          illustration="inbox-tray"
+          title={summary}
+          subtitle={strings.offlineRule(OFFLINE_ACCESS_DAY_COUNT)}
+          action={isMedium && deleteAllButton}
         />
-      }
-    >
-      <ListCard>
+      </Card>
+      <Grid gap="md" columnCount={columnCount}>
         {downloads.map((download) => (
-          <DownloadRow key={download.localPath} download={download} onDelete={deleteDownload} />
+          <DownloadItem key={download.localPath} download={download} onDelete={deleteDownload} />
         ))}
-      </ListCard>
-      <Text variant="secondary" color="mutedText">
-        {strings.offlineRule(OFFLINE_ACCESS_DAY_COUNT)}
-      </Text>
+      </Grid>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ cover: { width: 48, height: 64, borderRadius: 6 } });

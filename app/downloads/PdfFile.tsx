@@ -1,20 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Skeleton, SkeletonGroup, StateView } from '@/components/ui';
-import { downloadsDictionary } from '@/constants/i18n/downloads';
-import { getDownloadId, type Download } from '@/domain/downloads/download';
-import { useDictionary } from '@/hooks/useDictionary';
+import { Skeleton, SkeletonGroup } from '@/components/ui';
+import type { Download } from '@/domain/downloads/download';
 import { fileStore } from '@/services/files/fileStore';
 import { logError } from '@/services/logError';
 
+import { PdfFailure } from './PdfFailure';
 import { PdfReader } from './PdfReader';
-import { useDownload } from './useDownload';
 
-/** Shows a downloaded file, or the ways out when it is missing or cannot be rendered. */
+/** Shows a downloaded file, or PdfFailure when it is missing or cannot be rendered. */
 export function PdfFile({ download, onShare }: { download: Download; onShare: () => void }) {
-  const strings = useDictionary(downloadsDictionary);
-  const { transfer, startDownload } = useDownload(getDownloadId(download.mediaId, download.kind));
   const [hasRenderingFailed, setHasRenderingFailed] = useState(false);
   const { data: uri, isPending } = useQuery({
     queryKey: ['fileUri', download.localPath, download.downloadedAt],
@@ -38,17 +34,5 @@ export function PdfFile({ download, onShare }: { download: Download; onShare: ()
   }
   if (uri && !hasRenderingFailed)
     return <PdfReader download={download} uri={uri} onError={handleRenderingError} />;
-  return (
-    <StateView
-      illustration="page-facing-up"
-      title={uri ? strings.unreadableTitle : strings.missingTitle}
-      message={uri ? strings.unreadableMessage : undefined}
-      action={{
-        label: strings.downloadAgain,
-        isLoading: transfer?.status === 'running',
-        onPress: () => void startDownload(download),
-      }}
-      secondaryAction={uri ? { label: strings.share, onPress: onShare } : undefined}
-    />
-  );
+  return <PdfFailure download={download} hasFile={Boolean(uri)} onShare={onShare} />;
 }

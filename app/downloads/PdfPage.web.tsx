@@ -27,6 +27,9 @@ export function PdfPage({ pdf, pageNumber, width, height, onError }: PdfPageProp
       Object.assign(canvasContext.canvas, { width: viewport.width, height: viewport.height });
       renderTask = page.render({ canvasContext, viewport });
       await renderTask.promise;
+      // Screen readers read the content of a canvas element, which is not drawn.
+      const { items } = await page.getTextContent();
+      canvasContext.canvas.textContent = items.map((item) => ('str' in item ? item.str : '')).join(' ');
     }
     renderPage().catch((error) => {
       if (!isCanceled) reportError(error);

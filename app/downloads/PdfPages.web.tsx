@@ -1,7 +1,10 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type UIEvent } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { commonDictionary } from '@/constants/i18n/common';
+import { downloadsDictionary } from '@/constants/i18n/downloads';
 import { columnWidths, spacing } from '@/constants/layout';
+import { useDictionary } from '@/hooks/useDictionary';
 import { useTheme } from '@/hooks/useTheme';
 
 import { PdfPage } from './PdfPage.web';
@@ -14,13 +17,15 @@ const RENDERED_PAGE_DISTANCE = 3;
 
 export function PdfPages({ uri, initialPageNumber, zoom, onPageChange, onError }: PdfPagesProps) {
   const { colors } = useTheme();
+  const strings = useDictionary(downloadsDictionary);
+  const { loading } = useDictionary(commonDictionary);
   const pdfDocument = usePdfDocument(uri, onError);
   const scrollRef = useRef<HTMLDivElement>(null);
   const [viewWidth, setViewWidth] = useState(0);
   const [pageNumber, setPageNumber] = useState(initialPageNumber);
 
   const pageCount = pdfDocument?.pdf.numPages ?? 0;
-  const width = Math.min(viewWidth, columnWidths.wide) * zoom;
+  const width = Math.min(viewWidth, columnWidths.regular) * zoom;
   const height = pdfDocument ? width / pdfDocument.aspectRatio : 0;
 
   const reportPage = useEffectEvent(() => onPageChange(Math.min(pageNumber, pageCount), pageCount));
@@ -47,6 +52,8 @@ export function PdfPages({ uri, initialPageNumber, zoom, onPageChange, onError }
       <div
         ref={scrollRef}
         onScroll={handleScroll}
+        role="document"
+        aria-label={strings.pages}
         tabIndex={0}
         style={{ position: 'absolute', inset: 0, overflow: 'auto' }}
       >
@@ -66,6 +73,14 @@ export function PdfPages({ uri, initialPageNumber, zoom, onPageChange, onError }
             </div>
           ))}
       </div>
+      {!pdfDocument && (
+        <ActivityIndicator
+          size="large"
+          color={colors.mutedText}
+          aria-label={loading}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

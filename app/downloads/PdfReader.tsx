@@ -1,9 +1,12 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Row, Text } from '@/components/ui';
 import { downloadsDictionary } from '@/constants/i18n/downloads';
+import { radii, spacing } from '@/constants/layout';
 import { getDownloadId, type Download } from '@/domain/downloads/download';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useLayout } from '@/hooks/useLayout';
 import { useSession } from '@/hooks/useSession';
 import { useStudyTimer } from '@/hooks/useStudyTimer';
 
@@ -21,6 +24,7 @@ interface PdfReaderProps {
 export function PdfReader({ download, uri, onError }: PdfReaderProps) {
   const { downloads } = useSession();
   const strings = useDictionary(downloadsDictionary);
+  const { isMedium } = useLayout();
   const [view, setView] = useState({ zoom: MIN_ZOOM, pageNumber: download.lastPageNumber });
   const [pageCount, setPageCount] = useState<number | null>(null);
   useStudyTimer();
@@ -36,14 +40,16 @@ export function PdfReader({ download, uri, onError }: PdfReaderProps) {
 
   return (
     <>
-      <PdfPages
-        uri={uri}
-        initialPageNumber={view.pageNumber}
-        zoom={view.zoom}
-        onPageChange={handlePageChange}
-        onError={onError}
-      />
-      <Row justify="space-between">
+      <View style={[styles.pages, isMedium ? styles.framedPages : styles.edgeToEdgePages]}>
+        <PdfPages
+          uri={uri}
+          initialPageNumber={view.pageNumber}
+          zoom={view.zoom}
+          onPageChange={handlePageChange}
+          onError={onError}
+        />
+      </View>
+      <Row gap="xl" justify={isMedium ? 'center' : 'space-between'}>
         <IconButton
           icon="remove"
           label={strings.zoomOut}
@@ -63,3 +69,9 @@ export function PdfReader({ download, uri, onError }: PdfReaderProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pages: { flex: 1, overflow: 'hidden' },
+  framedPages: { borderRadius: radii.card },
+  edgeToEdgePages: { marginHorizontal: -spacing.lg },
+});

@@ -1,5 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
+import { useOpenLibrary } from '@/app/magazine/useOpenLibrary';
 import { EmptyState, IconButton, LockedState, Screen, StateView, useToast } from '@/components/ui';
 import { downloadsDictionary } from '@/constants/i18n/downloads';
 import { OFFLINE_ACCESS_DAY_COUNT, type Download } from '@/domain/downloads/download';
@@ -31,7 +32,7 @@ function PdfViewer({ download }: { download: Download }) {
     );
   }
   return (
-    <Screen {...titles}>
+    <Screen {...titles} width="full">
       {access === 'denied' ? (
         <LockedState
           message={strings.expiredMessage}
@@ -49,14 +50,13 @@ function PdfViewer({ download }: { download: Download }) {
 }
 
 export function PdfScreen({ route }: StaticScreenProps<{ downloadId: string }>) {
-  const navigation = useNavigation();
+  const openLibrary = useOpenLibrary();
   const strings = useDictionary(downloadsDictionary);
   const { download } = useDownload(route.params.downloadId);
   if (download) return <PdfViewer download={download} />;
 
-  const openLibrary = () => navigation.navigate('Tabs', { screen: 'Magazines' }, { pop: true });
   return (
-    <Screen title={strings.title}>
+    <Screen title={strings.title} width="full">
       <EmptyState
         illustration="page-facing-up"
         title={strings.missingTitle}

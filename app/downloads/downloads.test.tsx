@@ -124,7 +124,7 @@ describe('downloading', () => {
   test('an expired user is led to the plans', async () => {
     const { user } = await renderIssue({ subscription: createExpiredSubscription() });
 
-    await user.press(await findTile('Subscribe to download'));
+    await user.press(await findTile('Subscribers only'));
 
     expect(await screen.findByRole('radio', { name: /Smart/ })).toBeOnTheScreen();
   });
@@ -188,6 +188,20 @@ describe('the viewer', () => {
     await user.press(await screen.findByRole('button', { name: 'Download again' }));
 
     expect(await screen.findByTestId('pdf')).toBeOnTheScreen();
+  });
+
+  test("Download again fetches the issue's current PDF", async () => {
+    const { services } = await downloadFlashcards();
+    const flashcardPdfKey = 'content/issues/pingxi/corrected.pdf';
+    services.database.set(`issues/${issue.id}`, { ...issue, flashcardPdfKey });
+    fakeFileSystem.files.clear();
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + DAY_MS);
+    const { user } = await restartApp(VIEWER_PATH, services);
+
+    await user.press(await screen.findByRole('button', { name: 'Download again', disabled: false }));
+
+    await screen.findByTestId('pdf');
+    expect([...fakeFileSystem.files.values()]).toEqual([expect.stringContaining('corrected.pdf')]);
   });
 
   test('is locked once access has ended, and the file stays', async () => {

@@ -2,9 +2,9 @@ import { useStore } from 'zustand';
 
 import { useToast } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
+import type { DownloadSource } from '@/domain/downloads/download';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useSession } from '@/hooks/useSession';
-import type { DownloadSource } from '@/services/downloads/DownloadManager';
 
 /** Returns one download's record and transfer. A transfer goes on when the user leaves the screen. */
 export function useDownload(downloadId: string) {

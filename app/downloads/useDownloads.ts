@@ -37,7 +37,10 @@ export function useDownloads() {
 
   return {
     downloads,
-    summary: strings.summary(downloads.length, formatFileSize(totalBytes)),
+    summary:
+      downloads.length === 0
+        ? strings.emptySummary
+        : strings.summary(downloads.length, formatFileSize(totalBytes)),
     deleteDownload: (downloadId: string) =>
       confirmDeletion({
         title: strings.deleteOneTitle,

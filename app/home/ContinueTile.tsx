@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { useOpenWatchedVideo } from '@/app/progress/useOpenWatchedVideo';
 import { CatalogImage } from '@/components/CatalogImage';
 import { ProgressBar, Stack, Text, Touchable } from '@/components/ui';
 import { homeDictionary } from '@/constants/i18n/home';
@@ -8,28 +8,19 @@ import { radii, spacing } from '@/constants/layout';
 import type { WatchProgress } from '@/domain/progress/watchProgress';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useLayout } from '@/hooks/useLayout';
 
-export const CONTINUE_TILE_WIDTH = 168;
-
-export function ContinueTile({ progress }: { progress: WatchProgress }) {
-  const { mediaId, kind, title, thumbnailKey, positionSec, durationSec } = progress;
+export function ContinueTile({ progress, width }: { progress: WatchProgress; width?: number }) {
+  const { title, thumbnailKey, positionSec, durationSec } = progress;
   const strings = useDictionary(homeDictionary);
-  const navigation = useNavigation();
+  const openVideo = useOpenWatchedVideo(progress);
   const { formatMinutes } = useFormatters();
-  const { isMedium } = useLayout();
-
-  function openVideo() {
-    if (kind === 'lesson') navigation.navigate('Lesson', { lessonId: mediaId });
-    else navigation.navigate('ThemeVideo', { videoId: mediaId });
-  }
 
   return (
-    <Touchable onPress={openVideo} style={[styles.tile, isMedium && styles.wideTile]}>
+    <Touchable onPress={openVideo} style={[styles.tile, { width }]}>
       <CatalogImage mediaKey={thumbnailKey} style={styles.thumbnail} />
       <ProgressBar value={positionSec / durationSec} />
       <Stack gap="none">
-        <Text variant="secondary" font="bold" numberOfLines={1}>
+        <Text variant="secondary" font="bold" numberOfLines={2}>
           {title}
         </Text>
         <Text variant="caption" color="mutedText">
@@ -41,7 +32,6 @@ export function ContinueTile({ progress }: { progress: WatchProgress }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: CONTINUE_TILE_WIDTH, gap: spacing.xs + 2, borderRadius: radii.option },
-  wideTile: { width: 216 },
+  tile: { gap: spacing.xs + 2, borderRadius: radii.option },
   thumbnail: { borderRadius: radii.option },
 });

@@ -2,27 +2,32 @@ import { useNavigation } from '@react-navigation/native';
 
 import { NotificationInvitation } from '@/app/notifications/NotificationInvitation';
 import { StreakBadge } from '@/app/progress/StreakBadge';
-import { ReviewRow } from '@/app/review/ReviewRow';
 import { SubscriptionBanner } from '@/app/subscription/SubscriptionBanner';
-import { PracticeSuggestionRow } from '@/app/tutor/PracticeSuggestionRow';
-import { FadeIn, IconButton, Notice, Screen } from '@/components/ui';
+import { Columns, FadeIn, IconButton, Notice, Screen } from '@/components/ui';
 import { homeDictionary } from '@/constants/i18n/home';
 import { usePullToRefresh } from '@/hooks/data/usePullToRefresh';
+import { useHasTwoColumns } from '@/hooks/useColumnCount';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useLayout } from '@/hooks/useLayout';
 
 import { ContinueSection } from './ContinueSection';
 import { CurrentIssueSection } from './CurrentIssueSection';
+import { CurrentLessonsSection } from './CurrentLessonsSection';
 import { HomeHeader } from './HomeHeader';
+import { PracticeSection } from './PracticeSection';
+import { ThemeSection } from './ThemeSection';
 
 export function HomeScreen() {
   const strings = useDictionary(homeDictionary);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const { isMedium } = useLayout();
+  const hasTwoColumns = useHasTwoColumns();
   const { refreshing, onRefresh } = usePullToRefresh();
 
   return (
-    <Screen header="none" isRefreshing={refreshing} onRefresh={onRefresh}>
+    <Screen header="none" width="full" isRefreshing={refreshing} onRefresh={onRefresh}>
       <HomeHeader>
         <StreakBadge />
         <IconButton
@@ -40,16 +45,28 @@ export function HomeScreen() {
         />
       )}
       <SubscriptionBanner position="top" />
-      <FadeIn>
-        <CurrentIssueSection />
-      </FadeIn>
-      <FadeIn index={1}>
-        <ContinueSection />
-      </FadeIn>
-      <ReviewRow />
-      <PracticeSuggestionRow />
-      <SubscriptionBanner position="bottom" />
-      <NotificationInvitation />
+      <Columns
+        widthRatio={1.5}
+        first={
+          <>
+            <FadeIn>
+              <CurrentIssueSection />
+            </FadeIn>
+            <FadeIn index={1}>
+              <ContinueSection />
+            </FadeIn>
+          </>
+        }
+        second={
+          <>
+            {isMedium && <CurrentLessonsSection />}
+            <PracticeSection />
+            <SubscriptionBanner position="bottom" />
+            <NotificationInvitation />
+          </>
+        }
+      />
+      {hasTwoColumns && <ThemeSection />}
     </Screen>
   );
 }

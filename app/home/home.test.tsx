@@ -1,10 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createExpiredSubscription } from '@/tests/support/accountFixtures';
 import { TEST_UID } from '@/tests/support/createTestAuth';
 import { createTestServices, type TestServicesOptions } from '@/tests/support/createTestServices';
 import { createIssue, createProgressDocuments } from '@/tests/support/magazineFixtures';
 import { renderApp, restartApp, setOnline } from '@/tests/support/renderApp';
+import { setWindowSize } from '@/tests/support/setWindowSize';
 
 const issue = createIssue();
 const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
@@ -15,6 +16,8 @@ function openHome({ documents, ...options }: TestServicesOptions = {}) {
     createTestServices({ ...options, documents: { 'issues/pingxi': issue, ...documents } }),
   );
 }
+
+beforeEach(() => setWindowSize(390, 844));
 
 it("shows this month's issue of the user's level", async () => {
   await openHome({
@@ -85,7 +88,7 @@ it('renders from the cache, without a paywall, when the server never answers', a
   const { services } = await openHome({ documents: createProgressDocuments(TEST_UID, issue, [0.4]) });
   await findButton('Resume lesson 1');
   await screen.findByText(/Smart plan/);
-  services.setServerReachable(false);
+  await act(async () => services.setServerReachable(false));
   services.database.beforeRequest = () => new Promise(() => undefined);
 
   await restartApp('/', services);
@@ -102,4 +105,25 @@ it('opens the current issue offline', async () => {
   await user.press(cover);
 
   expect(await findButton(/Going Home by Rail/)).toBeOnTheScreen();
+});
+
+describe('on a tablet', () => {
+  beforeEach(() => setWindowSize(1180, 820));
+
+  it("lists the current issue's lessons", async () => {
+    await openHome();
+
+    expect(await findButton('Going Home by Rail, 5 min, Not started')).toBeOnTheScreen();
+  });
+
+  it('reads the content of the next lesson only', async () => {
+    const services = createTestServices({ documents: { 'issues/pingxi': issue } });
+    const getDocument = jest.spyOn(services.database, 'getDocument');
+    await renderApp('/', services);
+    await findButton('Start lesson 1');
+
+    const lessonPaths = getDocument.mock.calls.flat().filter((path) => path.startsWith('lesson'));
+
+    expect(lessonPaths).toEqual(['lessonContents/pingxi_1']);
+  });
 });

@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 export const COVER_ASPECT_RATIO = 3 / 4;
 
-export function IssueCover({ issue, width }: { issue: Issue; width?: DimensionValue }) {
+export function IssueCover({ issue, width }: { issue: Pick<Issue, 'coverKey'>; width?: DimensionValue }) {
   const styles = useStyles();
   return (
     <View style={[styles.cover, { width }]}>

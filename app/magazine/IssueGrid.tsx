@@ -1,6 +1,17 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { EmptyState, ErrorState, Notice, Row, ScreenList, Skeleton, SkeletonGroup } from '@/components/ui';
+import { ResourceView } from '@/components/ResourceView';
+import {
+  EmptyState,
+  getGridRowStyle,
+  Grid,
+  GridCell,
+  Notice,
+  ScreenList,
+  Skeleton,
+  SkeletonGroup,
+  Stack,
+} from '@/components/ui';
 import { magazineDictionary } from '@/constants/i18n/magazine';
 import { spacing } from '@/constants/layout';
 import { issueSchema } from '@/domain/content/issue';
@@ -16,45 +27,48 @@ import { useNow } from '@/hooks/useNow';
 import { COVER_ASPECT_RATIO } from './IssueCover';
 import { getIssuesQuery } from './issueQueries';
 import { IssueTile } from './IssueTile';
+import { LibraryFeature } from './LibraryFeature';
+import { useCoverColumnCount } from './useCoverColumnCount';
 
 const PAGE_SIZE = 12;
 
 function GridSkeleton({ columnCount }: { columnCount: number }) {
   return (
     <SkeletonGroup>
-      <Row gap="none" wrap style={styles.row}>
+      <Grid columnCount={columnCount}>
         {Array.from({ length: columnCount * 2 }, (_, index) => (
-          <View key={index} style={[styles.cell, styles.skeletonCell, { width: `${100 / columnCount}%` }]}>
+          <Stack key={index}>
             <Skeleton height="auto" style={{ aspectRatio: COVER_ASPECT_RATIO }} />
             <Skeleton width="60%" />
-          </View>
+          </Stack>
         ))}
-      </Row>
+      </Grid>
     </SkeletonGroup>
   );
 }
 
+/** Lists the issues of `level`. A screen larger than a phone's features the newest above the others. */
 export function IssueGrid({ level }: { level: Level }) {
   const strings = useDictionary(magazineDictionary);
   const getErrorMessage = useErrorMessage();
   const currentMonth = getTaipeiMonth(useNow());
-  const columnCount = useLayout().isMedium ? 3 : 2;
+  const columnCount = useCoverColumnCount();
   const issues = useDocumentPages(getIssuesQuery(level, PAGE_SIZE), issueSchema);
   const refreshProps = usePullToRefresh();
+  const featuredIssue = useLayout().isMedium ? issues.data?.[0] : undefined;
+  const listedIssues = issues.data?.filter((issue) => issue !== featuredIssue) ?? [];
 
-  function renderEmptyList() {
-    if (issues.data) {
-      return (
+  const emptyList = (
+    <ResourceView resource={issues} skeleton={<GridSkeleton columnCount={columnCount} />}>
+      {() => (
         <EmptyState
           illustration="spiral-calendar"
           title={strings.emptyTitle}
           message={strings.emptyMessage}
         />
-      );
-    }
-    if (issues.error) return <ErrorState error={issues.error} onRetry={issues.refetch} />;
-    return <GridSkeleton columnCount={columnCount} />;
-  }
+      )}
+    </ResourceView>
+  );
 
   function renderFooter() {
     if (!issues.hasNextPage) return null;
@@ -66,16 +80,21 @@ export function IssueGrid({ level }: { level: Level }) {
     <ScreenList
       // FlatList cannot change numColumns once mounted.
       key={columnCount}
+      width="full"
       numColumns={columnCount}
-      columnWrapperStyle={styles.row}
-      data={issues.data}
+      columnWrapperStyle={getGridRowStyle()}
+      contentContainerStyle={styles.list}
+      data={listedIssues}
       initialNumToRender={3}
       renderItem={({ item }) => (
-        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+        <GridCell columnCount={columnCount}>
           <IssueTile issue={item} isCurrent={item.month === currentMonth} />
-        </View>
+        </GridCell>
       )}
-      ListEmptyComponent={renderEmptyList()}
+      ListHeaderComponent={
+        featuredIssue && <LibraryFeature issue={featuredIssue} hasBackIssues={listedIssues.length > 0} />
+      }
+      ListEmptyComponent={featuredIssue ? null : emptyList}
       ListFooterComponent={renderFooter()}
       onEndReached={issues.loadNextPage}
       {...refreshProps}
@@ -83,8 +102,4 @@ export function IssueGrid({ level }: { level: Level }) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { marginHorizontal: -spacing.sm },
-  cell: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
-  skeletonCell: { gap: spacing.md, paddingBottom: spacing.xl },
-});
+const styles = StyleSheet.create({ list: { gap: spacing.lg } });

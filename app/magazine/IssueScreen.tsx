@@ -1,29 +1,28 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 
-import { DownloadTiles } from '@/app/downloads/DownloadTiles';
-import { Button, ErrorState, Row, Screen, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
+import { ErrorState, Row, Screen, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
 import { magazineDictionary } from '@/constants/i18n/magazine';
 import { radii } from '@/constants/layout';
 import { AppError, getErrorCode } from '@/domain/AppError';
 import { issueSchema } from '@/domain/content/issue';
 import { identifierSchema } from '@/domain/identifier';
 import { useDocument } from '@/hooks/data/useDocument';
-import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
-import { useFormatters } from '@/hooks/useFormatters';
 
+import { COVER_ASPECT_RATIO } from './IssueCover';
+import { IssueDetails } from './IssueDetails';
 import { getIssuePath } from './issueQueries';
-import { IssueSummary } from './IssueSummary';
-import { LessonList } from './LessonList';
-import { StudyTiles } from './StudyTiles';
+import { useCoverWidth } from './useCoverWidth';
+import { useOpenLibrary } from './useOpenLibrary';
 
 const NOT_FOUND_ERROR = new AppError('notFound', 'The issue does not exist or is not published.');
 
 function IssueSkeleton() {
+  const coverWidth = useCoverWidth();
   return (
     <SkeletonGroup>
       <Row gap="lg" align="flex-end">
-        <Skeleton width={112} height={149} />
+        <Skeleton width={coverWidth} height={coverWidth / COVER_ASPECT_RATIO} />
         <Stack gap="sm" flex={1}>
           <Skeleton width="30%" height={24} />
           <Skeleton height={28} />
@@ -38,41 +37,20 @@ function IssueSkeleton() {
 
 export function IssueScreen({ route }: StaticScreenProps<{ issueId: string }>) {
   const strings = useDictionary(magazineDictionary);
-  const navigation = useNavigation();
-  const { formatMonth } = useFormatters();
-  const isLocked = useAccess().state === 'denied';
+  const openLibrary = useOpenLibrary();
   const issueId = identifierSchema.safeParse(route.params.issueId).data;
   const { data: issue, error, refetch } = useDocument(issueId ? getIssuePath(issueId) : null, issueSchema);
 
   // The rules deny an issue that is missing or withdrawn.
   if (!issueId || issue === null || getErrorCode(error) === 'accessDenied') {
-    const browse = () => navigation.navigate('Tabs', { screen: 'Magazines' }, { pop: true });
     return (
-      <Screen>
-        <ErrorState error={NOT_FOUND_ERROR} action={{ label: strings.browseLibrary, onPress: browse }} />
+      <Screen width="full">
+        <ErrorState error={NOT_FOUND_ERROR} action={{ label: strings.browseLibrary, onPress: openLibrary }} />
       </Screen>
     );
   }
-  if (!issue)
-    return <Screen>{error ? <ErrorState error={error} onRetry={refetch} /> : <IssueSkeleton />}</Screen>;
-
+  if (issue) return <IssueDetails issue={issue} />;
   return (
-    <Screen
-      title={strings.issueTitle(formatMonth(issue.month))}
-      footer={
-        isLocked && (
-          <Button
-            icon="lock-open"
-            label={strings.unlockIssue}
-            onPress={() => navigation.navigate('Subscription', { feature: 'lesson' })}
-          />
-        )
-      }
-    >
-      <IssueSummary issue={issue} />
-      <DownloadTiles issue={issue} />
-      <StudyTiles issueId={issue.id} />
-      <LessonList issue={issue} />
-    </Screen>
+    <Screen width="full">{error ? <ErrorState error={error} onRetry={refetch} /> : <IssueSkeleton />}</Screen>
   );
 }

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { Badge, ProgressBar, Row, Text, Touchable } from '@/components/ui';
+import { Badge, Icon, ProgressBar, Row, Text, Touchable } from '@/components/ui';
 import { magazineDictionary } from '@/constants/i18n/magazine';
 import { radii, spacing } from '@/constants/layout';
 import type { Issue } from '@/domain/content/issue';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 
 import { IssueCover } from './IssueCover';
 import { useIssueProgress } from './useIssueProgress';
@@ -17,6 +18,11 @@ export function IssueTile({ issue, isCurrent }: { issue: Issue; isCurrent: boole
   const openIssue = useOpenIssue();
   const { completedCount, nextLesson } = useIssueProgress(issue);
   const isCompleted = nextLesson === null;
+  const completionMark = useLayout().isNarrow ? (
+    <Icon name="checkmark-circle" size={22} color="success" />
+  ) : (
+    <Badge tone="success" label={strings.issueCompleted} />
+  );
 
   return (
     <Touchable
@@ -29,7 +35,7 @@ export function IssueTile({ issue, isCurrent }: { issue: Issue; isCurrent: boole
         <Text variant="secondary" font="bold">
           {month}
         </Text>
-        {isCompleted && <Badge tone="success" label={strings.lessonStates.completed} />}
+        {isCompleted && completionMark}
         {!isCompleted && isCurrent && <Badge tone="gold" label={strings.thisMonth} />}
       </Row>
       <ProgressBar value={completedCount / issue.lessons.length} tone={isCompleted ? 'success' : 'accent'} />

@@ -1,25 +1,38 @@
-import { ListCard, SectionHeader } from '@/components/ui';
+import { CatalogImage } from '@/components/CatalogImage';
+import { ListCard, ListRow } from '@/components/ui';
 import { magazineDictionary } from '@/constants/i18n/magazine';
 import type { Issue } from '@/domain/content/issue';
-import { useAccess } from '@/hooks/useAccess';
+import type { LessonProgress } from '@/domain/progress/issueProgress';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useLayout } from '@/hooks/useLayout';
 
-import { LessonRow } from './LessonRow';
 import { useIssueProgress } from './useIssueProgress';
+import { useLessonEntry } from './useLessonEntry';
 
-export function LessonList({ issue }: { issue: Issue }) {
+function LessonRow({ progress, shouldPrefetch }: { progress: LessonProgress; shouldPrefetch: boolean }) {
+  const { lesson } = progress;
   const strings = useDictionary(magazineDictionary);
-  const isLocked = useAccess().state === 'denied';
-  const { lessons } = useIssueProgress(issue);
-
+  const { isNarrow } = useLayout();
+  const { accessibleName, duration, indicator, openLesson } = useLessonEntry(progress, shouldPrefetch);
   return (
-    <>
-      <SectionHeader title={strings.lessons} />
-      <ListCard>
-        {lessons.map((progress) => (
-          <LessonRow key={progress.lesson.id} progress={progress} isLocked={isLocked} />
-        ))}
-      </ListCard>
-    </>
+    <ListRow
+      aria-label={accessibleName}
+      leading={<CatalogImage mediaKey={lesson.thumbnailKey} style={{ width: isNarrow ? 56 : 84 }} />}
+      title={lesson.title}
+      subtitle={strings.lessonFacts(lesson.titleZh, duration)}
+      trailing={indicator}
+      hasChevron={false}
+      onPress={openLesson}
+    />
+  );
+}
+
+export function LessonList({ issue, shouldPrefetch = false }: { issue: Issue; shouldPrefetch?: boolean }) {
+  return (
+    <ListCard>
+      {useIssueProgress(issue).lessons.map((progress) => (
+        <LessonRow key={progress.lesson.id} progress={progress} shouldPrefetch={shouldPrefetch} />
+      ))}
+    </ListCard>
   );
 }

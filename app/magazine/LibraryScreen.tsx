@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen, SegmentedControl } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { magazineDictionary } from '@/constants/i18n/magazine';
+import { columnWidths } from '@/constants/layout';
 import { type Level, LEVELS } from '@/domain/level';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useProfile } from '@/hooks/useProfile';
@@ -20,17 +22,22 @@ export function LibraryScreen() {
     <Screen
       header="large"
       title={tabs.Magazines}
+      width="full"
       body="list"
       toolbar={
-        <SegmentedControl
-          label={strings.levelTabsLabel}
-          options={LEVELS.map((value) => ({ value, label: strings.levelTabs[value] }))}
-          value={level}
-          onChange={setSelectedLevel}
-        />
+        <View style={styles.levelTabs}>
+          <SegmentedControl
+            label={strings.levelTabsLabel}
+            options={LEVELS.map((value) => ({ value, label: strings.levelTabs[value] }))}
+            value={level}
+            onChange={setSelectedLevel}
+          />
+        </View>
       }
     >
       <IssueGrid key={level} level={level} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ levelTabs: { maxWidth: columnWidths.form } });

@@ -7,6 +7,7 @@ import { TEST_UID } from '@/tests/support/createTestAuth';
 import { createTestServices, type TestServicesOptions } from '@/tests/support/createTestServices';
 import { createIssue, createProgressDocuments } from '@/tests/support/magazineFixtures';
 import { renderApp, setOnline } from '@/tests/support/renderApp';
+import { setWindowSize } from '@/tests/support/setWindowSize';
 
 const issue = createIssue();
 const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
@@ -14,6 +15,8 @@ const findButton = (name: string | RegExp) => screen.findByRole('button', { name
 function createServices({ documents, ...options }: TestServicesOptions = {}) {
   return createTestServices({ ...options, documents: { 'issues/pingxi': issue, ...documents } });
 }
+
+beforeEach(() => setWindowSize(390, 844));
 
 describe('library', () => {
   it("lists the issues of the user's level, newest first", async () => {
@@ -24,6 +27,15 @@ describe('library', () => {
 
     expect(tiles).toHaveLength(2);
     expect(tiles[1]).toHaveAccessibleName('Turtles, December 2020, 0 of 3 lessons done');
+  });
+
+  it('features the newest issue above the back issues on a tablet', async () => {
+    setWindowSize(820, 1180);
+    const documents = { 'issues/old': createIssue({ id: 'old', title: 'Turtles', month: '2020-12' }) };
+    await renderApp('/magazines', createServices({ documents }));
+
+    expect(await findButton(/Lights Over Pingxi/)).toHaveTextContent(/This month/);
+    expect(screen.getByRole('button', { name: /^Turtles, December 2020/ })).toBeOnTheScreen();
   });
 
   it('switches level', async () => {
@@ -39,12 +51,12 @@ describe('library', () => {
   });
 
   it('marks a finished issue', async () => {
-    await renderApp(
-      '/magazines',
-      createServices({ documents: createProgressDocuments(TEST_UID, issue, [1, 1, 1]) }),
-    );
+    setWindowSize(820, 1180);
+    const backIssue = createIssue({ id: 'old', month: '2020-12' });
+    const documents = { 'issues/old': backIssue, ...createProgressDocuments(TEST_UID, backIssue, [1, 1, 1]) };
+    await renderApp('/magazines', createServices({ documents }));
 
-    expect(await findButton(/3 of 3 lessons done/)).toHaveTextContent(/Completed/);
+    expect(await findButton(/3 of 3 lessons done/)).toHaveTextContent(/Done/);
   });
 
   it('loads older issues at the end of the list', async () => {
@@ -82,6 +94,17 @@ describe('issue', () => {
     await renderApp('/issues/pingxi', createServices());
 
     expect(await screen.findByText('3 lessons · 48 words · 15 min')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['phone', 390, 844],
+    ['tablet', 820, 1180],
+  ])('offers the lesson in progress on a %s', async (_device, width, height) => {
+    setWindowSize(width, height);
+    const documents = createProgressDocuments(TEST_UID, issue, [1, 0.5]);
+    await renderApp('/issues/pingxi', createServices({ documents }));
+
+    expect(await findButton('Resume lesson 2')).toBeOnTheScreen();
   });
 
   it("shows a subscriber each lesson's state", async () => {

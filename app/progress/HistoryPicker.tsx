@@ -3,7 +3,7 @@ import { progressDictionary } from '@/constants/i18n/progress';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useLanguage } from '@/hooks/useLanguage';
 
-import { HISTORY_GROUPS, type AnyHistorySource } from './historyGroups';
+import { getHistoryGroup, HISTORY_GROUPS, type AnyHistorySource } from './historyGroups';
 
 interface HistoryPickerProps {
   source: AnyHistorySource;
@@ -13,7 +13,7 @@ interface HistoryPickerProps {
 export function HistoryPicker({ source, onChange }: HistoryPickerProps) {
   const strings = useDictionary(progressDictionary);
   const language = useLanguage();
-  const group = HISTORY_GROUPS.find(({ sources }) => sources.includes(source)) ?? HISTORY_GROUPS[0];
+  const group = getHistoryGroup(source);
   const options = HISTORY_GROUPS.map(({ name, sources }) => ({
     value: sources[0].collection,
     label: strings.groups[name],

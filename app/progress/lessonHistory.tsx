@@ -1,32 +1,26 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-
-import { MediaImage } from '@/components/MediaImage';
+import { CatalogImage } from '@/components/CatalogImage';
 import { ListRow } from '@/components/ui';
 import { progressDictionary } from '@/constants/i18n/progress';
-import { radii } from '@/constants/layout';
 import { watchProgressSchema, type WatchProgress } from '@/domain/progress/watchProgress';
 import { useDictionary } from '@/hooks/useDictionary';
 import { formatClock, useFormatters } from '@/hooks/useFormatters';
+import { useLayout } from '@/hooks/useLayout';
 import { useSession } from '@/hooks/useSession';
 
 import type { HistoryRowProps, HistorySource } from './HistorySource';
+import { useOpenWatchedVideo } from './useOpenWatchedVideo';
 
 function LessonHistoryRow({ record, action }: HistoryRowProps<WatchProgress>) {
-  const navigation = useNavigation();
+  const openVideo = useOpenWatchedVideo(record);
+  const { isNarrow } = useLayout();
   const strings = useDictionary(progressDictionary);
   const { clock } = useSession();
   const { formatRelativeDate } = useFormatters();
   const status = record.completed ? strings.completed : strings.stoppedAt(formatClock(record.positionSec));
 
-  function openVideo() {
-    if (record.kind === 'lesson') navigation.navigate('Lesson', { lessonId: record.mediaId });
-    else navigation.navigate('ThemeVideo', { videoId: record.mediaId });
-  }
-
   return (
     <ListRow
-      leading={<MediaImage mediaKey={record.thumbnailKey} style={styles.thumbnail} />}
+      leading={<CatalogImage mediaKey={record.thumbnailKey} style={{ width: isNarrow ? 52 : 76 }} />}
       title={record.title}
       subtitle={`${status} · ${formatRelativeDate(record.updatedAt, clock.getTime())}`}
       onPress={openVideo}
@@ -46,5 +40,3 @@ export const lessonHistory: HistorySource<WatchProgress> = {
   getTitle: (record) => record.title,
   Row: LessonHistoryRow,
 };
-
-const styles = StyleSheet.create({ thumbnail: { width: 72, height: 44, borderRadius: radii.small } });

@@ -7,6 +7,8 @@ import { TEST_UID } from '@/tests/support/createTestAuth';
 import { createTestServices } from '@/tests/support/createTestServices';
 import { createIssue, createProgressDocuments } from '@/tests/support/magazineFixtures';
 import { renderApp, restartApp, setOnline } from '@/tests/support/renderApp';
+import { setWindowSize } from '@/tests/support/setWindowSize';
+import { createStudyDayDocuments } from '@/tests/support/studyFixtures';
 
 jest.mock('@/services/logError');
 
@@ -49,6 +51,21 @@ test('the streak is shown', async () => {
   await renderProgress(createStudyDay('phone', 600));
 
   expect(await screen.findByText('12-day streak')).toBeOnTheScreen();
+});
+
+test("a tablet's calendar counts the days of study", async () => {
+  setWindowSize(1180, 820);
+  await renderProgress(createStudyDayDocuments(TEST_UID));
+
+  expect(await screen.findByLabelText('Last 5 weeks: 19 days of study')).toBeOnTheScreen();
+});
+
+test('an empty history leads to the tab where its records are made', async () => {
+  const { user } = await renderApp('/progress?collection=testAttempts');
+
+  await user.press(await screen.findByRole('button', { name: 'Browse exams' }));
+
+  expect(await screen.findByRole('tab', { name: 'Exams', selected: true })).toBeOnTheScreen();
 });
 
 test('only completed lessons are counted', async () => {

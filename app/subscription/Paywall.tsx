@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Notice, Row, Screen } from '@/components/ui';
+import { Notice, Row } from '@/components/ui';
 import { subscriptionDictionary } from '@/constants/i18n/subscription';
 import type { OfferStanding } from '@/domain/subscription/getStanding';
 import { type Plan, PLANS, TRIAL_DAY_COUNT } from '@/domain/subscription/subscription';
@@ -8,11 +8,10 @@ import { DAY_MS } from '@/domain/time/duration';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useNow } from '@/hooks/useNow';
 
-import { BenefitList } from './BenefitList';
 import { CheckoutFooter } from './CheckoutFooter';
 import { OfferHeadline, type PaidFeature } from './OfferHeadline';
 import { PlanCard } from './PlanCard';
-import { RestoreButton } from './RestoreButton';
+import { SubscriptionLayout } from './SubscriptionLayout';
 import { TrialTimeline } from './TrialTimeline';
 import { usePrices } from './usePrices';
 import type { StoreActions } from './useStoreActions';
@@ -31,10 +30,8 @@ export function Paywall({ standing, feature, store }: PaywallProps) {
   const trialEndsAt = standing.isTrialAvailable ? now + TRIAL_DAY_COUNT * DAY_MS : null;
 
   return (
-    <Screen
-      header="close"
-      width="narrow"
-      headerTrailing={<RestoreButton store={store} />}
+    <SubscriptionLayout
+      store={store}
       footer={<CheckoutFooter plan={selectedPlan} trialEndsAt={trialEndsAt} store={store} />}
     >
       <OfferHeadline standing={standing} feature={feature} />
@@ -63,7 +60,6 @@ export function Paywall({ standing, feature, store }: PaywallProps) {
       {trialEndsAt !== null && prices && (
         <TrialTimeline trialEndsAt={trialEndsAt} price={prices[selectedPlan]} />
       )}
-      <BenefitList />
-    </Screen>
+    </SubscriptionLayout>
   );
 }

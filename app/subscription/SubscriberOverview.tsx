@@ -1,14 +1,13 @@
 import { LegalLinks } from '@/components/LegalLinks';
-import { Button, FadeIn, ListCard, ListRow, Screen, Stack, Text, useGoBack } from '@/components/ui';
+import { Button, FadeIn, ListCard, ListRow, Stack, Text, useGoBack } from '@/components/ui';
 import { subscriptionDictionary } from '@/constants/i18n/subscription';
 import type { SubscriberStanding } from '@/domain/subscription/getStanding';
 import { useDictionary } from '@/hooks/useDictionary';
 
-import { BenefitList } from './BenefitList';
 import { ChangePlanRow } from './ChangePlanRow';
-import { RestoreButton } from './RestoreButton';
 import { StatusCard } from './StatusCard';
 import { StoreErrorNotice } from './StoreErrorNotice';
+import { SubscriptionLayout } from './SubscriptionLayout';
 import { usePrices } from './usePrices';
 import type { StoreActions } from './useStoreActions';
 
@@ -28,10 +27,8 @@ export function SubscriberOverview({
   const manage = () => store.send({ type: 'manage' });
 
   return (
-    <Screen
-      header="close"
-      width="narrow"
-      headerTrailing={<RestoreButton store={store} />}
+    <SubscriptionLayout
+      store={store}
       footer={
         <>
           <StoreErrorNotice error={store.error} />
@@ -40,6 +37,14 @@ export function SubscriberOverview({
           ) : (
             <Button label={manageLabel} isLoading={store.pendingType === 'manage'} onPress={manage} />
           )}
+          <Stack gap="xs">
+            {standing.status !== 'canceled' && (
+              <Text variant="caption" color="mutedText" align="center">
+                {strings.cancellationTerms}
+              </Text>
+            )}
+            <LegalLinks />
+          </Stack>
         </>
       }
     >
@@ -55,13 +60,6 @@ export function SubscriberOverview({
           <ListRow icon="storefront-outline" title={manageLabel} onPress={manage} />
         </ListCard>
       )}
-      <BenefitList />
-      <Stack gap="xs">
-        <Text variant="caption" color="mutedText" align="center">
-          {strings.cancellationTerms}
-        </Text>
-        <LegalLinks />
-      </Stack>
-    </Screen>
+    </SubscriptionLayout>
   );
 }

@@ -7,6 +7,7 @@ import { createSubscription } from '@/tests/support/accountFixtures';
 import { TEST_UID } from '@/tests/support/createTestAuth';
 import { createTestServices, type TestServicesOptions } from '@/tests/support/createTestServices';
 import { renderApp } from '@/tests/support/renderApp';
+import { setWindowSize } from '@/tests/support/setWindowSize';
 
 const NOW = Date.parse('2027-01-10T12:00:00+08:00');
 const SUBSCRIPTION_PATH = `subscriptions/${TEST_UID}`;
@@ -55,6 +56,17 @@ describe('paywall', () => {
     await user.press(await findButton(TRIAL_BUTTON));
 
     expect(services.subscriptionService.startTrial).toHaveBeenCalledWith('value');
+  });
+
+  it.each([
+    ['a phone on its side', 844, 390],
+    ['an upright tablet', 820, 1180],
+    ['a tablet on its side', 1180, 820],
+  ])('offers the trial on %s', async (_device, width, height) => {
+    setWindowSize(width, height);
+    await openSubscription();
+
+    expect(await findButton(TRIAL_BUTTON)).toBeOnTheScreen();
   });
 
   it('shows the status once the server has written it', async () => {

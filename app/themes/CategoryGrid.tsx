@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
-import { Illustration, Row, Text, Touchable } from '@/components/ui';
+import { Grid, Illustration, Text, Touchable } from '@/components/ui';
 import { coverGradients } from '@/constants/coverGradients';
 import { radii, spacing } from '@/constants/layout';
 import { THEME_CATEGORIES, THEME_CATEGORY_LABELS, type ThemeCategory } from '@/domain/content/themeVideo';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useColumnCount } from '@/hooks/useColumnCount';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -16,13 +17,18 @@ import { CATEGORY_ARTWORK } from './categoryArtwork';
 const GRADIENT_START = { x: 1, y: 0 };
 const GRADIENT_END = { x: 0.2, y: 1 };
 
+const MIN_TILE_WIDTH = 176;
+/** The column counts that leave no row incomplete, besides a phone's two. */
+const COLUMN_COUNTS = [6, 3];
+
 export function CategoryGrid() {
+  const maxColumnCount = useColumnCount(MIN_TILE_WIDTH);
   return (
-    <Row wrap gap="md" align="stretch">
+    <Grid gap="md" columnCount={COLUMN_COUNTS.find((count) => count <= maxColumnCount) ?? 2}>
       {THEME_CATEGORIES.map((category) => (
         <CategoryTile key={category} category={category} />
       ))}
-    </Row>
+    </Grid>
   );
 }
 
@@ -65,7 +71,6 @@ function CategoryTile({ category }: { category: ThemeCategory }) {
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
     minHeight: 104,
     justifyContent: 'flex-end',
     padding: spacing.md,
@@ -73,7 +78,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     overflow: 'hidden',
     boxShadow: shadows.card,
   },
-  largeTile: { flexBasis: '30%', minHeight: 136, padding: spacing.lg },
+  largeTile: { minHeight: 148, padding: spacing.lg },
   glow: {
     position: 'absolute',
     top: -28,

@@ -7,6 +7,7 @@ import { spacing } from '@/constants/layout';
 import { FIRST_THEME_YEAR } from '@/domain/content/themeVideo';
 import { LEVELS } from '@/domain/level';
 import { getTaipeiDateParts } from '@/domain/time/taipeiTime';
+import { useHasTwoColumns } from '@/hooks/useColumnCount';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useNow } from '@/hooks/useNow';
 
@@ -25,7 +26,7 @@ export function FilterChips({
   const years = Array.from({ length: currentYear - FIRST_THEME_YEAR + 1 }, (_, index) => currentYear - index);
 
   return (
-    <View>
+    <View style={useHasTwoColumns() && styles.sideBySide}>
       <ChipGroup
         label={strings.levelFilter}
         allLabel={strings.allLevels}
@@ -87,7 +88,8 @@ function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xxl },
   // The chips scroll under the column's padding, to the edge of a phone's screen.
-  group: { marginHorizontal: -spacing.lg },
+  group: { flexGrow: 0, marginHorizontal: -spacing.lg },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

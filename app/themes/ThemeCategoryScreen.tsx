@@ -26,6 +26,7 @@ export function ThemeCategoryScreen({ route }: StaticScreenProps<{ category: The
         category && <Illustration name={CATEGORY_ARTWORK[category].illustration} size={sizes.touchTarget} />
       }
       toolbar={<SearchField search={search} label={strings.search} placeholder={strings.searchPlaceholder} />}
+      width="full"
       body="list"
     >
       <ThemeVideoList category={category} search={search} />

@@ -1,6 +1,14 @@
 import { useState } from 'react';
 
-import { Button, EmptyState, ErrorState, Notice, ScreenList } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  getGridRowStyle,
+  GridCell,
+  Notice,
+  ScreenList,
+} from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { themesDictionary } from '@/constants/i18n/themes';
 import { isConnectionError } from '@/domain/AppError';
@@ -14,7 +22,8 @@ import type { SearchText } from '@/hooks/useSearchText';
 import { FilterChips } from './FilterChips';
 import { ThemeListSkeleton } from './ThemeListSkeleton';
 import type { ThemeFilters } from './themeQuery';
-import { ThemeVideoRow } from './ThemeVideoRow';
+import { ThemeVideoCard } from './ThemeVideoCard';
+import { useThemeColumnCount } from './useThemeColumnCount';
 import { type ThemeListItem, useThemeVideos } from './useThemeVideos';
 
 /** Rows stay mounted for this many screen heights, centered on the visible one. */
@@ -24,6 +33,7 @@ export function ThemeVideoList({ category, search }: { category?: ThemeCategory;
   const [filters, setFilters] = useState<ThemeFilters>({});
   const videos = useThemeVideos({ ...filters, category }, search.query);
   const isLocked = useAccess().state === 'denied';
+  const columnCount = useThemeColumnCount();
   const isFiltered = Boolean(filters.level ?? filters.year ?? search.query);
 
   function clearFilters() {
@@ -31,14 +41,30 @@ export function ThemeVideoList({ category, search }: { category?: ThemeCategory;
     search.setText('');
   }
 
+  function renderVideo({ item }: { item: ThemeListItem }) {
+    const card = <ThemeVideoCard item={item} isLocked={isLocked} />;
+    return columnCount === 1 ? (
+      card
+    ) : (
+      <GridCell gap="md" columnCount={columnCount}>
+        {card}
+      </GridCell>
+    );
+  }
+
   return (
     <ScreenList
+      // FlatList cannot change numColumns once mounted.
+      key={columnCount}
       testID="theme-list"
+      width="full"
+      numColumns={columnCount}
+      columnWrapperStyle={columnCount > 1 ? getGridRowStyle('md') : undefined}
       data={videos.data ?? []}
       keyExtractor={(item) => item.video.id}
-      renderItem={({ item }) => <ThemeVideoRow item={item} isLocked={isLocked} />}
+      renderItem={renderVideo}
       windowSize={WINDOW_SIZE}
-      // A search that has run dry continues only on request, so the end of an empty list loads nothing.
+      // A search that has reached its read limit continues only on request, so the end of an empty list loads nothing.
       onEndReached={videos.data?.length ? videos.loadNextPage : undefined}
       onEndReachedThreshold={0.5}
       keyboardDismissMode="on-drag"

@@ -18,6 +18,7 @@ export function ThemesScreen() {
   return (
     <Screen
       header="large"
+      width="full"
       title={tabs.Themes}
       subtitle={strings.subtitle}
       toolbar={<SearchField search={search} label={strings.search} placeholder={strings.searchPlaceholder} />}

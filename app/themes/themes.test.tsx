@@ -5,6 +5,7 @@ import { TEST_UID } from '@/tests/support/createTestAuth';
 import { createTestServices, type TestServicesOptions } from '@/tests/support/createTestServices';
 import { pressButton } from '@/tests/support/openLesson';
 import { renderApp, setOnline } from '@/tests/support/renderApp';
+import { setWindowSize } from '@/tests/support/setWindowSize';
 import {
   createThemeVideo,
   createThemeVideoContent,
@@ -65,6 +66,13 @@ describe('browsing', () => {
   test.each(['Upper-intermediate', '2022'])('the filter "%s" narrows a category', async (name) => {
     const { user } = await renderApp('/themes/food', createServices());
     await user.press(await screen.findByRole('radio', { name }));
+    await waitForTitles(['Mountain Tea']);
+  });
+
+  test('a filter survives a rotation that changes the number of columns', async () => {
+    const { user } = await renderApp('/themes/food', createServices());
+    await user.press(await screen.findByRole('radio', { name: '2022' }));
+    setWindowSize(844, 390);
     await waitForTitles(['Mountain Tea']);
   });
 

@@ -5,6 +5,10 @@ export const magazineDictionary = defineDictionary({
     levelTabs: { beginner: '初級', intermediate: '中級', upper: '中高級' },
     levelTabsLabel: '雜誌級別',
     thisMonth: '本月',
+    currentIssue: (level: string) => `本月・${level}`,
+    latestIssue: (level: string) => `最新一期・${level}`,
+    issueCompleted: '已完成',
+    backIssues: '過往期數',
     emptyTitle: '第一期即將出刊',
     emptyMessage: '新的一期會在每月 1 日上架，先看看其他級別吧。',
     browseLibrary: '瀏覽雜誌',
@@ -14,7 +18,8 @@ export const magazineDictionary = defineDictionary({
     completedLessons: (completedCount: number, lessonCount: number) =>
       `已完成 ${completedCount} / ${lessonCount} 課`,
     lessons: '課程',
-    lessonFacts: (titleZh: string, duration: string) => `${titleZh}・${duration}`,
+    lessonNumber: (lessonNumber: number) => `第 ${lessonNumber} 課`,
+    lessonFacts: (name: string, duration: string) => `${name}・${duration}`,
     lessonStates: {
       notStarted: '尚未開始',
       inProgress: '學習中',
@@ -33,6 +38,10 @@ export const magazineDictionary = defineDictionary({
     levelTabs: { beginner: 'Beginner', intermediate: 'Intermediate', upper: 'Upper' },
     levelTabsLabel: 'Magazine level',
     thisMonth: 'New',
+    currentIssue: (level) => `This month · ${level}`,
+    latestIssue: (level) => `Latest · ${level}`,
+    issueCompleted: 'Done',
+    backIssues: 'Back issues',
     emptyTitle: 'The first issue is on its way',
     emptyMessage: 'A new issue arrives on the 1st of each month. Try another level for now.',
     browseLibrary: 'Browse magazines',
@@ -42,7 +51,8 @@ export const magazineDictionary = defineDictionary({
     completedLessons: (completedCount, lessonCount) =>
       `${completedCount} of ${formatCount(lessonCount, 'lesson')} done`,
     lessons: 'Lessons',
-    lessonFacts: (titleZh, duration) => `${titleZh} · ${duration}`,
+    lessonNumber: (lessonNumber) => `Lesson ${lessonNumber}`,
+    lessonFacts: (name, duration) => `${name} · ${duration}`,
     lessonStates: {
       notStarted: 'Not started',
       inProgress: 'In progress',

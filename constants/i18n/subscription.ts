@@ -23,7 +23,7 @@ export const subscriptionDictionary = defineDictionary({
     perMonth: '/ 月',
     allContent: '全部內容',
     dailyAiLimit: (requestCount: number) => `每天 ${requestCount} 次 AI 練習`,
-    planFacts: (price: string, requestCount: number) => `每月 ${price}・每天 ${requestCount} 次 AI 練習`,
+    planFacts: (price: string, requestCount: number) => `每月 ${price}\n每天 ${requestCount} 次 AI 練習`,
     includedTitle: '兩種方案都包含',
     benefits: {
       magazines: '三本分級雜誌，含影音課程與 PDF',
@@ -103,7 +103,7 @@ export const subscriptionDictionary = defineDictionary({
     perMonth: '/ month',
     allContent: 'All content',
     dailyAiLimit: (requestCount) => `${requestCount} AI requests a day`,
-    planFacts: (price, requestCount) => `${price} a month · ${requestCount} AI requests a day`,
+    planFacts: (price, requestCount) => `${price} a month\n${requestCount} AI requests a day`,
     includedTitle: 'Both plans include',
     benefits: {
       magazines: 'Three graded magazines, with videos and PDFs',

@@ -11,6 +11,7 @@ export const themesDictionary = defineDictionary({
     yearFilter: '年份',
     allLevels: '全部程度',
     allYears: '全部年份',
+    videoFacts: (year: number, duration: string) => `${year}・${duration}`,
     states: { watched: '已看完', inProgress: '看到一半', notStarted: '尚未觀看', locked: '需要訂閱' },
     noMatches: '找不到符合的影片',
     noMatchesMessage: '換個關鍵字，或放寬程度和年份再試試。',
@@ -29,6 +30,7 @@ export const themesDictionary = defineDictionary({
     yearFilter: 'Year',
     allLevels: 'All levels',
     allYears: 'All years',
+    videoFacts: (year, duration) => `${year} · ${duration}`,
     states: {
       watched: 'Watched',
       inProgress: 'Started',

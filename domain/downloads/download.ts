@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import type { Issue } from '@/domain/content/issue';
 import { levelSchema } from '@/domain/level';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/duration';
 import { timestampSchema } from '@/domain/time/timestampFields';
 
-export const DOWNLOAD_KINDS = ['textbook', 'flashcard'] as const;
-export type DownloadKind = (typeof DOWNLOAD_KINDS)[number];
+const downloadKindSchema = z.enum(['textbook', 'flashcard']);
+export type DownloadKind = z.infer<typeof downloadKindSchema>;
 
 export const OFFLINE_ACCESS_DAY_COUNT = 7;
 /** Network time corrections move a clock back by seconds, which is no reason to lock files. */
@@ -15,7 +16,7 @@ const CLOCK_CORRECTION_TOLERANCE_MS = 5 * MINUTE_MS;
 export const downloadSchema = z.object({
   /** The issue's id. */
   mediaId: z.string(),
-  kind: z.enum(DOWNLOAD_KINDS),
+  kind: downloadKindSchema,
   mediaKey: z.string(),
   localPath: z.string(),
   bytes: z.number(),
@@ -27,6 +28,7 @@ export const downloadSchema = z.object({
   lastPageNumber: z.number().int(),
 });
 export type Download = z.infer<typeof downloadSchema>;
+export type DownloadSource = Omit<Download, 'localPath' | 'downloadedAt' | 'lastPageNumber'>;
 
 /** Both times are read from the device clock. */
 export const accessVerificationSchema = z.object({
@@ -39,6 +41,12 @@ export type AccessVerification = z.infer<typeof accessVerificationSchema>;
 
 export function getDownloadId(issueId: string, kind: DownloadKind): string {
   return `${issueId}_${kind}`;
+}
+
+export function createDownloadSource(issue: Issue, kind: DownloadKind): DownloadSource {
+  const { id: mediaId, title, level, month, coverKey } = issue;
+  const file = { mediaKey: issue[`${kind}PdfKey`], bytes: issue[`${kind}PdfBytes`] };
+  return { mediaId, kind, title, level, month, coverKey, ...file };
 }
 
 export function hasRoomForDownload(freeBytes: number, fileBytes: number): boolean {

@@ -7,6 +7,7 @@ import {
   getDownloadId,
   hasRoomForDownload,
   type Download,
+  type DownloadSource,
 } from '@/domain/downloads/download';
 import { fileStore } from '@/services/files/fileStore';
 import type { MediaStore } from '@/services/media/MediaStore';
@@ -15,7 +16,6 @@ import type { ScopedStorage } from '@/services/storage/ScopedStorage';
 
 const recordsSchema = z.object({ downloads: z.record(z.string(), downloadSchema).default({}) });
 
-export type DownloadSource = Omit<Download, 'localPath' | 'downloadedAt' | 'lastPageNumber'>;
 export type Transfer =
   { status: 'running'; fraction: number } | { status: 'failed'; errorCode: AppErrorCode };
 

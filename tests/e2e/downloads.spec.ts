@@ -45,6 +45,6 @@ test('check 12: an expired subscription locks lessons and refuses downloads', as
 
   await expect(page.getByRole('button', { name: /Preview/i })).toBeVisible();
   await expect(page.getByRole('button', { name: /Locked/i }).first()).toBeVisible();
-  await getFlashcardTile(page, 'Subscribe to download').click();
+  await getFlashcardTile(page, 'Subscribers only').click();
   await expect(page).toHaveURL(/subscription\?feature=download/);
 });

@@ -31,6 +31,19 @@ test('paywall after a refusal', async ({ page, signIn, language }) => {
   await capture(page, 'paywall-refused');
 });
 
+test('paywall while the store is slow or unreachable', async ({ page, signIn, language }) => {
+  await signIn();
+  await setServiceBehaviors(page, { store: 'slow' });
+  await page.goto('/subscription');
+  await expect(page.getByText(subscriptionDictionary[language].waitingForStore)).toBeVisible();
+  await capture(page, 'paywall-loading');
+
+  await setServiceBehaviors(page, { store: 'unreachable' });
+  await page.reload();
+  await expect(page.getByText(subscriptionDictionary[language].subscribeOnPhone)).toBeVisible();
+  await capture(page, 'paywall-no-store');
+});
+
 test('change of plan', async ({ page, signIn, language }) => {
   await signIn({ subscription: 'value' });
   await page.goto('/subscription');

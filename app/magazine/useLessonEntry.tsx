@@ -1,23 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { CatalogImage } from '@/components/CatalogImage';
-import { Badge, Icon, ListRow, ProgressRing } from '@/components/ui';
+import { Badge, Icon, ProgressRing } from '@/components/ui';
 import { magazineDictionary } from '@/constants/i18n/magazine';
 import type { LessonProgress } from '@/domain/progress/issueProgress';
+import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useLayout } from '@/hooks/useLayout';
 import { useLessonPrefetch } from '@/hooks/useLessonPrefetch';
 
-export function LessonRow({ progress, isLocked }: { progress: LessonProgress; isLocked: boolean }) {
-  const { lesson, status, positionFraction } = progress;
+/** Returns what a lesson's row and tile have in common. `shouldPrefetch` costs one read. */
+export function useLessonEntry(
+  { lesson, status, positionFraction }: LessonProgress,
+  shouldPrefetch: boolean,
+) {
   const strings = useDictionary(magazineDictionary);
   const navigation = useNavigation();
   const duration = useFormatters().formatMinutes(lesson.durationSec);
-  const { isNarrow } = useLayout();
   const lockedState = lesson.hasPreview ? 'preview' : 'locked';
-  const state = isLocked ? lockedState : status;
-  useLessonPrefetch(state === 'locked' ? null : lesson.id);
+  const state = useAccess().state === 'denied' ? lockedState : status;
+  useLessonPrefetch(shouldPrefetch && state !== 'locked' ? lesson.id : null);
 
   const indicators = {
     notStarted: <Icon name="play-circle-outline" size={24} color="mutedText" />,
@@ -32,15 +33,10 @@ export function LessonRow({ progress, isLocked }: { progress: LessonProgress; is
     else navigation.navigate('Lesson', { lessonId: lesson.id });
   }
 
-  return (
-    <ListRow
-      aria-label={`${lesson.title}, ${duration}, ${strings.lessonStates[state]}`}
-      leading={<CatalogImage mediaKey={lesson.thumbnailKey} style={{ width: isNarrow ? 56 : 84 }} />}
-      title={lesson.title}
-      subtitle={strings.lessonFacts(lesson.titleZh, duration)}
-      trailing={indicators[state]}
-      hasChevron={false}
-      onPress={openLesson}
-    />
-  );
+  return {
+    accessibleName: `${lesson.title}, ${duration}, ${strings.lessonStates[state]}`,
+    duration,
+    indicator: indicators[state],
+    openLesson,
+  };
 }

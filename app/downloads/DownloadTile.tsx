@@ -1,34 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ActionTile } from '@/components/ActionTile';
-import { Icon, ProgressRing, Row, Text } from '@/components/ui';
+import { ACTION_TILE_ICON_SIZE, ActionTile } from '@/components/ActionTile';
+import { Icon, ProgressRing, Text } from '@/components/ui';
 import { downloadsDictionary } from '@/constants/i18n/downloads';
 import type { Issue } from '@/domain/content/issue';
-import { DOWNLOAD_KINDS, getDownloadId, type DownloadKind } from '@/domain/downloads/download';
+import { createDownloadSource, getDownloadId, type DownloadKind } from '@/domain/downloads/download';
 import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
-import type { DownloadSource } from '@/services/downloads/DownloadManager';
 
 import { formatFileSize } from './formatFileSize';
 import { useDownload } from './useDownload';
 
-function createSource(issue: Issue, kind: DownloadKind): DownloadSource {
-  const { id: mediaId, title, level, month, coverKey } = issue;
-  const file = { mediaKey: issue[`${kind}PdfKey`], bytes: issue[`${kind}PdfBytes`] };
-  return { mediaId, kind, title, level, month, coverKey, ...file };
-}
-
-function DownloadTile({ source }: { source: DownloadSource }) {
+export function DownloadTile({ issue, kind }: { issue: Issue; kind: DownloadKind }) {
+  const source = createDownloadSource(issue, kind);
   const navigation = useNavigation();
   const strings = useDictionary(downloadsDictionary);
   const access = useAccess();
-  const downloadId = getDownloadId(source.mediaId, source.kind);
+  const downloadId = getDownloadId(issue.id, kind);
   const { download, transfer, startDownload, cancelDownload } = useDownload(downloadId);
-  const title = strings.kinds[source.kind];
+  const title = strings.kinds[kind];
 
   if (transfer?.status === 'running') {
     const ring = (
-      <ProgressRing value={transfer.fraction} size={36} label={title}>
+      <ProgressRing value={transfer.fraction} size={ACTION_TILE_ICON_SIZE} label={title}>
         <Text variant="caption">{Math.floor(transfer.fraction * 100)}</Text>
       </ProgressRing>
     );
@@ -37,7 +31,7 @@ function DownloadTile({ source }: { source: DownloadSource }) {
   if (download) {
     return (
       <ActionTile
-        leading={<Icon name="checkmark-circle" size={36} color="success" />}
+        leading={<Icon name="checkmark-circle" size={ACTION_TILE_ICON_SIZE} color="success" />}
         title={title}
         status={strings.open}
         statusColor="accent"
@@ -61,7 +55,7 @@ function DownloadTile({ source }: { source: DownloadSource }) {
       leading={
         <Icon
           name={transfer ? 'refresh-circle-outline' : 'arrow-down-circle-outline'}
-          size={36}
+          size={ACTION_TILE_ICON_SIZE}
           color={color}
         />
       }
@@ -70,15 +64,5 @@ function DownloadTile({ source }: { source: DownloadSource }) {
       statusColor={transfer ? 'error' : 'mutedText'}
       onPress={() => void startDownload(source)}
     />
-  );
-}
-
-export function DownloadTiles({ issue }: { issue: Issue }) {
-  return (
-    <Row gap="md" align="stretch" wrap>
-      {DOWNLOAD_KINDS.map((kind) => (
-        <DownloadTile key={kind} source={createSource(issue, kind)} />
-      ))}
-    </Row>
   );
 }

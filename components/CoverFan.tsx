@@ -4,24 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { Illustration, Text } from '@/components/ui';
 import { coverGradients } from '@/constants/coverGradients';
 import { radii, spacing } from '@/constants/layout';
+import { type Level, LEVELS } from '@/domain/level';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useTextScale } from '@/hooks/useTextScale';
 
 const COVER_WIDTH = 160;
 const COVER_HEIGHT = 213;
 
-/** In drawing order, so the last one is in front. */
-const covers = [
-  { level: 'BEGINNER', title: 'A Cup of\nTaiwan', color: 'teal', illustration: 'bubble-tea', side: -1 },
-  { level: 'UPPER', title: 'Big\nIdeas', color: 'indigo', illustration: 'rocket', side: 1 },
-  {
-    level: 'INTERMEDIATE',
-    title: 'Lights Over\nPingxi',
-    color: 'red',
-    illustration: 'red-paper-lantern',
-    side: 0,
-  },
-] as const;
+const covers = {
+  beginner: { title: 'A Cup of\nTaiwan', color: 'teal', illustration: 'bubble-tea' },
+  intermediate: { title: 'Lights Over\nPingxi', color: 'red', illustration: 'red-paper-lantern' },
+  upper: { title: 'Big\nIdeas', color: 'purple', illustration: 'rocket' },
+} as const;
+
+/** Left, right and center, in drawing order. */
+const SIDES = [-1, 1, 0];
 
 function getFanTransform(side: number) {
   return [
@@ -33,15 +30,22 @@ function getFanTransform(side: number) {
 }
 
 /** The three magazines as a picture, so its lettering ignores the user's text size. */
-export function CoverFan({ scale }: { scale: number }) {
+export function CoverFan({ scale, frontLevel = 'intermediate' }: { scale: number; frontLevel?: Level }) {
   const styles = useStyles();
   const textScale = useTextScale();
   const getLettering = (size: number) =>
     ({ size: size / textScale, color: 'onMedia', allowFontScaling: false }) as const;
+  const orderedCovers = [...LEVELS.filter((level) => level !== frontLevel), frontLevel].map(
+    (level, index) => ({
+      ...covers[level],
+      level,
+      side: SIDES[index] ?? 0,
+    }),
+  );
 
   return (
     <View aria-hidden style={[styles.frame, { height: (COVER_HEIGHT + spacing.lg) * scale }]}>
-      {covers.map(({ level, title, color, illustration, side }) => (
+      {orderedCovers.map(({ level, title, color, illustration, side }) => (
         <View key={level} style={[styles.shadow, { transform: [{ scale }, ...getFanTransform(side)] }]}>
           <LinearGradient colors={coverGradients[color]} style={[StyleSheet.absoluteFill, styles.cover]}>
             <View style={styles.halo}>
@@ -52,7 +56,7 @@ export function CoverFan({ scale }: { scale: number }) {
                 Moonread
               </Text>
               <Text font="bold" style={styles.level} {...getLettering(9)}>
-                {level}
+                {level.toUpperCase()}
               </Text>
             </View>
             <Text variant="title" font="display" {...getLettering(15)}>
