@@ -41,6 +41,7 @@ function useParsedField<Value>(
   name: string,
   parse: (text: string) => Value,
   format: (value: Value) => string,
+  onChange?: (nextValue: Value) => void,
 ) {
   const { value, setValue, error } = useField<Value>(name);
   const [typedText, setTypedText] = useState('');
@@ -50,7 +51,9 @@ function useParsedField<Value>(
     value: format(parse(typedText)) === valueText ? typedText : valueText,
     onChangeText(text: string) {
       setTypedText(text);
-      setValue(parse(text));
+      const nextValue = parse(text);
+      setValue(nextValue);
+      onChange?.(nextValue);
     },
   };
 }
@@ -72,9 +75,14 @@ function parseLines(text: string): string[] {
 }
 
 /** Edits a list of short strings. */
-export function LinesField({ name, label, hint }: FieldProps) {
+export function LinesField({
+  name,
+  label,
+  hint,
+  onChange,
+}: FieldProps & { onChange?: (lines: string[]) => void }) {
   const strings = useDictionary(formDictionary);
-  const inputProps = useParsedField(name, parseLines, (lines) => lines.join('\n'));
+  const inputProps = useParsedField(name, parseLines, (lines) => lines.join('\n'), onChange);
   return (
     <TextField
       label={label}
