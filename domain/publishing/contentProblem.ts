@@ -51,8 +51,10 @@ function describeIssue(issue: z.core.$ZodIssue): LocalizedText {
       };
     case 'invalid_type':
       if (issue.expected === 'int') return { 'zh-TW': '請輸入整數。', en: 'Enter a whole number.' };
-      if (issue.expected === 'number')
-        return { 'zh-TW': '請輸入數字。', en: `Enter a number, not ${JSON.stringify(issue.input)}.` };
+      if (issue.expected === 'number') {
+        const suffix = typeof issue.input === 'string' ? `, not the text "${issue.input}"` : '';
+        return { 'zh-TW': '請輸入數字。', en: `Enter a number${suffix}.` };
+      }
       return { 'zh-TW': '格式不正確。', en: issue.message };
     default:
       return { 'zh-TW': '格式不正確。', en: issue.message };

@@ -115,6 +115,14 @@ describe('a theme video', () => {
     ).toMatch(/^content\//);
   });
 
+  it('takes a publishAt with a space and an offset without a colon', async () => {
+    const json = createThemeVideoJson({ publishAt: '2099-03-01 00:00:00+0800' });
+    await backend.publishFiles(createItemFiles('themeVideos/tea', json));
+    expect(await backend.readDocument('themeVideos/tea')).toMatchObject({
+      publishAt: Date.UTC(2099, 1, 28, 16),
+    });
+  });
+
   it('can be one of a list in a JSON file', async () => {
     const { 'themeVideos/content.json': _json, ...files } = createItemFiles('themeVideos', {});
     const list = JSON.stringify([createThemeVideoJson({ id: 'a' }), createThemeVideoJson({ id: 'b' })]);
@@ -207,7 +215,7 @@ describe('invalid content', () => {
       'a time without an offset',
       { publishAt: '2027-03-01 00:00' },
       {},
-      /publishAt: .*such as.*"2027-03-01 00:00"/,
+      /publishAt: Write a time with its offset/,
     ],
     ['an unknown level', { level: 'Upper' }, {}, /level: Use one of.*Found "Upper"/],
     ['malformed JSON', {}, { 'content.json': '{' }, /content\.json: Expected JSON/],

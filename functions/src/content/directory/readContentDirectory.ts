@@ -13,10 +13,16 @@ import type { ContentSubmission } from '../prepareContent';
 import { readJsonFile } from './readJsonFile';
 import { resolveFileFields, type LocalFile } from './resolveFileFields';
 
-const publishAtSchema = z.iso.datetime({
-  offset: true,
-  error: ({ input }) => `Write a time such as "2027-03-01T00:00:00+08:00", not ${JSON.stringify(input)}.`,
-});
+/** Takes a space in place of the "T" and an offset without its colon, as databases export them. */
+const publishAtSchema = z
+  .string()
+  .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error: 'Write a time with its offset, such as "2027-03-01T00:00:00+08:00".',
+    }),
+  );
 const itemSchema = z.looseObject({ publishAt: publishAtSchema.optional() });
 const itemListSchema = z.array(itemSchema.extend({ id: z.string() }));
 
