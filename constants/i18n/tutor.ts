@@ -12,7 +12,7 @@ export const tutorDictionary = defineDictionary({
     locked: '訂閱後解鎖',
     suggestion: (practice: string) => `今日 AI 練習：${practice}`,
     focusReason: (category: string) => `最近常錯「${category}」，練幾句加強一下`,
-    goalReason: (level: string, goal: string) => `依你的程度（${level}）和目標（${goal}）挑選`,
+    goalReason: (level: string, goal: string) => `適合${level}・${goal}`,
     recent: '最近的練習',
     emptyTitle: '還沒有練習紀錄',
     emptyMessage: '從一句中譯英開始，只要一分鐘。',

@@ -50,6 +50,10 @@ test.describe('on a computer', () => {
     await lessonToggle.click();
     await getGroup(page, `${strings.lesson} 1`).evaluate((element) => element.scrollIntoView());
     await capture(page, 'back-office-lesson');
+    await page.getByRole('button', { name: new RegExp(`^${strings.paragraph} 1`) }).click();
+    await page.getByRole('button', { name: new RegExp(`^${strings.question} 1`) }).click();
+    await getGroup(page, `${strings.paragraph} 1`).evaluate((element) => element.scrollIntoView());
+    await capture(page, 'back-office-article');
 
     await getButton(page, contentDictionary[language].preview).click();
     await expect(page.locator('video')).toBeVisible();
