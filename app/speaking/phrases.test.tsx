@@ -12,7 +12,7 @@ import type { TestServicesOptions } from '@/tests/support/createTestServices';
 import { createLessonServices, openLesson, pressButton } from '@/tests/support/openLesson';
 import { renderApp, setAppState, setOnline } from '@/tests/support/renderApp';
 import { setWindowSize } from '@/tests/support/setWindowSize';
-import { SENTENCE } from '@/tests/support/speakingFixtures';
+import { createLearnerTurn, SENTENCE } from '@/tests/support/speakingFixtures';
 import {
   audioMock,
   createScoredResult,
@@ -132,6 +132,15 @@ describe('a word', () => {
     await recordSpeech();
     expect(await screen.findByRole('button', { name: 'θ, wrong' })).toBeVisible();
     expect(screen.getByText(/sounded like \[s\]\. Put your tongue lightly between your teeth/)).toBeVisible();
+  });
+
+  test('names a sound that was added', async () => {
+    const { scorePhrase } = await openWord();
+    const turn = createLearnerTurn('think');
+    Object.assign(turn.assessment!.words[0]!.phones[0]!, { status: 'unclear', heardPhone: null, addedPhone: 'R' });
+    scorePhrase.mockReturnValue(createScoredResult({ turns: [turn] }));
+    await recordSpeech();
+    expect(await screen.findByText(/an extra \[r\]/)).toBeVisible();
   });
 
   test('goes into the review queue if it was mispronounced', async () => {

@@ -15,6 +15,8 @@ const phoneAssessmentSchema = z.object({
   status: z.enum(['correct', 'unclear', 'substituted', 'omitted']),
   /** The phone recognized instead of `phone`; null unless `status` is `substituted`. */
   heardPhone: phoneSchema.nullable(),
+  /** A phone that was spoken beside `phone` and made another word. `status` is then `unclear`. */
+  addedPhone: phoneSchema.optional(),
 });
 
 const wordAssessmentSchema = z.object({

@@ -1,7 +1,7 @@
 import { type Phone, phoneSchema } from '@/domain/speaking/phone';
 import { getConfusablePhones } from '@/functions/src/speaking/engine/lexicon/confusablePhones';
 import type { PromptWord } from '@/functions/src/speaking/engine/lexicon/parsePrompt';
-import type { Pronunciation, StressedPhone } from '@/functions/src/speaking/engine/lexicon/pronunciations';
+import { formatPhones, type Pronunciation, type StressedPhone } from '@/functions/src/speaking/engine/lexicon/pronunciations';
 
 import type { Random } from './random';
 
@@ -26,8 +26,7 @@ export function simulatePhoneError(
 ): PhoneError | null {
   const spoken = random.pickItem(word.pronunciations);
   const change = PHONE_CHANGES[kind](spoken, random);
-  const format = (pronunciation: Pronunciation) => pronunciation.map(({ phone }) => phone).join();
-  if (change === null || word.pronunciations.map(format).includes(format(change.expected))) return null;
+  if (change === null || word.pronunciations.map(formatPhones).includes(formatPhones(change.expected))) return null;
   return { word: { ...word, pronunciations: [change.expected] }, phoneIndex: change.phoneIndex };
 }
 

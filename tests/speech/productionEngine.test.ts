@@ -26,7 +26,7 @@ test('names the phone that was heard instead of the expected one', async () => {
   expect(words[0]!.phones[0]).toMatchObject({ phone: 'P', status: 'substituted', heardPhone: 'TH' });
 });
 
-test.each(['sink', 'thinker'])('does not pass "think" as "%s"', async (word) => {
+test.each(['sink', 'thank', 'thick', 'thing', 'thinker'])('does not pass "think" as "%s"', async (word) => {
   const engine = await loadEngine();
   expect(getAssessment(await engine.assessWord(readFixture('word'), word)).score).toBeLessThan(PASSING_SCORE);
 });

@@ -31,6 +31,7 @@ export function WordFeedback({ word }: { word: WordAssessment }) {
   function getAdvice(): string {
     if (isOmitted) return strings.omittedWord;
     if (word.status === 'unscored') return strings.wordRatings.unscored;
+    if (selectedPhone?.addedPhone) return strings.addedSound(getKkSymbol(selectedPhone.addedPhone));
     if (selectedPhone) return describePhone(selectedPhone) + SOUND_TIPS[selectedPhone.phone][language];
     return word.status === 'correct' ? strings.correctWord : strings.weakWord;
   }

@@ -29,6 +29,11 @@ export function getPronunciations(word: string): Pronunciation[] {
   return stem === undefined ? [] : lookUpEntries(stem).map(appendSuffixS);
 }
 
+/** Returns the ARPAbet symbols without stress, separated by spaces. */
+export function formatPhones(pronunciation: Pronunciation): string {
+  return pronunciation.map(({ phone }) => phone).join(' ');
+}
+
 function lookUpEntries(word: string): Pronunciation[] {
   return VARIANT_SUFFIXES.map((suffix) => word + suffix)
     .filter((key) => Object.hasOwn(dictionary, key))

@@ -5,7 +5,7 @@ import type { PromptWord } from '../lexicon/parsePrompt';
 import type { Posteriorgram } from '../Posteriorgram';
 import type { AssessmentResult, ReplyResult } from '../SpeechEngine';
 import { computeFraction, findMaxIndex } from '../statistics';
-import { convertToScore, SENTENCE_RATING_RANGE } from './calibration';
+import { convertToScore, PHONE_RATING_RANGE, type RatingRange, SENTENCE_RATING_RANGE, WORD_MODE_PHONE_RATING_RANGE } from './calibration';
 import { countSpeechFrames, type MeasuredUtterance, measureUtterance } from './measurements';
 import { measureMinimalPairs } from './minimalPairs';
 import { isScorable, type RatedUtterance, rateUtterance } from './rateUtterance';
@@ -15,9 +15,15 @@ import { applyWordModeRules } from './wordMode';
 
 /** The shortest words last about 150 ms; silence and noise yield fewer speech frames than that. */
 const MIN_SPEECH_FRAME_COUNT = 5;
-const MIN_SENTENCE_MATCH_RATING = 0.45;
-/** Lower, because one wrong phone is much of a word, and the learner should be told which it was. */
-const MIN_WORD_MATCH_RATING = 0.2;
+
+interface ModeSettings {
+  minMatchRating: number;
+  phoneRatingRange: RatingRange;
+}
+
+const SENTENCE_MODE: ModeSettings = { minMatchRating: 0.45, phoneRatingRange: PHONE_RATING_RANGE };
+/** Rejects less, because one wrong phone is much of a word, and the learner should be told which it was. */
+const WORD_MODE: ModeSettings = { minMatchRating: 0.2, phoneRatingRange: WORD_MODE_PHONE_RATING_RANGE };
 
 export function hasSpeech(posteriorgram: Posteriorgram): boolean {
   return countSpeechFrames(posteriorgram) >= MIN_SPEECH_FRAME_COUNT;
@@ -28,7 +34,7 @@ export function scoreSentence(
   prompt: readonly PromptWord[],
   model: ScoringModel,
 ): AssessmentResult {
-  return scoreAlignment(posteriorgram, alignPrompt(posteriorgram, prompt), model, MIN_SENTENCE_MATCH_RATING);
+  return scoreAlignment(posteriorgram, alignPrompt(posteriorgram, prompt), model, SENTENCE_MODE);
 }
 
 /** Scores the reply whose alignment is the most probable. */
@@ -43,7 +49,7 @@ export function scoreReply(
     posteriorgram,
     alignments[replyIndex] as Alignment,
     model,
-    MIN_SENTENCE_MATCH_RATING,
+    SENTENCE_MODE,
   );
   return result.status === 'scored' ? { ...result, replyIndex } : result;
 }
@@ -54,7 +60,7 @@ export function scoreWord(
   model: ScoringModel,
 ): AssessmentResult {
   const alignment = alignPrompt(posteriorgram, prompt);
-  const result = scoreAlignment(posteriorgram, alignment, model, MIN_WORD_MATCH_RATING);
+  const result = scoreAlignment(posteriorgram, alignment, model, WORD_MODE);
   if (result.status === 'rejected') return result;
   const minimalPairs = measureMinimalPairs(posteriorgram, prompt, alignment);
   return { ...result, assessment: applyWordModeRules(result.assessment, minimalPairs) };
@@ -64,17 +70,17 @@ function scoreAlignment(
   posteriorgram: Posteriorgram,
   alignment: Alignment,
   model: ScoringModel,
-  minMatchRating: number,
+  { minMatchRating, phoneRatingRange }: ModeSettings,
 ): AssessmentResult {
   if (!hasSpeech(posteriorgram)) return { status: 'rejected', reason: 'noSpeech' };
   const utterance = measureUtterance(posteriorgram, alignment);
   const ratings = rateUtterance(utterance, model);
   if (ratings.match < minMatchRating) return { status: 'rejected', reason: 'mismatch' };
-  return { status: 'scored', assessment: createAssessment(utterance, ratings) };
+  return { status: 'scored', assessment: createAssessment(utterance, ratings, phoneRatingRange) };
 }
 
-function createAssessment(utterance: MeasuredUtterance, ratings: RatedUtterance): Assessment {
-  const scoredWords = ratings.words.map(createWordAssessment);
+function createAssessment(utterance: MeasuredUtterance, ratings: RatedUtterance, phoneRatingRange: RatingRange): Assessment {
+  const scoredWords = ratings.words.map((word) => createWordAssessment(word, phoneRatingRange));
   const completeness = Math.round(100 * computeFraction(scoredWords, (word) => word.status !== 'omitted'));
   const unusedWords = [...scoredWords];
   return {

@@ -2,7 +2,7 @@ import { PASSING_SCORE, type PhoneAssessment, type WordAssessment } from '@/doma
 
 import { FRAME_DURATION_MS, getUnitPhone } from '../Posteriorgram';
 import { findMaxIndex } from '../statistics';
-import { convertToScore, PHONE_RATING_RANGE, WORD_RATING_RANGE } from './calibration';
+import { convertToScore, type RatingRange, WORD_RATING_RANGE } from './calibration';
 import type { MeasuredPhone, MeasuredWord } from './measurements';
 import type { RatedWord } from './sentenceFeatures';
 
@@ -17,10 +17,10 @@ export function createUnscoredWordAssessment(word: MeasuredWord): WordAssessment
   return { ...describeWord(word), score: null, status: 'unscored', phones: [] };
 }
 
-export function createWordAssessment(word: RatedWord): WordAssessment {
+export function createWordAssessment(word: RatedWord, phoneRatingRange: RatingRange): WordAssessment {
   const score = convertToScore(word.rating, WORD_RATING_RANGE);
   const phones = word.phones.map((phone, index) =>
-    createPhoneAssessment(phone, word.phoneRatings[index] ?? 0, [
+    createPhoneAssessment(phone, convertToScore(word.phoneRatings[index] ?? 0, phoneRatingRange), [
       word.phones[index - 1],
       word.phones[index + 1],
     ]),
@@ -32,10 +32,9 @@ export function createWordAssessment(word: RatedWord): WordAssessment {
 
 function createPhoneAssessment(
   { phone, stress, frameCount, unitPosteriors }: MeasuredPhone,
-  rating: number,
+  score: number,
   neighbors: (MeasuredPhone | undefined)[],
 ): PhoneAssessment {
-  const score = convertToScore(rating, PHONE_RATING_RANGE);
   const assessment = { phone, stress, score, heardPhone: null };
   if (frameCount === 0) return { ...assessment, score: 0, status: 'omitted' };
   if (score >= PASSING_SCORE) return { ...assessment, status: 'correct' };

@@ -8,8 +8,18 @@ import {
 import { computeMean, findMaxIndex } from '../statistics';
 import type { MinimalPair } from './minimalPairs';
 
-/** From this log ratio upward, the other word of a minimal pair counts as the one that was spoken. */
-const MIN_LOG_RATIO = 4;
+/** The log ratio above which the other word of a minimal pair counts as the one that was spoken. */
+const LOG_RATIO_MARGINS: Record<MinimalPair['kind'], number> = {
+  // The model heard exactly the other word, so any advantage decides.
+  recognized: 0,
+  omission: 3,
+  confusion: 6,
+  innerInsertion: 6,
+  // A breath, or the release of a stop, resembles a phone.
+  edgeInsertion: 12,
+};
+/** A phone's score halves when a minimal pair exceeds its margin by this log ratio. */
+const HALF_SCORE_LOG_RATIO = 6;
 
 /**
  * The experts tolerate an accent in a sentence, but alone, one wrong phone can make another word.
@@ -30,10 +40,25 @@ export function applyWordModeRules(assessment: Assessment, minimalPairs: Minimal
 }
 
 function applyMinimalPairs(phone: PhoneAssessment, pairs: MinimalPair[]): PhoneAssessment {
-  const bestPair = pairs[findMaxIndex(pairs.map((pair) => pair.logRatio))];
-  if (phone.status !== 'correct' || !bestPair || bestPair.logRatio < MIN_LOG_RATIO) return phone;
-  const score = Math.round(((PASSING_SCORE - 1) * MIN_LOG_RATIO) / bestPair.logRatio);
-  return { ...phone, score, status: 'substituted', heardPhone: bestPair.otherPhone };
+  const excesses = pairs.map(({ kind, logRatio }) => logRatio - LOG_RATIO_MARGINS[kind]);
+  const bestPair = pairs[findMaxIndex(excesses)];
+  const excess = Math.max(...excesses);
+  if (phone.status !== 'correct' || !bestPair || excess <= 0) return phone;
+  const score = Math.round((PASSING_SCORE - 1) / (1 + excess / HALF_SCORE_LOG_RATIO));
+  return { ...phone, score, ...describeEdit(bestPair) };
+}
+
+function describeEdit({ kind, otherPhone }: MinimalPair): Partial<PhoneAssessment> {
+  switch (kind) {
+    case 'omission':
+      return { status: 'omitted' };
+    case 'recognized':
+    case 'confusion':
+      return { status: 'substituted', heardPhone: otherPhone };
+    case 'innerInsertion':
+    case 'edgeInsertion':
+      return { status: 'unclear', addedPhone: otherPhone };
+  }
 }
 
 function capAtWorstPhone(word: WordAssessment): WordAssessment {
