@@ -12,7 +12,7 @@ import { trainScoringModel } from './training/trainScoringModel';
 
 const FOLD_COUNT = 5;
 /** Word mode needs new posteriors for each excerpt, so it samples the clips. */
-const WORD_MODE_CLIP_INTERVAL = 4;
+const WORD_MODE_CLIP_INTERVAL = 2;
 
 /** Prints the figures of docs/speaking-tutor.md. Each clip is scored by weights trained without its speaker. */
 async function printEvaluation(): Promise<void> {

@@ -3,7 +3,7 @@ import { alignPrompt, type Segment } from '@/functions/src/speaking/engine/align
 import { SAMPLE_RATE } from '@/domain/speaking/recordingLimits';
 import type { Recording } from '@/functions/src/speaking/engine/audio/Recording';
 import type { PromptWord } from '@/functions/src/speaking/engine/lexicon/parsePrompt';
-import type { Pronunciation } from '@/functions/src/speaking/engine/lexicon/pronunciations';
+import { formatPhones, type Pronunciation } from '@/functions/src/speaking/engine/lexicon/pronunciations';
 import { FRAME_DURATION_MS } from '@/functions/src/speaking/engine/Posteriorgram';
 import type { Recognizer } from '@/functions/src/speaking/engine/Recognizer';
 import { scoreWord } from '@/functions/src/speaking/engine/scoring/assessPosteriorgram';
@@ -18,6 +18,14 @@ const SAMPLES_PER_FRAME = (SAMPLE_RATE * FRAME_DURATION_MS) / 1000;
 /** A word spoken alone lasts at least this long (360 ms); shorter ones are reduced by their neighbors. */
 const MIN_WORD_FRAME_COUNT = 12;
 const PADDING_FRAME_COUNT = 10;
+
+type PairTest = (spoken: Pronunciation, other: Pronunciation) => boolean;
+
+const NEIGHBOR_TESTS: Record<string, PairTest> = {
+  'one other phone': hasOneOtherPhone,
+  'one phone more': hasOnePhoneMore,
+  'one phone less': (spoken, other) => hasOnePhoneMore(other, spoken),
+};
 
 /** Cuts a word that the experts rated perfect out of `clip`, and scores it as itself and as a neighbor. */
 export function observeWordMode(
@@ -35,9 +43,6 @@ export function observeWordMode(
   });
   if (candidates.length === 0) return [];
   const { word, segment } = random.pickItem(candidates);
-  const neighbors = vocabulary.filter((other) => isOnePhoneAway(word, other));
-  if (neighbors.length === 0) return [];
-
   const posteriorgram = recognizer.computePosteriorgram(cutWord(decodeAudio(clip.audioPath), segment), [
     [word],
   ]);
@@ -47,7 +52,11 @@ export function observeWordMode(
   };
   return [
     { name: 'Word mode: the right word passes', isTrue: isPassed(word) },
-    { name: 'Word mode: a word one phone away passes', isTrue: isPassed(random.pickItem(neighbors)) },
+    ...Object.entries(NEIGHBOR_TESTS).flatMap(([kind, isNeighbor]) => {
+      const neighbors = listNeighbors(word, vocabulary, isNeighbor);
+      if (neighbors.length === 0) return [];
+      return { name: `Word mode: a word with ${kind} passes`, isTrue: isPassed(random.pickItem(neighbors)) };
+    }),
     ...PHONE_ERROR_KINDS.flatMap((kind) => {
       const error = simulatePhoneError(word, kind, random);
       return error ? { name: `Word mode: a phone ${kind} passes`, isTrue: isPassed(error.word) } : [];
@@ -63,14 +72,22 @@ function cutWord({ samples }: Recording, { startFrame, endFrame }: Segment): Rec
   return { samples: cutSamples, durationSec: cutSamples.length / SAMPLE_RATE };
 }
 
-/** Whether the closest pronunciations of the two words differ by the substitution of exactly one phone. */
-function isOnePhoneAway(word: PromptWord, otherWord: PromptWord): boolean {
-  const countDifferences = (first: Pronunciation, second: Pronunciation) =>
-    first.length === second.length
-      ? first.filter(({ phone }, index) => phone !== second[index]?.phone).length
-      : Infinity;
-  const differenceCounts = word.pronunciations.flatMap((first) =>
-    otherWord.pronunciations.map((second) => countDifferences(first, second)),
+function hasOneOtherPhone(spoken: Pronunciation, other: Pronunciation): boolean {
+  const differences = spoken.filter(({ phone }, index) => phone !== other[index]?.phone);
+  return spoken.length === other.length && differences.length === 1;
+}
+
+function hasOnePhoneMore(spoken: Pronunciation, other: Pronunciation): boolean {
+  return (
+    other.length === spoken.length + 1 &&
+    other.some((_, index) => formatPhones(other.toSpliced(index, 1)) === formatPhones(spoken))
   );
-  return Math.min(...differenceCounts) === 1;
+}
+
+/** Returns the words of `vocabulary` that pass `isNeighbor` and share no pronunciation with `word`. */
+function listNeighbors(word: PromptWord, vocabulary: readonly PromptWord[], isNeighbor: PairTest) {
+  const hasPair = (otherWord: PromptWord, test: PairTest) =>
+    word.pronunciations.some((spoken) => otherWord.pronunciations.some((other) => test(spoken, other)));
+  const isSame: PairTest = (spoken, other) => formatPhones(spoken) === formatPhones(other);
+  return vocabulary.filter((otherWord) => hasPair(otherWord, isNeighbor) && !hasPair(otherWord, isSame));
 }

@@ -1,4 +1,4 @@
-import type { AlignedPhone, AlignedWord, Alignment, Segment } from '../alignment/alignPrompt';
+import { type AlignedPhone, type AlignedWord, type Alignment, alignPrompt, type Segment } from '../alignment/alignPrompt';
 import {
   getEntryState,
   getPhoneUnit,
@@ -43,6 +43,8 @@ export interface MeasuredUtterance {
   recognizedPhoneCount: number;
   /** The log score of the alignment less that of the best unit in every frame. */
   logScoreDeficit: number;
+  /** The log score of the alignment less that of its phones in reverse order, which stand for other speech. */
+  logScoreAdvantage: number;
 }
 
 export function getFrameCount({ startFrame, endFrame }: Segment): number {
@@ -74,7 +76,16 @@ export function measureUtterance(posteriorgram: Posteriorgram, alignment: Alignm
     recognizedPhoneCount: frames.filter(startsPhone).length,
     logScoreDeficit:
       alignment.logScore - computeSum(frames.map((frame) => getBestLogPosterior(posteriorgram, frame))),
+    logScoreAdvantage: alignment.logScore - alignReversed(posteriorgram, alignment).logScore,
   };
+}
+
+function alignReversed(posteriorgram: Posteriorgram, { words }: Alignment): Alignment {
+  const reversedPrompt = words.toReversed().map(({ text, phones }) => ({
+    text,
+    pronunciations: phones.length > 0 ? [phones.toReversed()] : [],
+  }));
+  return alignPrompt(posteriorgram, reversedPrompt);
 }
 
 function getBestLogPosterior(posteriorgram: Posteriorgram, frame: number): number {

@@ -11,12 +11,15 @@ import type { WordWithPhoneRatings } from './wordFeatures';
 
 /** A gap of at least this many frames (210 ms) is heard as a pause. */
 const MIN_PAUSE_FRAME_COUNT = 7;
+/** The sentence lengths of the training data. A shorter or longer prompt counts as the nearest of them. */
+const MIN_WORD_COUNT = 4;
+const MAX_WORD_COUNT = 10;
 
 export interface RatedWord extends WordWithPhoneRatings {
   rating: number;
 }
 
-/** Every feature is a mean, a fraction or a quantile, so that a score does not depend on prompt length. */
+/** Every feature is bounded, or is a mean, a fraction or a quantile, so it holds for a prompt of any length. */
 export function extractSentenceFeatures(utterance: MeasuredUtterance, words: readonly RatedWord[]): Features {
   const phones = words.flatMap((word) => word.phones);
   const phoneRatings = words.flatMap((word) => word.phoneRatings);
@@ -42,6 +45,8 @@ export function extractSentenceFeatures(utterance: MeasuredUtterance, words: rea
     meanLogGap: computeMean(gaps.map(Math.log1p)),
     logLongGap: Math.log1p(computeQuantile(gaps, 0.9)),
     pauseFraction: computeFraction(gaps, (gap) => gap >= MIN_PAUSE_FRAME_COUNT),
+    // The experts rate a short sentence a little higher than a long one of the same quality.
+    wordCount: Math.min(Math.max(words.length, MIN_WORD_COUNT), MAX_WORD_COUNT),
     logPhonesPerWord: Math.log(phones.length / words.length),
     ...extractCoverageFeatures(utterance, words),
   };
@@ -64,5 +69,7 @@ function extractCoverageFeatures(utterance: MeasuredUtterance, words: readonly R
     logPhoneCountRatio: Math.log((1 + utterance.recognizedPhoneCount) / (1 + phones.length)),
     logDeficitPerFrame: Math.log1p(-utterance.logScoreDeficit / speechFrameCount),
     logDeficitPerPhone: Math.log1p(-utterance.logScoreDeficit / phones.length),
+    advantagePerPhone: Math.asinh(utterance.logScoreAdvantage / phones.length),
+    advantagePerFrame: Math.asinh(utterance.logScoreAdvantage / speechFrameCount),
   };
 }
