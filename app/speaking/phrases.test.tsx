@@ -137,7 +137,11 @@ describe('a word', () => {
   test('names a sound that was added', async () => {
     const { scorePhrase } = await openWord();
     const turn = createLearnerTurn('think');
-    Object.assign(turn.assessment!.words[0]!.phones[0]!, { status: 'unclear', heardPhone: null, addedPhone: 'R' });
+    Object.assign(turn.assessment!.words[0]!.phones[0]!, {
+      status: 'unclear',
+      heardPhone: null,
+      addedPhone: 'R',
+    });
     scorePhrase.mockReturnValue(createScoredResult({ turns: [turn] }));
     await recordSpeech();
     expect(await screen.findByText(/an extra \[r\]/)).toBeVisible();

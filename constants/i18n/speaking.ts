@@ -223,7 +223,8 @@ export const speakingDictionary = defineDictionary({
     heardAs: (symbol) => `It sounded like [${symbol}]. `,
     unclearSound: (symbol) => `[${symbol}] wasn't clear. `,
     omittedSound: (symbol) => `We didn't hear [${symbol}]. `,
-    addedSound: (symbol) => `We heard an extra [${symbol}], which makes another word. Follow the symbols and try again.`,
+    addedSound: (symbol) =>
+      `We heard an extra [${symbol}], which makes another word. Follow the symbols and try again.`,
     correctSound: (symbol) => `[${symbol}] was right. `,
     omittedWord: "We didn't hear this word. Slow down and say every word.",
     correctWord: 'Every sound was right.',

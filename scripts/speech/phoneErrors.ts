@@ -1,7 +1,11 @@
 import { type Phone, phoneSchema } from '@/domain/speaking/phone';
 import { getConfusablePhones } from '@/functions/src/speaking/engine/lexicon/confusablePhones';
 import type { PromptWord } from '@/functions/src/speaking/engine/lexicon/parsePrompt';
-import { formatPhones, type Pronunciation, type StressedPhone } from '@/functions/src/speaking/engine/lexicon/pronunciations';
+import {
+  formatPhones,
+  type Pronunciation,
+  type StressedPhone,
+} from '@/functions/src/speaking/engine/lexicon/pronunciations';
 
 import type { Random } from './random';
 
@@ -26,7 +30,8 @@ export function simulatePhoneError(
 ): PhoneError | null {
   const spoken = random.pickItem(word.pronunciations);
   const change = PHONE_CHANGES[kind](spoken, random);
-  if (change === null || word.pronunciations.map(formatPhones).includes(formatPhones(change.expected))) return null;
+  if (change === null || word.pronunciations.map(formatPhones).includes(formatPhones(change.expected)))
+    return null;
   return { word: { ...word, pronunciations: [change.expected] }, phoneIndex: change.phoneIndex };
 }
 

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { z } from 'zod';
 
+import { AppError } from '@/domain/AppError';
 import { readRecording } from '@/functions/src/speaking/engine/audio/readRecording';
 import { createSpeechEngineLoader } from '@/functions/src/speaking/engine/createSpeechEngineLoader';
 import { parsePrompt } from '@/functions/src/speaking/engine/lexicon/parsePrompt';
@@ -10,22 +11,30 @@ import { resolveSpeechModel } from '../speech/model/resolveSpeechModel';
 
 const inputSchema = z.object({ text: z.string(), audioPath: z.string() });
 
+function createRejection(text: string) {
+  return { score: null, wordScores: parsePrompt(text).map(() => 0) };
+}
+
 /** A text of one word is scored in Word mode. A word with no pronunciation gets the accuracy of the rest. */
 export async function createPronunciationPredictor() {
   const engine = await createSpeechEngineLoader(await resolveSpeechModel())();
-  return async (record: unknown) => {
-    const { text, audioPath } = inputSchema.parse(record);
+
+  async function predictScores(text: string, audioPath: string) {
     const recording = readRecording(await readFile(audioPath));
-    const words = parsePrompt(text);
-    const result = await (words.length === 1
+    const result = await (parsePrompt(text).length === 1
       ? engine.assessWord(recording, text)
       : engine.assessSentence(recording, text));
-    if (result.status === 'rejected') return { score: null, wordScores: words.map(() => 0) };
+    if (result.status === 'rejected') return createRejection(text);
 
-    const { assessment } = result;
-    return {
-      score: assessment.score,
-      wordScores: assessment.words.map((word) => word.score ?? assessment.accuracy),
-    };
+    const { score, accuracy, words } = result.assessment;
+    return { score, wordScores: words.map((word) => word.score ?? accuracy) };
+  }
+
+  return (record: unknown) => {
+    const { text, audioPath } = inputSchema.parse(record);
+    return predictScores(text, audioPath).catch((error: unknown) => {
+      if (error instanceof AppError) return { ...createRejection(text), error: error.message };
+      throw error;
+    });
   };
 }

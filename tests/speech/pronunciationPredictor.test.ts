@@ -19,3 +19,8 @@ test('returns a null score for a rejected recording', async () => {
   const output = await predict({ ...speechFixtures.sentence, text: 'Where is the station?' });
   expect(output).toEqual({ score: null, wordScores: [0, 0, 0, 0] });
 });
+
+test('returns a score of 0 for every word of a file that is not audio, and the cause', async () => {
+  const output = await predict({ text: 'Good morning.', audioPath: __filename });
+  expect(output).toEqual({ score: null, wordScores: [0, 0], error: 'The recording is not a WAV file.' });
+});

@@ -5,7 +5,13 @@ import type { PromptWord } from '../lexicon/parsePrompt';
 import type { Posteriorgram } from '../Posteriorgram';
 import type { AssessmentResult, ReplyResult } from '../SpeechEngine';
 import { computeFraction, findMaxIndex } from '../statistics';
-import { convertToScore, PHONE_RATING_RANGE, type RatingRange, SENTENCE_RATING_RANGE, WORD_MODE_PHONE_RATING_RANGE } from './calibration';
+import {
+  convertToScore,
+  PHONE_RATING_RANGE,
+  type RatingRange,
+  SENTENCE_RATING_RANGE,
+  WORD_MODE_PHONE_RATING_RANGE,
+} from './calibration';
 import { countSpeechFrames, type MeasuredUtterance, measureUtterance } from './measurements';
 import { measureMinimalPairs } from './minimalPairs';
 import { isScorable, type RatedUtterance, rateUtterance } from './rateUtterance';
@@ -45,12 +51,7 @@ export function scoreReply(
 ): ReplyResult {
   const alignments = replies.map((reply) => alignPrompt(posteriorgram, reply));
   const replyIndex = findMaxIndex(alignments.map((alignment) => alignment.logScore));
-  const result = scoreAlignment(
-    posteriorgram,
-    alignments[replyIndex] as Alignment,
-    model,
-    SENTENCE_MODE,
-  );
+  const result = scoreAlignment(posteriorgram, alignments[replyIndex] as Alignment, model, SENTENCE_MODE);
   return result.status === 'scored' ? { ...result, replyIndex } : result;
 }
 
@@ -79,7 +80,11 @@ function scoreAlignment(
   return { status: 'scored', assessment: createAssessment(utterance, ratings, phoneRatingRange) };
 }
 
-function createAssessment(utterance: MeasuredUtterance, ratings: RatedUtterance, phoneRatingRange: RatingRange): Assessment {
+function createAssessment(
+  utterance: MeasuredUtterance,
+  ratings: RatedUtterance,
+  phoneRatingRange: RatingRange,
+): Assessment {
   const scoredWords = ratings.words.map((word) => createWordAssessment(word, phoneRatingRange));
   const completeness = Math.round(100 * computeFraction(scoredWords, (word) => word.status !== 'omitted'));
   const unusedWords = [...scoredWords];

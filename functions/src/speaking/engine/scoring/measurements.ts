@@ -1,4 +1,10 @@
-import { type AlignedPhone, type AlignedWord, type Alignment, alignPrompt, type Segment } from '../alignment/alignPrompt';
+import {
+  type AlignedPhone,
+  type AlignedWord,
+  type Alignment,
+  alignPrompt,
+  type Segment,
+} from '../alignment/alignPrompt';
 import {
   getEntryState,
   getPhoneUnit,

@@ -56,7 +56,8 @@ function listSubstitutions(phones: Pronunciation, recognizedPhones: Phone[]): Ne
     return phoneSchema.options.flatMap((otherPhone): Neighbor[] => {
       const pronunciation = phones.with(phoneIndex, { ...phone, phone: otherPhone });
       const edit = { phoneIndex, otherPhone, pronunciation };
-      if (formatPhones(pronunciation) === recognizedPhones.join(' ')) return [{ ...edit, kind: 'recognized' }];
+      if (formatPhones(pronunciation) === recognizedPhones.join(' '))
+        return [{ ...edit, kind: 'recognized' }];
       return getConfusablePhones(phone).includes(otherPhone) ? [{ ...edit, kind: 'confusion' }] : [];
     });
   });
