@@ -256,6 +256,15 @@ describe('Repeat', () => {
     );
   });
 
+  test('says so when a transcript has no sentences', async () => {
+    const documents = { 'lessonContents/silent': { isPublished: true, cues: [] } };
+    await renderApp(
+      '/speaking/repeat?sourceType=lesson&sourceId=silent&cueIndex=0',
+      createSpeakingServices({ documents }),
+    );
+    expect(await screen.findByText('Nothing to practice here yet')).toBeVisible();
+  });
+
   test('is not offered in the Lesson Player while it is locked', async () => {
     await openLesson(createLessonServices(), '/lessons/tea_one?startSec=29');
     await screen.findByTestId('active-sentence');

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { listLearnerTurns, speakingSessionSchema } from '@/domain/speaking/session';
 import { expect, test, type Backend } from '@/tests/support/browser/fixtures';
 import { FAKE_MICROPHONE, recordFixture } from '@/tests/support/browser/microphone';
+import { disruptServers } from '@/tests/support/browser/network';
 import { SPEAKER, writeWordList } from '@/tests/support/browser/speakingPrompts';
 import { createSteps, scenario, SENTENCE } from '@/tests/support/speakingFixtures';
 
@@ -53,6 +54,26 @@ test('speaking: Word rejects silence, then scores each sound and plays the recor
   const audioResponse = page.waitForResponse(new RegExp(`recordings/${uid}/.*\\.wav`));
   await getButton(page, 'My recording').click();
   expect((await audioResponse).ok()).toBe(true);
+});
+
+test("speaking: the browser's back button asks before it discards an unsent recording", async ({
+  page,
+  signIn,
+}) => {
+  await signIn({ subscription: 'value' });
+  await page.goto('/speaking');
+  await getButton(page, /^Word,/).click();
+  await expect(getButton(page, 'Record')).toBeEnabled();
+  await disruptServers(page, 'unreachable', ['functions']);
+  await page.keyboard.press('Space');
+  await expect(page.getByRole('timer')).toBeVisible();
+  await page.keyboard.press('Space');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+
+  await page.goBack();
+  await getButton(page, 'Stay').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(page).toHaveURL(/speaking\/word$/);
 });
 
 test('speaking: Repeat scores a transcript sentence, and deleting the session deletes its audio', async ({

@@ -172,6 +172,14 @@ test('speaking blocked', async ({ page, context, signIn, language }) => {
   await capture(page, 'speaking-session-missing');
 });
 
+test('speaking without sentences', async ({ page, signIn, backend, language }) => {
+  await backend.writeDocument('lessonContents/speaking-silent', { isPublished: true, cues: [] });
+  await signIn(SPEAKER);
+  await page.goto('/speaking/repeat?sourceType=lesson&sourceId=speaking-silent&cueIndex=0');
+  await expect(page.getByText(speakingDictionary[language].emptyTitle)).toBeVisible();
+  await capture(page, 'speaking-empty');
+});
+
 test('speaking without a subscription', async ({ page, signIn, language }) => {
   await signIn({});
   await page.goto('/speaking');

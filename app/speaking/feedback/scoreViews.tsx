@@ -3,16 +3,20 @@ import { View } from 'react-native';
 import { Badge, ProgressRing, Text, useAnnouncement } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useTextScale } from '@/hooks/useTextScale';
 
 import { getScoreAppearance } from './scoreAppearance';
+
+const RING_SIZE = 124;
 
 export function ScoreRing({ score }: { score: number }) {
   const strings = useDictionary(speakingDictionary);
   const { tone, verdict } = getScoreAppearance(score);
+  const textScale = useTextScale();
   useAnnouncement(`${strings.score(score)}. ${strings.verdicts[verdict]}`);
   return (
     <View role="status">
-      <ProgressRing value={score / 100} label={strings.score(score)} tone={tone} size={124}>
+      <ProgressRing value={score / 100} label={strings.score(score)} tone={tone} size={RING_SIZE * textScale}>
         <Text variant="numeral" maxFontSizeMultiplier={1.1}>
           {score}
         </Text>

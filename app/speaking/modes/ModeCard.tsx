@@ -35,27 +35,26 @@ export function ModeCard({ mode }: { mode: SpeakingMode }) {
               {summary}
             </Text>
           </Stack>
-          {requirement ? (
+          {!requirement && !isNarrow && <Icon name="chevron-forward" color="mutedText" />}
+        </Row>
+        {requirement && (
+          <Row gap="md">
+            <Stack gap="xs" flex={1}>
+              <ProgressBar
+                tone="gold"
+                value={requirement.passCount / REQUIRED_PASS_COUNT}
+                label={strings.unlockProgress(title)}
+              />
+              <Text variant="caption" color="mutedText">
+                {requirement.hint}
+              </Text>
+            </Stack>
             <Badge
               tone="gold"
               icon="lock-closed"
               label={`${requirement.passCount} / ${REQUIRED_PASS_COUNT}`}
             />
-          ) : (
-            !isNarrow && <Icon name="chevron-forward" color="mutedText" />
-          )}
-        </Row>
-        {requirement && (
-          <Stack gap="xs">
-            <ProgressBar
-              tone="gold"
-              value={requirement.passCount / REQUIRED_PASS_COUNT}
-              label={strings.unlockProgress(title)}
-            />
-            <Text variant="caption" color="mutedText">
-              {requirement.hint}
-            </Text>
-          </Stack>
+          </Row>
         )}
       </Stack>
     </Card>

@@ -5,7 +5,7 @@ export const MODE_ILLUSTRATIONS: Record<SpeakingMode, IllustrationName> = {
   word: 'input-latin-letters',
   repeat: 'parrot',
   roleplay: 'performing-arts',
-  free: 'speaking-head',
+  free: 'robot',
 };
 
 export const MODE_ROUTES = {

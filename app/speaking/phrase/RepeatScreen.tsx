@@ -8,7 +8,7 @@ import { useDictionary } from '@/hooks/useDictionary';
 import { useProfile } from '@/hooks/useProfile';
 import { useTutorPrompts } from '@/hooks/useTutorPrompts';
 
-import { ModeGate } from '../modes/ModeGate';
+import { MissingPromptsScreen, ModeGate } from '../modes/ModeGate';
 import { useSourceDocument } from '../useSourceDocument';
 import { LevelRound, PhraseRound } from './PhraseRound';
 
@@ -32,8 +32,10 @@ function LevelSentences() {
 function TranscriptSentences({ sourceType, sourceId, cueIndex }: CueParams) {
   const { title } = useDictionary(speakingDictionary).modes.repeat;
   const { collection, schema } = PHRASE_SOURCES[sourceType];
+  const resource = useSourceDocument(collection, sourceId, schema);
+  if (resource.data?.length === 0) return <MissingPromptsScreen mode="repeat" resource={resource} />;
   return (
-    <RecordGate title={title} resource={useSourceDocument(collection, sourceId, schema)}>
+    <RecordGate title={title} resource={resource}>
       {(phrases) => (
         <PhraseRound key={`${sourceId}/${cueIndex}`} initialPhrases={phrases} startIndex={cueIndex} />
       )}
