@@ -14,12 +14,14 @@ export interface FieldProps {
 }
 
 const MAX_ROW_COUNT = 16;
-/** About what fits on a line of a half-width field. */
-const CHARACTERS_PER_ROW = 50;
+/** About what fits on a line of a half-width field. A full-width character takes two columns. */
+const COLUMNS_PER_ROW = 38;
+const FULL_WIDTH_PATTERN = /[\u3000-\u9fff\uff00-\uff60]/g;
 
 /** Returns the height at which a text area shows all of `text`, since it does not grow by itself. */
 function estimateRowCount(text: string): number {
-  return Math.min(MAX_ROW_COUNT, text.split('\n').length + Math.ceil(text.length / CHARACTERS_PER_ROW));
+  const columnCount = text.length + (text.match(FULL_WIDTH_PATTERN)?.length ?? 0);
+  return Math.min(MAX_ROW_COUNT, text.split('\n').length + Math.ceil(columnCount / COLUMNS_PER_ROW));
 }
 
 export function StringField({ name, isMultiline, ...labels }: FieldProps & { isMultiline?: boolean }) {
