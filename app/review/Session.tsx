@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { ReviewCard } from '@/domain/review/reviewCard';
+import type { ReviewCard, ReviewRating } from '@/domain/review/reviewCard';
 import {
   type CardReview,
   countRecalledCards,
@@ -8,7 +8,7 @@ import {
   listRemainingCards,
   SESSION_CARD_COUNT,
 } from '@/domain/review/reviewSession';
-import type { ReviewRating } from '@/domain/review/scheduleCard';
+import { useReviewCards } from '@/hooks/useReviewCards';
 import { useSession } from '@/hooks/useSession';
 import { useStudyTimer } from '@/hooks/useStudyTimer';
 
@@ -25,17 +25,14 @@ interface SessionProps {
 
 /** Shows each card until it is recalled. Every rating is saved at once, so leaving loses nothing. */
 export function Session({ title, availableCards, onContinue }: SessionProps) {
-  const { records, clock } = useSession();
+  const { clock } = useSession();
+  const { saveTiming } = useReviewCards();
   const [cards] = useState(() => availableCards.slice(0, SESSION_CARD_COUNT));
   const [reviews, setReviews] = useState<CardReview[]>([]);
   const remainingCards = listRemainingCards(cards, reviews);
   const [currentCard] = remainingCards;
   const lastReview = reviews.at(-1);
   useStudyTimer({ isStudying: currentCard !== undefined });
-
-  function saveTiming({ id, schedule, dueAt, lastReviewedAt }: ReviewCard): void {
-    records.saveRecord('reviewCards', id, { schedule, dueAt, lastReviewedAt });
-  }
 
   function rateCard(card: ReviewCard, rating: ReviewRating): void {
     const review = createCardReview(card, rating, clock.getTime());
@@ -48,6 +45,7 @@ export function Session({ title, availableCards, onContinue }: SessionProps) {
     setReviews(reviews.slice(0, -1));
   }
 
+  const undoLastReview = lastReview && (() => undoReview(lastReview));
   if (!currentCard) {
     const reviewedCards = new Map(reviews.map(({ nextCard }) => [nextCard.id, nextCard]));
     const hasMoreCards = availableCards.some(({ id }) => !reviewedCards.has(id));
@@ -57,18 +55,19 @@ export function Session({ title, availableCards, onContinue }: SessionProps) {
         cards={[...reviewedCards.values()]}
         recalledCount={countRecalledCards(cards, reviews)}
         onContinue={hasMoreCards ? () => onContinue([...reviewedCards.keys()]) : undefined}
+        onUndo={undoLastReview}
       />
     );
   }
   return (
     <SessionCard
-      key={reviews.length}
       title={title}
       card={currentCard}
+      reviewIndex={reviews.length}
       doneCount={cards.length - remainingCards.length}
       totalCount={cards.length}
       onRate={(rating) => rateCard(currentCard, rating)}
-      onUndo={lastReview && (() => undoReview(lastReview))}
+      onUndo={undoLastReview}
     />
   );
 }

@@ -29,7 +29,7 @@ export function useCardsById(cardIds: string[]): Resource<ReviewCard[]> {
   const { database } = useServices();
   const { uid } = useSession().user;
   const paths = cardIds.map((cardId) => getRecordPath(uid, 'reviewCards', cardId));
-  // The Firestore SDK applies a write in flight to its reads, so a card that was just added again would read as new.
+  // A card that was just added again reads as new until its write has been merged into the stored card.
   const isFlushed = useIsQueueFlushed();
   const results = useQueries({
     queries: paths.map((path) => ({ ...getDocumentOptions(database, path), enabled: isFlushed })),
@@ -41,12 +41,7 @@ export function useCardsById(cardIds: string[]): Resource<ReviewCard[]> {
 
   const storedDocuments = results.flatMap(({ data }, index) => {
     const syncedCard = data ?? queuedCards.find(({ id }) => id === cardIds[index]) ?? null;
-    const cardWrites = writes.filter((write) => {
-      // The rules refuse a write that adds an existing card again.
-      const isRefused = syncedCard && write.operation === 'merge' && 'createdAt' in write.data;
-      return write.path === paths[index] && !isRefused;
-    });
-    return cardWrites.reduce(applyWrite, syncedCard) ?? [];
+    return writes.filter(({ path }) => path === paths[index]).reduce(applyWrite, syncedCard) ?? [];
   });
   const cards = parseDocuments(storedDocuments, reviewCardSchema);
   const isLoaded = isFlushed && results.every((result) => result.isSuccess && !result.isFetching);

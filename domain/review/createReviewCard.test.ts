@@ -1,3 +1,5 @@
+import { createCard } from '@/tests/support/reviewFixtures';
+
 import { createReviewCard, getReviewCardId } from './createReviewCard';
 import { reviewCardSchema, type WordContent } from './reviewCard';
 
@@ -33,4 +35,9 @@ test('a new card is valid and due at once', () => {
     1000,
   );
   expect(reviewCardSchema.parse(card)).toMatchObject({ dueAt: 1000, schedule: { reviewCount: 0 } });
+});
+
+test('a card that was stored without recentRatings opens whole', () => {
+  const { recentRatings, ...storedCard } = createCard(createWord('tea'));
+  expect(reviewCardSchema.parse(storedCard)).toEqual({ ...storedCard, recentRatings });
 });

@@ -29,6 +29,7 @@ export function createReviewCard(draft: ReviewCardDraft, now: number): ReviewCar
     },
     dueAt: now,
     lastReviewedAt: null,
+    recentRatings: [],
     createdAt: now,
     updatedAt: now,
   };

@@ -91,6 +91,9 @@ const scheduleSchema = z.object({
   lapseCount: z.number().int(),
 });
 
+export const REVIEW_RATINGS = ['again', 'hard', 'good', 'easy'] as const;
+export type ReviewRating = (typeof REVIEW_RATINGS)[number];
+
 /** `users/{uid}/reviewCards/{id}`. */
 export const reviewCardSchema = reviewCardDraftSchema.extend({
   id: identifierSchema,
@@ -98,6 +101,8 @@ export const reviewCardSchema = reviewCardDraftSchema.extend({
   schedule: scheduleSchema,
   dueAt: timestampSchema,
   lastReviewedAt: timestampSchema.nullable(),
+  /** The latest ratings, oldest first, from which `mergeCardWrite` can repeat them on another history. */
+  recentRatings: z.array(z.object({ rating: z.enum(REVIEW_RATINGS), time: z.number() })).default([]),
   /** Never changes: the rules refuse a write with another value, so adding a card again cannot reset it. */
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

@@ -1,5 +1,5 @@
-import type { ReviewCard } from './reviewCard';
-import { isInLearningStep, type ReviewRating, scheduleCard } from './scheduleCard';
+import type { ReviewCard, ReviewRating } from './reviewCard';
+import { isInLearningStep, scheduleCard } from './scheduleCard';
 
 export const SESSION_CARD_COUNT = 20;
 

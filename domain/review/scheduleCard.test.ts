@@ -4,9 +4,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
 import { createCard, createNumberedCards, createWordContent } from '@/tests/support/reviewFixtures';
 
 import { countDaysUntilDue, getDueCutoff } from './dueDates';
-import { reviewCardSchema } from './reviewCard';
+import { REVIEW_RATINGS, reviewCardSchema } from './reviewCard';
 import { countRecalledCards, createCardReview, listRemainingCards } from './reviewSession';
-import { REVIEW_RATINGS, scheduleCard } from './scheduleCard';
+import { scheduleCard } from './scheduleCard';
 
 const NOON = Date.parse('2026-03-02T12:00:00+08:00');
 const newCard = createCard(createWordContent('lantern', '天燈'));

@@ -2,10 +2,10 @@ import { fsrs, type Grade, Rating, State } from 'ts-fsrs';
 
 import { getTaipeiDayStart } from '@/domain/time/taipeiTime';
 
-import type { ReviewCard } from './reviewCard';
+import type { ReviewCard, ReviewRating } from './reviewCard';
 
-export const REVIEW_RATINGS = ['again', 'hard', 'good', 'easy'] as const;
-export type ReviewRating = (typeof REVIEW_RATINGS)[number];
+/** The rules refuse more. */
+const MAX_RECENT_RATING_COUNT = 10;
 
 const FSRS_GRADES: Record<ReviewRating, Grade> = {
   again: Rating.Again,
@@ -18,7 +18,11 @@ const FSRS_GRADES: Record<ReviewRating, Grade> = {
 const scheduler = fsrs({ learning_steps: ['10m'], relearning_steps: ['10m'] });
 
 /** The fields that a review changes. */
-export type CardTiming = Pick<ReviewCard, 'schedule' | 'dueAt' | 'lastReviewedAt'>;
+export type CardTiming = Pick<ReviewCard, 'schedule' | 'dueAt' | 'lastReviewedAt' | 'recentRatings'>;
+
+export function getCardTiming({ schedule, dueAt, lastReviewedAt, recentRatings }: ReviewCard): CardTiming {
+  return { schedule, dueAt, lastReviewedAt, recentRatings };
+}
 
 /** Returns the timing of `card` after a review with `rating` at `now`. */
 export function scheduleCard(card: CardTiming, rating: ReviewRating, now: number): CardTiming {
@@ -55,6 +59,7 @@ export function scheduleCard(card: CardTiming, rating: ReviewRating, now: number
     },
     dueAt: now + nextCard.due.getTime() - reviewDayStart,
     lastReviewedAt: now,
+    recentRatings: [...card.recentRatings, { rating, time: now }].slice(-MAX_RECENT_RATING_COUNT),
   };
 }
 

@@ -12,6 +12,7 @@ import { loadServerClock, type ServerClock } from '@/services/clock/loadServerCl
 import { DownloadManager } from '@/services/downloads/DownloadManager';
 import { loadAttemptStore, type AttemptStore } from '@/services/exams/loadAttemptStore';
 import { clearImages } from '@/services/media/clearImages';
+import { keepRefusedCardWrite } from '@/services/review/keepRefusedCardWrite';
 import type { CoreServices } from '@/services/Services';
 import { loadPersistedStore } from '@/services/storage/loadPersistedStore';
 import { createUserStorage, type ScopedStorage } from '@/services/storage/ScopedStorage';
@@ -81,6 +82,7 @@ export async function openUserSession(
     async onRejected(write) {
       attemptStore.keepRefusedAnswers(write);
       await keepRefusedDraft(write, database, records);
+      await keepRefusedCardWrite(write, database, clock.getTime());
       void invalidateCollection(queryClient, splitDocumentPath(write.path).collectionPath);
     },
   });

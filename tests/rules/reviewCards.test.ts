@@ -72,6 +72,7 @@ describe('validation', () => {
     ['a kind that differs from the id', { content: { ...word, kind: 'pronunciation' } }],
     ['an oversized term', { content: { ...word, term: 'x'.repeat(201) } }],
     ['too many search tokens', { searchTokens: Array(301).fill('a') }],
+    ['too many ratings', { recentRatings: Array(11).fill({ rating: 'good', time: createdAt }) }],
     ['an unknown source', { source: { type: 'url' } }],
     ['an unknown state', { schedule: { ...card.schedule, state: 4 } }],
   ])('refuses %s', (_description, changes) => assertFails(writeAsOwner({ ...card, ...changes })));
