@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ErrorState, LockedState, Screen, Skeleton, SkeletonGroup, StateView } from '@/components/ui';
 import { examResultsDictionary } from '@/constants/i18n/examResults';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
-import { radii, sizes } from '@/constants/layout';
+import { columnWidths, radii, sizes } from '@/constants/layout';
 import { getErrorCode } from '@/domain/AppError';
 import type { Resource } from '@/hooks/data/Resource';
 import { useDictionary } from '@/hooks/useDictionary';
@@ -13,7 +14,7 @@ import type { QuestionsResource } from './data/paperQueries';
 
 function QuestionSkeleton() {
   return (
-    <SkeletonGroup>
+    <SkeletonGroup style={styles.question}>
       <Skeleton height={160} radius={radii.card} />
       {[0, 1, 2, 3].map((index) => (
         <Skeleton key={index} height={sizes.button} radius={radii.option} />
@@ -22,8 +23,25 @@ function QuestionSkeleton() {
   );
 }
 
+function OverviewSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={168} radius={radii.hero} />
+      <Skeleton height={220} radius={radii.card} />
+      <Skeleton width="35%" height={24} />
+      <Skeleton height={160} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
+
+interface ResourceFallbackProps {
+  resource: Resource<unknown>;
+  /** `overview` has the shape of a paper's page and of Results. */
+  skeleton: 'question' | 'overview';
+}
+
 /** The screen of an attempt or a paper that is loading, has failed to load or does not exist. */
-export function ResourceFallbackScreen({ resource }: { resource: Resource<unknown> }) {
+export function ResourceFallbackScreen({ resource, skeleton }: ResourceFallbackProps) {
   const navigation = useNavigation();
   const strings = useDictionary(mockTestDictionary);
 
@@ -42,7 +60,8 @@ export function ResourceFallbackScreen({ resource }: { resource: Resource<unknow
         />
       );
     }
-    if (resource.data !== undefined || !resource.error) return <QuestionSkeleton />;
+    if (resource.data !== undefined || !resource.error)
+      return skeleton === 'question' ? <QuestionSkeleton /> : <OverviewSkeleton />;
     return <ErrorState error={resource.error} onRetry={() => void resource.refetch()} />;
   }
 
@@ -85,3 +104,7 @@ export function QuestionsFallback({ resource, isInline, secondaryAction }: Quest
   if (!resource.error) return <QuestionSkeleton />;
   return <ErrorState isInline={isInline} error={resource.error} onRetry={() => void resource.refetch()} />;
 }
+
+const styles = StyleSheet.create({
+  question: { width: '100%', maxWidth: columnWidths.regular, alignSelf: 'center' },
+});

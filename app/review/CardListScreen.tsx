@@ -9,22 +9,23 @@ import {
   ErrorState,
   IconButton,
   Notice,
+  Row,
   Screen,
   ScreenList,
   Sheet,
 } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { reviewDictionary } from '@/constants/i18n/review';
-import { spacing } from '@/constants/layout';
+import { columnWidths, spacing } from '@/constants/layout';
 import { getCardTitle } from '@/domain/review/cardText';
 import type { ReviewCard } from '@/domain/review/reviewCard';
+import { useHasTwoColumns } from '@/hooks/useColumnCount';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useNow } from '@/hooks/useNow';
 import { useSearchText } from '@/hooks/useSearchText';
 
+import { CardDetail, CardDetailPane } from './CardDetail';
 import { CardRow } from './CardRow';
-import { CardFace } from './cards/CardFace';
-import { SourceLink } from './SourceLink';
 import { CardRowsSkeleton, NoCardsState } from './states';
 import { useCardDeletion } from './useCardDeletion';
 import { type CardSearch, useCardSearch } from './useCardSearch';
@@ -60,8 +61,12 @@ export function CardListScreen() {
   const cards = useCardSearch(search.query);
   const deleteCard = useCardDeletion();
   const now = useNow();
-  const [openedCard, setOpenedCard] = useState<ReviewCard | null>(null);
-  const closeCard = () => setOpenedCard(null);
+  const hasTwoColumns = useHasTwoColumns();
+  const [openedCardId, setOpenedCardId] = useState<string | null>(null);
+  const openedCard = cards.data?.find(({ id }) => id === openedCardId);
+  const paneCard = hasTwoColumns ? (openedCard ?? cards.data?.[0]) : undefined;
+  const width = hasTwoColumns ? 'full' : 'narrow';
+  const closeCard = () => setOpenedCardId(null);
 
   function renderRow({ item: card }: { item: ReviewCard }) {
     const deleteButton = (
@@ -74,8 +79,8 @@ export function CardListScreen() {
       />
     );
     return (
-      <Card variant="list" style={styles.row}>
-        <CardRow card={card} now={now} onPress={() => setOpenedCard(card)} action={deleteButton} />
+      <Card variant="list" tone={card === paneCard ? 'accent' : undefined} style={styles.row}>
+        <CardRow card={card} now={now} onPress={() => setOpenedCardId(card.id)} action={deleteButton} />
       </Card>
     );
   }
@@ -83,7 +88,7 @@ export function CardListScreen() {
   return (
     <Screen
       title={strings.allCards}
-      width="narrow"
+      width={width}
       body="list"
       toolbar={
         <>
@@ -94,24 +99,27 @@ export function CardListScreen() {
         </>
       }
     >
-      <ScreenList
-        testID="review-card-list"
-        width="narrow"
-        data={cards.data ?? []}
-        keyExtractor={(card) => card.id}
-        renderItem={renderRow}
-        windowSize={WINDOW_SIZE}
-        // A search whose pages hold no match continues only on request.
-        onEndReached={cards.data?.length ? cards.loadNextPage : undefined}
-        onEndReachedThreshold={0.5}
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
-        ListFooterComponent={<ListStatus cards={cards} isSearching={search.query !== ''} />}
-      />
-      {openedCard && (
+      <Row gap="none" align="stretch" flex={1} style={styles.panes}>
+        <ScreenList
+          testID="review-card-list"
+          width={width}
+          style={styles.listPane}
+          data={cards.data ?? []}
+          keyExtractor={(card) => card.id}
+          renderItem={renderRow}
+          windowSize={WINDOW_SIZE}
+          // A search whose pages hold no match continues only on request.
+          onEndReached={cards.data?.length ? cards.loadNextPage : undefined}
+          onEndReachedThreshold={0.5}
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.list}
+          ListFooterComponent={<ListStatus cards={cards} isSearching={search.query !== ''} />}
+        />
+        {paneCard && <CardDetailPane card={paneCard} />}
+      </Row>
+      {openedCard && !hasTwoColumns && (
         <Sheet isVisible title={strings.kinds[openedCard.content.kind]} onClose={closeCard}>
-          <CardFace card={openedCard} isRevealed />
-          <SourceLink card={openedCard} onOpen={closeCard} />
+          <CardDetail card={openedCard} onOpenSource={closeCard} />
         </Sheet>
       )}
     </Screen>
@@ -119,6 +127,8 @@ export function CardListScreen() {
 }
 
 const styles = StyleSheet.create({
+  panes: { width: '100%', maxWidth: columnWidths.full, alignSelf: 'center' },
+  listPane: { flex: 1 },
   list: { gap: spacing.sm },
   row: { paddingRight: spacing.xs },
 });

@@ -8,6 +8,7 @@ import { getCardAnswer, getCardTitle } from '@/domain/review/cardText';
 import { countDaysUntilDue } from '@/domain/review/dueDates';
 import type { ReviewCard } from '@/domain/review/reviewCard';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useLayout } from '@/hooks/useLayout';
 
 import { KIND_ILLUSTRATIONS } from './cardKinds';
 
@@ -23,6 +24,7 @@ interface CardRowProps {
 
 export function CardRow({ card, now, isAnswerHidden, onPress, action }: CardRowProps) {
   const strings = useDictionary(reviewDictionary);
+  const { isNarrow } = useLayout();
   const { content, sourceTitle } = card;
   const dayCount = countDaysUntilDue(card.dueAt, now);
   const answer = isAnswerHidden ? '' : getCardAnswer(content);
@@ -31,7 +33,7 @@ export function CardRow({ card, now, isAnswerHidden, onPress, action }: CardRowP
   return (
     <Row gap="xs" testID="review-card-row">
       <Container style={styles.row} {...(onPress && { onPress })}>
-        <Illustration name={KIND_ILLUSTRATIONS[content.kind]} size={32} />
+        {!(isNarrow && action) && <Illustration name={KIND_ILLUSTRATIONS[content.kind]} size={32} />}
         <Stack flex={1} gap="none">
           <Text variant="label" numberOfLines={2}>
             {getCardTitle(content) || sourceTitle}

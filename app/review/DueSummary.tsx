@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Badge, Card, Illustration, Row, Stack, Text } from '@/components/ui';
 import { reviewDictionary } from '@/constants/i18n/review';
 import { spacing } from '@/constants/layout';
+import { formatDueCount } from '@/domain/review/cardQueries';
 import type { ReviewCard } from '@/domain/review/reviewCard';
 import { useDictionary } from '@/hooks/useDictionary';
 
 import { countCardsByKind } from './cardKinds';
-import { formatDueCount } from '@/domain/review/cardQueries';
 
 export function DueSummary({ dueCount, dueCards }: { dueCount: number; dueCards: ReviewCard[] }) {
   const strings = useDictionary(reviewDictionary);

@@ -1,23 +1,18 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import { Badge, Card, ListRow } from '@/components/ui';
 import { reviewDictionary } from '@/constants/i18n/review';
+import { formatDueCount } from '@/domain/review/cardQueries';
 import { useDictionary } from '@/hooks/useDictionary';
-import { useIsForeground } from '@/hooks/useIsForeground';
 
 import { countCardsByKind } from './cardKinds';
-import { formatDueCount } from '@/domain/review/cardQueries';
 import { useReviewQueue } from './useReviewQueue';
 
-/** Home's row. It costs one read, and caches any missing due cards once the learner has left Home. */
+/** Home's row. It costs one read, unless the cards have to be cached for offline use. */
 export function ReviewRow() {
   const strings = useDictionary(reviewDictionary);
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const { dueCards, dueCount } = useReviewQueue({
-    fetchPolicy: isFocused && isForeground ? 'never' : 'whenMissing',
-  });
+  const { dueCards, dueCount } = useReviewQueue({ fetchPolicy: 'whenOutdated' });
 
   function getSubtitle(): string {
     if (dueCount === 0) return strings.idleSubtitle;

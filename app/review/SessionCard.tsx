@@ -1,25 +1,25 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type ScrollView, StyleSheet } from 'react-native';
 
-import { Button, FadeIn, IconButton, Notice, ProgressBar, Screen, Text } from '@/components/ui';
-import { commonDictionary } from '@/constants/i18n/common';
+import { useQuestionLayout } from '@/app/exams/question/useQuestionLayout';
+import { FadeIn, IconButton, ProgressBar, Screen, Text } from '@/components/ui';
 import { reviewDictionary } from '@/constants/i18n/review';
 import { spacing } from '@/constants/layout';
-import { checkResponse, EMPTY_RESPONSE, hasResponse } from '@/domain/review/cardResponse';
-import type { ReviewCard } from '@/domain/review/reviewCard';
-import type { ReviewRating } from '@/domain/review/scheduleCard';
+import { checkResponse, EMPTY_RESPONSE } from '@/domain/review/cardResponse';
+import type { ReviewCard, ReviewRating } from '@/domain/review/reviewCard';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useHaptics } from '@/hooks/useHaptics';
-import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
 import { usePronunciation } from '@/hooks/usePronunciation';
 
 import { CardFace } from './cards/CardFace';
-import { RatingButtons } from './RatingButtons';
+import { SessionFooter } from './SessionFooter';
 import { SourceLink } from './SourceLink';
 
 interface SessionCardProps {
   title: string;
   card: ReviewCard;
+  /** The number of ratings so far. A change starts the card afresh, while the screen around it stays mounted. */
+  reviewIndex: number;
   doneCount: number;
   totalCount: number;
   onRate(rating: ReviewRating): void;
@@ -27,53 +27,45 @@ interface SessionCardProps {
   onUndo: (() => void) | undefined;
 }
 
-/** One card of a session: its question, then its answer and the ratings. */
-export function SessionCard({ title, card, doneCount, totalCount, onRate, onUndo }: SessionCardProps) {
+const INITIAL_ANSWER = { response: EMPTY_RESPONSE, isRevealed: false };
+
+/** The current card of a session: its question, then its answer and the ratings. */
+export function SessionCard({
+  title,
+  card,
+  reviewIndex,
+  doneCount,
+  totalCount,
+  onRate,
+  onUndo,
+}: SessionCardProps) {
   const strings = useDictionary(reviewDictionary);
-  const commonStrings = useDictionary(commonDictionary);
+  const { isLarge, isShort } = useQuestionLayout();
   const { playSelection, playSuccess, playError } = useHaptics();
   const pronounce = usePronunciation();
   const scrollRef = useRef<ScrollView>(null);
-  const [response, setResponse] = useState(EMPTY_RESPONSE);
-  const [isRevealed, setIsRevealed] = useState(false);
+  const [answer, setAnswer] = useState({ ...INITIAL_ANSWER, reviewIndex });
+  if (answer.reviewIndex !== reviewIndex) setAnswer({ ...INITIAL_ANSWER, reviewIndex });
+  const { response, isRevealed } = answer;
   const { content } = card;
-  const verdict = checkResponse(content, response);
   const progress = strings.progress(doneCount, totalCount);
+
+  useEffect(() => {
+    // The answer is added below the question, which may be a long passage.
+    const frame = requestAnimationFrame(() =>
+      isRevealed ? scrollRef.current?.scrollToEnd() : scrollRef.current?.scrollTo({ y: 0, animated: false }),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [isRevealed, reviewIndex]);
 
   function revealAnswer(): void {
     Keyboard.dismiss();
-    setIsRevealed(true);
+    setAnswer({ ...answer, isRevealed: true });
+    const verdict = checkResponse(content, response);
     if (verdict === null) playSelection();
     else if (verdict === 'correct') playSuccess();
     else playError();
     if (content.kind === 'pronunciation') pronounce({ term: content.term, audioKey: null });
-    // The answer is added below the question, which may be a long passage.
-    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
-  }
-
-  const rateByVerdict = () => onRate(verdict === 'incorrect' ? 'again' : 'good');
-  useKeyboardShortcuts({ Space: isRevealed ? rateByVerdict : revealAnswer });
-
-  function renderFooter() {
-    if (!isRevealed) {
-      return (
-        <Button label={hasResponse(response) ? strings.check : strings.showAnswer} onPress={revealAnswer} />
-      );
-    }
-    if (verdict === 'incorrect') {
-      return (
-        <>
-          <Notice tone="error" message={strings.incorrectNotice} />
-          <Button label={commonStrings.continue} onPress={rateByVerdict} />
-        </>
-      );
-    }
-    return (
-      <>
-        {verdict === 'correct' && <Notice tone="success" message={strings.correctNotice} />}
-        <RatingButtons card={card} onRate={onRate} />
-      </>
-    );
   }
 
   return (
@@ -85,16 +77,35 @@ export function SessionCard({ title, card, doneCount, totalCount, onRate, onUndo
       scrollRef={scrollRef}
       headerTrailing={onUndo && <IconButton icon="arrow-undo" label={strings.undo} onPress={onUndo} />}
       toolbar={<ProgressBar value={doneCount / totalCount} label={progress} />}
-      footer={renderFooter()}
+      footer={
+        <SessionFooter
+          card={card}
+          response={response}
+          isRevealed={isRevealed}
+          onReveal={revealAnswer}
+          onRate={onRate}
+        />
+      }
+      contentStyle={isLarge && styles.centered}
     >
-      <Text variant="secondary" font="bold" color="mutedText" align="center">
-        {strings.instructions[content.kind]}
-      </Text>
-      <FadeIn offset={spacing.xl} style={styles.face}>
+      {!isShort && (
+        <Text variant={isLarge ? 'label' : 'secondary'} font="bold" color="mutedText" align="center">
+          {strings.instructions[content.kind]}
+        </Text>
+      )}
+      <FadeIn
+        key={reviewIndex}
+        offset={spacing.xl}
+        style={[styles.face, isLarge ? styles.largeFace : styles.fullFace]}
+      >
         <CardFace
           card={card}
           isRevealed={isRevealed}
-          input={{ response, onChange: setResponse, onSubmit: revealAnswer }}
+          input={{
+            response,
+            onChange: (newResponse) => setAnswer({ ...answer, response: newResponse }),
+            onSubmit: revealAnswer,
+          }}
         />
       </FadeIn>
       <SourceLink card={card} />
@@ -102,4 +113,10 @@ export function SessionCard({ title, card, doneCount, totalCount, onRate, onUndo
   );
 }
 
-const styles = StyleSheet.create({ face: { flexGrow: 1, gap: spacing.md } });
+const styles = StyleSheet.create({
+  centered: { justifyContent: 'center' },
+  face: { gap: spacing.md },
+  fullFace: { flexGrow: 1 },
+  // Room for the answer, so that revealing it does not move the question.
+  largeFace: { minHeight: 500 },
+});

@@ -6,6 +6,7 @@ import { ErrorState, Screen, Skeleton, SkeletonGroup, StateView, useGoBack } fro
 import { commonDictionary } from '@/constants/i18n/common';
 import { reviewDictionary } from '@/constants/i18n/review';
 import { radii } from '@/constants/layout';
+import { MAX_ITEM_COUNT } from '@/domain/exams/exam';
 import { identifierSchema } from '@/domain/identifier';
 import { getQueueQuery } from '@/domain/review/cardQueries';
 import type { ReviewCard } from '@/domain/review/reviewCard';
@@ -18,9 +19,6 @@ import { getListOptions } from '@/services/cache/databaseQueries';
 import { Session } from './Session';
 import { useCardsById } from './useCardsById';
 import { useReviewQueue } from './useReviewQueue';
-
-/** The number of items in the longest test paper. */
-const MAX_CARD_ID_COUNT = 200;
 
 /** Runs one session after another over the cards of `resource`. */
 function SessionSeries({ title, resource }: { title: string; resource: Resource<ReviewCard[]> }) {
@@ -77,7 +75,10 @@ function useQueueRefetchOnUnmount(): void {
   const queryClient = useQueryClient();
   useEffect(() => {
     const { queryKey } = getListOptions(database, getQueueQuery(user.uid));
-    return () => void writeQueue.flush().then(() => queryClient.invalidateQueries({ queryKey }));
+    return () =>
+      void writeQueue
+        .flush()
+        .then(() => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false }));
   }, [database, user.uid, writeQueue, queryClient]);
 }
 
@@ -99,5 +100,5 @@ function SelectedCardSessions({ cardIds }: { cardIds: string[] }) {
 export function SessionScreen({ route }: StaticScreenProps<{ cardIds?: string[] } | undefined>) {
   const cardIds = identifierSchema.array().safeParse(route.params?.cardIds).data;
   if (!cardIds) return <DueCardSessions />;
-  return <SelectedCardSessions cardIds={[...new Set(cardIds)].slice(0, MAX_CARD_ID_COUNT)} />;
+  return <SelectedCardSessions cardIds={[...new Set(cardIds)].slice(0, MAX_ITEM_COUNT)} />;
 }

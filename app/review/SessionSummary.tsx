@@ -2,7 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import {
   Button,
+  Columns,
   FadeIn,
+  IconButton,
   ListCard,
   Row,
   Screen,
@@ -18,7 +20,9 @@ import { reviewDictionary } from '@/constants/i18n/review';
 import { radii, spacing } from '@/constants/layout';
 import { type Tone, toneColors } from '@/constants/theme';
 import type { ReviewCard } from '@/domain/review/reviewCard';
+import { useHasTwoColumns } from '@/hooks/useColumnCount';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useLayout } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -31,6 +35,7 @@ interface SessionSummaryProps {
   recalledCount: number;
   /** Undefined when no cards are left for another session. */
   onContinue: (() => void) | undefined;
+  onUndo: (() => void) | undefined;
 }
 
 function CountTile({ count, label, tone }: { count: number; label: string; tone: Tone }) {
@@ -48,32 +53,28 @@ function CountTile({ count, label, tone }: { count: number; label: string; tone:
   );
 }
 
-export function SessionSummary({ title, cards, recalledCount, onContinue }: SessionSummaryProps) {
+export function SessionSummary({ title, cards, recalledCount, onContinue, onUndo }: SessionSummaryProps) {
   const strings = useDictionary(reviewDictionary);
   const { done } = useDictionary(commonDictionary);
   const goBack = useGoBack();
   const now = useNow();
+  const { isMedium } = useLayout();
+  const hasTwoColumns = useHasTwoColumns();
   useAnnouncement(strings.sessionDone);
 
-  return (
-    <Screen
-      header="close"
-      title={title}
-      width="narrow"
-      footer={
-        <Row gap="md">
-          <Button
-            variant={onContinue ? 'secondary' : 'primary'}
-            label={done}
-            onPress={goBack}
-            style={styles.action}
-          />
-          {onContinue && (
-            <Button label={strings.continueSession} onPress={onContinue} style={styles.action} />
-          )}
-        </Row>
-      }
-    >
+  const actions = (
+    <Row gap="md">
+      <Button
+        variant={onContinue ? 'secondary' : 'primary'}
+        label={done}
+        onPress={goBack}
+        style={styles.action}
+      />
+      {onContinue && <Button label={strings.continueSession} onPress={onContinue} style={styles.action} />}
+    </Row>
+  );
+  const result = (
+    <>
       <FadeIn>
         <StateView isInline illustration="party-popper" title={strings.sessionDone}>
           <Row gap="md" align="stretch">
@@ -82,17 +83,37 @@ export function SessionSummary({ title, cards, recalledCount, onContinue }: Sess
           </Row>
         </StateView>
       </FadeIn>
+      {hasTwoColumns && actions}
+    </>
+  );
+  const schedule = (
+    <>
       <SectionHeader title={strings.nextReviews} />
       <ListCard>
-        {cards.map((card) => (
-          <CardRow key={card.id} card={card} now={now} />
-        ))}
+        {[...cards]
+          .sort((left, right) => left.dueAt - right.dueAt)
+          .map((card) => (
+            <CardRow key={card.id} card={card} now={now} />
+          ))}
       </ListCard>
+    </>
+  );
+  return (
+    <Screen
+      header="close"
+      title={title}
+      width={hasTwoColumns ? 'full' : 'narrow'}
+      headerTrailing={onUndo && <IconButton icon="arrow-undo" label={strings.undo} onPress={onUndo} />}
+      footer={!hasTwoColumns && actions}
+      contentStyle={isMedium && styles.centered}
+    >
+      <Columns first={result} second={schedule} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  centered: { justifyContent: 'center' },
   tile: { padding: spacing.md, borderRadius: radii.card },
   action: { flex: 1 },
 });

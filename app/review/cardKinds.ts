@@ -3,7 +3,7 @@ import type { ReviewCard, ReviewContent } from '@/domain/review/reviewCard';
 
 type CardKind = ReviewContent['kind'];
 
-const CARD_KINDS: CardKind[] = ['word', 'examItem', 'correction', 'pronunciation'];
+export const CARD_KINDS: CardKind[] = ['word', 'examItem', 'correction', 'pronunciation'];
 
 export const KIND_ILLUSTRATIONS: Record<CardKind, IllustrationName> = {
   word: 'bookmark',

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { getDueCutoff } from '@/domain/review/dueDates';
 import { type ReviewCard, reviewCardSchema } from '@/domain/review/reviewCard';
@@ -6,7 +6,7 @@ import { DAY_MS } from '@/domain/time/duration';
 import { TEST_UID } from '@/tests/support/createTestAuth';
 import { createTestServices } from '@/tests/support/createTestServices';
 import { createIssue } from '@/tests/support/magazineFixtures';
-import { renderApp, restartApp, setAppState, setOnline } from '@/tests/support/renderApp';
+import { renderApp, restartApp, setOnline } from '@/tests/support/renderApp';
 import {
   CORRECTION_CONTENT,
   createCard,
@@ -16,6 +16,7 @@ import {
   EXAM_ITEM_CONTENT,
   PRONUNCIATION_CONTENT,
 } from '@/tests/support/reviewFixtures';
+import { setWindowSize } from '@/tests/support/setWindowSize';
 
 const CARDS_PATH = `users/${TEST_UID}/reviewCards`;
 const SESSION_PATH = '/review/session';
@@ -26,7 +27,7 @@ const lanternCard = createCard(createWordContent('lantern', '天燈'), {
 const futureCard = createCard(createWordContent('flame', '火焰'), { dueAt: Date.now() + 5 * DAY_MS });
 
 async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 async function rateCard(rating: string) {
@@ -64,16 +65,32 @@ describe('the queue', () => {
     await waitFor(() => expect(screen.getByTestId('due-count')).toHaveTextContent('75'));
   });
 
-  test("another device's due cards are cached for offline use without opening Review", async () => {
+  test("another device's due cards are cached for offline use when only Home is opened", async () => {
     const { services } = await openScreen('/', [lanternCard]);
-    await screen.findByText('1 due');
-    await setAppState('background');
     await screen.findByText('Words 1');
-    await setAppState('active');
     await setOnline(services, false);
 
     await restartApp(SESSION_PATH, services);
     expect(await screen.findByRole('heading', { name: 'lantern' })).toBeOnTheScreen();
+  });
+
+  test('Home caches the cards of later days too', async () => {
+    const { services } = await openScreen('/', [futureCard]);
+    await waitFor(() => expect(JSON.stringify([...services.keyValueStore.values])).toContain(futureCard.id));
+    await setOnline(services, false);
+
+    await restartApp('/review', services);
+    expect(await screen.findByText('flame')).toBeOnTheScreen();
+  });
+
+  test('Home drops a cached card that another device has reviewed', async () => {
+    const examCard = createCard(EXAM_ITEM_CONTENT);
+    const { services } = await openScreen('/', [lanternCard, examCard]);
+    await screen.findByText('Words 1 · Questions 1');
+    services.database.set(`${CARDS_PATH}/${examCard.id}`, { ...examCard, dueAt: futureCard.dueAt });
+
+    await restartApp('/', services);
+    expect(await screen.findByText('Words 1')).toBeOnTheScreen();
   });
 });
 
@@ -106,6 +123,22 @@ describe('a session', () => {
     await waitFor(() => expect(readCard(cards[0]!).schedule.reviewCount).toBe(1));
     await pressControl('Undo last card');
     await waitFor(() => expect(readCard(cards[0]!).dueAt).toBe(cards[0]!.dueAt));
+  });
+
+  test('the last rating can be undone from the summary', async () => {
+    await openScreen(SESSION_PATH, [lanternCard]);
+    await rateCard('Good');
+    await screen.findByText('Review complete!');
+    await pressControl('Undo last card');
+    expect(await screen.findByRole('button', { name: 'Show answer' })).toBeOnTheScreen();
+  });
+
+  test('a repeated card starts without its earlier answer', async () => {
+    await openScreen(SESSION_PATH, [createCard(EXAM_ITEM_CONTENT)]);
+    await pressControl('C, onion', 'radio');
+    await pressControl('Check');
+    await pressControl('Continue');
+    expect(await screen.findByRole('radio', { name: 'C, onion' })).not.toBeChecked();
   });
 
   test('rates a wrong exam answer as forgotten', async () => {
@@ -197,6 +230,12 @@ describe('the card list', () => {
     await screen.findByText(/^No connection/);
     expect(screen.getAllByTestId('review-card-row')).toHaveLength(1);
     expect(screen.getByText('lantern')).toBeOnTheScreen();
+  });
+
+  test('a wide window shows the first card beside the list', async () => {
+    setWindowSize(1440, 900);
+    await openScreen('/review/cards', [lanternCard]);
+    expect(await screen.findByText('天燈升起。')).toBeOnTheScreen();
   });
 
   test('deletes a card after a confirmation', async () => {

@@ -1,10 +1,10 @@
 import { isConnectionError } from '@/domain/AppError';
 import { getQueryTokens, matchesQueryTokens } from '@/domain/content/searchTokens';
+import { getCardListQuery } from '@/domain/review/cardQueries';
 import { type ReviewCard, reviewCardSchema } from '@/domain/review/reviewCard';
 import { type PagedResource, useDocumentPages } from '@/hooks/data/useDocumentPages';
 import { useSession } from '@/hooks/useSession';
 
-import { getCardListQuery } from '@/domain/review/cardQueries';
 import { useReviewQueue } from './useReviewQueue';
 
 export interface CardSearch extends PagedResource<ReviewCard> {

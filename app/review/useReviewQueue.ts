@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { isConnectionError } from '@/domain/AppError';
 import type { StoredDocument } from '@/domain/database/documentQuery';
+import { getDueCountQuery, getQueueQuery } from '@/domain/review/cardQueries';
 import { getDueCutoff } from '@/domain/review/dueDates';
 import { type ReviewCard, reviewCardSchema } from '@/domain/review/reviewCard';
 import { SESSION_CARD_COUNT } from '@/domain/review/reviewSession';
@@ -15,8 +17,6 @@ import { useServices } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
 import { getCountOptions, getListOptions } from '@/services/cache/databaseQueries';
 
-import { getDueCountQuery, getQueueQuery } from '@/domain/review/cardQueries';
-
 /** `data` holds the cards that are due soonest, whether or not they are due today. */
 export interface ReviewQueue extends Resource<ReviewCard[]> {
   dueCards: ReviewCard[];
@@ -26,8 +26,8 @@ export interface ReviewQueue extends Resource<ReviewCard[]> {
 }
 
 interface ReviewQueueOptions {
-  /** `always` revalidates on mount; `whenMissing` loads only if the server has due cards that the cache lacks. */
-  fetchPolicy: 'always' | 'whenMissing' | 'never';
+  /** `always` revalidates on mount; `whenOutdated` loads only if the cache is empty or disagrees with the count. */
+  fetchPolicy: 'always' | 'whenOutdated' | 'never';
 }
 
 /** Reads the head of the queue and the number due today, from the cache first and with unsent writes applied. */
@@ -36,9 +36,18 @@ export function useReviewQueue({ fetchPolicy }: ReviewQueueOptions): ReviewQueue
   const { uid } = useSession().user;
   const cutoff = getDueCutoff(useNow());
   const query = useMemo(() => getQueueQuery(uid), [uid]);
-  const list = useQuery({ ...getListOptions(database, query), enabled: fetchPolicy === 'always' });
-  const count = useQuery(getCountOptions(database, getDueCountQuery(uid, cutoff)));
-  const { writes } = useQueryWrites(query);
+  // A covered screen follows only the count, so that a rating does not render the screens under the session.
+  const isFocused = useIsFocused();
+  const list = useQuery({
+    ...getListOptions(database, query),
+    enabled: fetchPolicy === 'always',
+    subscribed: isFocused,
+  });
+  const count = useQuery({
+    ...getCountOptions(database, getDueCountQuery(uid, cutoff)),
+    enabled: fetchPolicy !== 'never',
+  });
+  const { writes } = useQueryWrites(isFocused ? query : null);
   const error = getQueryError(list);
 
   const cards = useMemo(
@@ -50,12 +59,15 @@ export function useReviewQueue({ fetchPolicy }: ReviewQueueOptions): ReviewQueue
   const syncedDueCount = list.data?.filter(isDue).length ?? 0;
   const isListKnown = list.data !== undefined || (isConnectionError(error) && cards.length > 0);
 
-  const loadMissingCards = useEffectEvent(() => {
-    const isMissingCards = syncedDueCount < Math.min(count.data ?? 0, SESSION_CARD_COUNT);
-    if (isMissingCards && !count.isFetching) void list.refetch({ cancelRefetch: false });
+  const refetchIfOutdated = useEffectEvent(() => {
+    if (count.data === undefined || count.isFetching) return;
+    const isMissingCards =
+      list.data === undefined || syncedDueCount < Math.min(count.data, SESSION_CARD_COUNT);
+    const hasCardsReviewedElsewhere = syncedDueCount > count.data;
+    if (isMissingCards || hasCardsReviewedElsewhere) void list.refetch({ cancelRefetch: false });
   });
   useEffect(() => {
-    if (fetchPolicy !== 'never') loadMissingCards();
+    if (fetchPolicy !== 'never') refetchIfOutdated();
   }, [fetchPolicy, count.dataUpdatedAt]);
 
   function getDueCount(): number | undefined {

@@ -38,7 +38,7 @@ export const examsDictionary = defineDictionary({
       saving: '答案會自動儲存，斷線或換裝置都能接著寫。',
       listening: '聽力題有播放次數限制，建議先戴上耳機。',
       writing: '寫作由 AI 家教批改，使用 1 次額度。',
-      short: '精簡版的題型同正式考試，題數較少。',
+      short: '精簡版的題型和正式考試相同，只是題數較少。',
     },
     practiceTitle: '分項練習（不計時）',
     practice: '練習',

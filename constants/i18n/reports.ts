@@ -8,7 +8,7 @@ export const reportsDictionary = defineDictionary({
       text: '英文有錯字或文法錯誤',
       translation: '中文翻譯或解釋不正確',
       media: '聲音或畫面有問題',
-      answer: '答案或解析不正確',
+      answer: '答案或詳解不正確',
       feedback: '批改或評分不正確',
       other: '其他問題',
     },

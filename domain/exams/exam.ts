@@ -24,6 +24,9 @@ export const ITEM_TYPES = ['single', 'multiple', 'fillIn', 'translation', 'essay
 export const itemTypeSchema = z.enum(ITEM_TYPES);
 export type ItemType = z.infer<typeof itemTypeSchema>;
 
+/** The most items that a paper can have. */
+export const MAX_ITEM_COUNT = 250;
+
 export function isChoiceType(itemType: ItemType): boolean {
   return itemType === 'single' || itemType === 'multiple';
 }

@@ -4,23 +4,18 @@ import { isAnswered } from './answer';
 import type { Attempt } from './attempt';
 import { isChoiceType } from './exam';
 import type { AnswerKey } from './paper';
-import { parsePassage } from './passage';
+import { BLANK_TEXT, fillBlanks } from './passage';
 import { formatAnswer, getItemOptions, type Question } from './question';
 import { isMistake } from './scoreAttempt';
 
-const BLANK = '______';
-
 /** Returns the passage with every blank solved, except that of the question itself. */
 function fillOtherBlanks({ item, group }: Question, answerKey: AnswerKey): string {
-  return parsePassage(group.passage)
-    .map((segment) => {
-      if (segment.type === 'text') return segment.text;
-      const blankItem = group.items[segment.itemIndex];
-      const key = blankItem && answerKey.items[blankItem.id];
-      if (!key || blankItem === item) return BLANK;
-      return key.acceptedAnswers[0] ?? formatAnswer(blankItem, group, key.answerIndexes);
-    })
-    .join('');
+  return fillBlanks(group.passage, (itemIndex) => {
+    const blankItem = group.items[itemIndex];
+    const key = blankItem && answerKey.items[blankItem.id];
+    if (!key || blankItem === item) return BLANK_TEXT;
+    return key.acceptedAnswers[0] ?? formatAnswer(blankItem, group, key.answerIndexes);
+  });
 }
 
 /** Returns a review card for each objective item that was answered wrongly or left unanswered. */

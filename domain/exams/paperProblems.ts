@@ -1,12 +1,11 @@
 import type { ContentProblem, FieldPath } from '@/domain/publishing/contentProblem';
 import { normalizeTypedAnswer } from '@/domain/typedAnswer';
 
-import { isChoiceType } from './exam';
+import { isChoiceType, MAX_ITEM_COUNT } from './exam';
 import type { ExamGroup, ExamItem, ItemKey } from './paper';
 import { getBlankIndexes } from './passage';
 
 const MIN_OPTION_COUNT = 3;
-const MAX_ITEM_COUNT = 250;
 
 type ItemSource = Omit<ExamItem, 'id' | 'number'> & ItemKey;
 type GroupSource = Omit<ExamGroup, 'id' | 'items'> & { transcript: string; items: ItemSource[] };

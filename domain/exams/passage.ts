@@ -3,6 +3,8 @@ export type PassageSegment = { type: 'text'; text: string } | { type: 'blank'; i
 /** `{{1}}` is the blank of the group's first item, `{{2}}` that of its second, and so on. */
 const BLANK_PATTERN = /\{\{(\d+)\}\}/;
 
+export const BLANK_TEXT = '______';
+
 export function parsePassage(passage: string): PassageSegment[] {
   // With one capture group, `split` returns the captured numbers at the odd indexes.
   return passage
@@ -11,6 +13,13 @@ export function parsePassage(passage: string): PassageSegment[] {
       index % 2 === 1 ? { type: 'blank', itemIndex: Number(part) - 1 } : { type: 'text', text: part },
     )
     .filter((segment) => segment.type === 'blank' || segment.text !== '');
+}
+
+/** Returns `passage` with each blank replaced by the result of `getText`. */
+export function fillBlanks(passage: string, getText: (itemIndex: number) => string): string {
+  return parsePassage(passage)
+    .map((segment) => (segment.type === 'text' ? segment.text : getText(segment.itemIndex)))
+    .join('');
 }
 
 export function getBlankIndexes(passage: string): number[] {

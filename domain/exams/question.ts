@@ -1,6 +1,9 @@
+import { findSentence } from '@/domain/review/findSentence';
+
 import { type Answer, getSelectedIndexes, getTypedText } from './answer';
 import { getOptionLetter } from './exam';
 import type { ExamContent, ExamGroup, ExamItem, ExamOption, ExamSection } from './paper';
+import { BLANK_TEXT, fillBlanks } from './passage';
 
 /** An item together with the group and the section that it belongs to. */
 export interface Question {
@@ -20,6 +23,19 @@ export function listQuestions(content: ExamContent, sectionIndex: number | null)
 
 export function getItemOptions(item: ExamItem, group: ExamGroup): ExamOption[] {
   return item.options.length > 0 ? item.options : group.optionBank;
+}
+
+export function hasMaterial(group: ExamGroup): boolean {
+  return group.passage !== '' || group.imageKey !== null;
+}
+
+/** Returns the sentence of the passage that holds the item's blank, or an empty string if it has none. */
+export function getBlankSentence({ item, group }: Question): string {
+  const passage = fillBlanks(group.passage, (itemIndex) =>
+    group.items[itemIndex] === item ? BLANK_TEXT : `(${group.items[itemIndex]?.number})`,
+  );
+  const paragraph = passage.split('\n').find((line) => line.includes(BLANK_TEXT));
+  return paragraph === undefined ? '' : findSentence(paragraph, paragraph.indexOf(BLANK_TEXT));
 }
 
 export function groupQuestionsBySection(questions: Question[]): [ExamSection, Question[]][] {

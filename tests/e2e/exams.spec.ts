@@ -95,3 +95,23 @@ test('exams: a clip plays to its end and then has no plays left', async ({ page,
   await expect(page.getByText('No plays left')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Play audio' })).toBeDisabled();
 });
+
+test('exams: browser back asks before leaving a test, and a reload keeps what was just typed', async ({
+  page,
+  signIn,
+  backend,
+}) => {
+  const { uid } = await signIn({ subscription: 'value' });
+  await writeSampleAttempt(backend, uid, { paperId: 'gsat-full-1', answeredCount: 46 });
+  await page.goto('/exams');
+  await page.getByRole('button', { name: 'Resume' }).click();
+  await expect(page).toHaveURL('/tests/gsat-full-1');
+
+  await page.goBack();
+  await page.getByRole('button', { name: 'Keep working' }).click();
+  await expect(page).toHaveURL('/tests/gsat-full-1');
+
+  await page.getByRole('textbox').fill('concentration');
+  await page.reload();
+  await expect(page.getByRole('textbox')).toHaveValue('concentration');
+});

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { commonDictionary } from '@/constants/i18n/common';
 import { examResultsDictionary } from '@/constants/i18n/examResults';
 import { examsDictionary } from '@/constants/i18n/exams';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
+import { reportsDictionary } from '@/constants/i18n/reports';
 import type { Language } from '@/domain/language';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/duration';
 import { capture } from '@/tests/support/browser/capture';
@@ -13,10 +15,14 @@ import { writeSampleAttempt } from '@/tests/support/browser/sampleAttempts';
 const paperId = 'gsat-full-1';
 const CONTENT = { tag: '@content' };
 
+const PHONE_LANDSCAPE = { width: 844, height: 390 };
+
+/** Uses the shortcut, because a large screen has no button for the answer sheet. */
 async function openQuestion(page: Page, language: Language, number: number): Promise<void> {
-  const strings = mockTestDictionary[language];
-  await page.getByRole('button', { name: strings.answerSheet }).click();
-  await page.getByRole('button', { name: `${strings.formatQuestion(number)},` }).click();
+  const name = `${mockTestDictionary[language].formatQuestion(number)},`;
+  await page.keyboard.press('s');
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+  await page.mouse.move(0, 0);
 }
 
 test('exams: bank and paper', CONTENT, async ({ page, signIn, backend, language }) => {
@@ -41,7 +47,6 @@ test('exams: bank and paper', CONTENT, async ({ page, signIn, backend, language 
 });
 
 test('exams: mock test', CONTENT, async ({ page, signIn, backend, language }) => {
-  const strings = mockTestDictionary[language];
   const { uid } = await signIn({ subscription: 'value' });
   const startedAt = Date.now() - 21 * MINUTE_MS;
   const answers = { q21: 4, q22: 9, q23: 5 };
@@ -50,11 +55,11 @@ test('exams: mock test', CONTENT, async ({ page, signIn, backend, language }) =>
   );
   await page.getByRole('radio').nth(2).click();
   await capture(page, 'exams-cloze');
-  await page.getByRole('button', { name: strings.answerSheet }).click();
+  await page.keyboard.press('s');
   await capture(page, 'exams-answer-sheet');
-  await page.getByRole('button', { name: `${strings.formatQuestion(4)},` }).click();
-  await capture(page, 'exams-vocabulary');
-  for (const [name, number] of Object.entries({ 'option-bank': 24, reading: 36, 'fill-in': 47, essay: 53 })) {
+  await page.keyboard.press('Escape');
+  const numbersByName = { vocabulary: 4, 'option-bank': 24, reading: 36, 'fill-in': 47, essay: 53 };
+  for (const [name, number] of Object.entries(numbersByName)) {
     await openQuestion(page, language, number);
     await capture(page, `exams-${name}`);
   }
@@ -99,7 +104,7 @@ test('exams: results and review', CONTENT, async ({ page, signIn, backend, langu
   await capture(page, 'exams-review');
 });
 
-test('exams: listening results', async ({ page, signIn, backend, language }) => {
+test('exams: listening results', CONTENT, async ({ page, signIn, backend, language }) => {
   const { uid } = await signIn({ subscription: 'value' });
   const attemptId = await writeSampleAttempt(backend, uid, {
     paperId: 'gept-intermediate-short-1',
@@ -110,10 +115,14 @@ test('exams: listening results', async ({ page, signIn, backend, language }) => 
     lateAnswers: { q15: 0 },
   });
   await page.goto(`/tests/${attemptId}/results`);
-  await expect(page.getByText(examResultsDictionary[language].reviewTitle)).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: examResultsDictionary[language].reviewTitle }),
+  ).toBeVisible();
   await capture(page, 'exams-results-expired');
   await page.getByRole('button', { name: `${mockTestDictionary[language].formatQuestion(4)},` }).click();
   await capture(page, 'exams-review-transcript');
+  await page.getByRole('button', { name: reportsDictionary[language].title }).click();
+  await capture(page, 'exams-report-mistake');
 });
 
 test('exams: locked', async ({ page, signIn, backend, language }) => {
@@ -141,6 +150,15 @@ test('exams: offline and out of time', async ({ page, signIn, backend, language 
   await expect(page.getByRole('radio').first()).toBeVisible();
   await setOffline(page, true);
   await capture(page, 'exams-test-offline');
+  await page.getByRole('button', { name: strings.answerSheet }).click();
+  await page.getByRole('button', { name: strings.submit, exact: true }).click();
+  await capture(page, 'exams-submit-confirmation');
+  await page.getByRole('button', { name: strings.confirmSubmit }).click();
+  await expect(page.getByText(strings.formatSubmitFailed(''))).toBeVisible();
+  await capture(page, 'exams-submit-failed');
+  await page.reload();
+  await expect(page.getByText(commonDictionary[language].errors.offline)).toBeVisible();
+  await capture(page, 'exams-test-offline-restart');
   await page.clock.install();
   await page.clock.fastForward(40 * MINUTE_MS);
   await page.reload();
@@ -157,9 +175,19 @@ test('exams: loading and missing', async ({ page, signIn, language }) => {
   await page.goto('/exams');
   await expect(page.getByText(examsDictionary[language].subtitle)).toBeVisible();
   await capture(page, 'exams-bank-loading');
+  await page.goto(`/papers/${paperId}`);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'exams-paper-loading');
+  await page.goto('/tests/uncached');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'exams-test-loading');
+  await setOffline(page, true);
+  await page.goto('/exams');
+  await expect(page.getByText(commonDictionary[language].errors.offline)).toBeVisible();
+  await capture(page, 'exams-bank-offline');
 });
 
-test('exams: written items', async ({ page, signIn, backend, language }) => {
+test('exams: written items', CONTENT, async ({ page, signIn, backend, language }) => {
   const strings = examResultsDictionary[language];
   const { uid } = await signIn({ subscription: 'value' });
   const answers = {
@@ -197,4 +225,29 @@ test('exams: picture review', CONTENT, async ({ page, signIn, backend }) => {
   await page.goto(`/tests/${attemptId}/review`);
   await expect(page.getByRole('radio').locator('img')).toHaveCount(4);
   await capture(page, 'exams-review-pictures');
+});
+
+test('exams: a phone on its side', async ({ page, signIn, backend, language }) => {
+  await page.setViewportSize(PHONE_LANDSCAPE);
+  const { uid } = await signIn({ subscription: 'value' });
+  await page.goto(`/tests/${await writeSampleAttempt(backend, uid, { paperId, answeredCount: 11 })}`);
+  await page.getByRole('radio').nth(2).click();
+  await capture(page, 'exams-landscape-cloze');
+  await page.keyboard.press('s');
+  await capture(page, 'exams-landscape-answer-sheet');
+  await page.keyboard.press('Escape');
+  for (const [name, number] of Object.entries({ vocabulary: 4, essay: 53 })) {
+    await openQuestion(page, language, number);
+    await capture(page, `exams-landscape-${name}`);
+  }
+
+  const listening = { paperId: 'listening-short-1', answeredCount: 1 };
+  await page.goto(`/tests/${await writeSampleAttempt(backend, uid, listening)}`);
+  await expect(page.getByRole('button', { name: mockTestDictionary[language].play })).toBeEnabled();
+  await capture(page, 'exams-landscape-listening');
+
+  const finished = { paperId, id: 'finished', isFinished: true, answeredCount: 50, mistakeInterval: 7 };
+  await page.goto(`/tests/${await writeSampleAttempt(backend, uid, finished)}/review?itemId=q14`);
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await capture(page, 'exams-landscape-review');
 });

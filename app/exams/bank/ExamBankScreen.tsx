@@ -1,50 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { ErrorState, FadeIn, Notice, Row, Screen, Stack } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { examsDictionary } from '@/constants/i18n/exams';
-import { EXAMS } from '@/domain/exams/exam';
-import { getRecordCollectionPath } from '@/domain/sync/recordPaths';
+import { type Exam, EXAMS } from '@/domain/exams/exam';
+import { usePullToRefresh } from '@/hooks/data/usePullToRefresh';
 import { useAccess } from '@/hooks/useAccess';
+import { useColumnCount } from '@/hooks/useColumnCount';
 import { useDictionary } from '@/hooks/useDictionary';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useLayout } from '@/hooks/useLayout';
-import { useSession } from '@/hooks/useSession';
-import { invalidateCollection } from '@/services/cache/cacheUpdates';
 
 import { useOpenAttempts } from '../data/attemptQueries';
 import { usePapers } from '../data/paperQueries';
 import { ExamCard } from './ExamCard';
 import { ResumeCard } from './ResumeCard';
 
-const TWO_COLUMN_WIDTH = 784;
-const TWO_COLUMNS = [0, 1].map((column) => EXAMS.filter((_exam, index) => index % 2 === column));
+const MIN_COLUMN_WIDTH = 340;
+
+/** Deals the exams into columns, which unlike the rows of a grid leave no gap under a short card. */
+function splitExams(columnCount: number): Exam[][] {
+  return Array.from({ length: columnCount }, (_value, columnIndex) =>
+    EXAMS.filter((_exam, index) => index % columnCount === columnIndex),
+  );
+}
 
 export function ExamBankScreen() {
   const navigation = useNavigation();
   const strings = useDictionary(examsDictionary);
   const { seePlans } = useDictionary(commonDictionary);
-  const queryClient = useQueryClient();
-  const { user } = useSession();
-  const isOnline = useIsOnline();
   const isLocked = useAccess().state === 'denied';
   const openAttempts = useOpenAttempts();
   const firstPapers = usePapers(EXAMS[0]);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const columns = useLayout().width >= TWO_COLUMN_WIDTH ? TWO_COLUMNS : [EXAMS];
-
-  async function refreshLists(): Promise<void> {
-    setIsRefreshing(true);
-    const collectionPaths = ['examPapers', getRecordCollectionPath(user.uid, 'testAttempts')];
-    await Promise.all(collectionPaths.map((path) => invalidateCollection(queryClient, path)));
-    setIsRefreshing(false);
-  }
+  const { refreshing, onRefresh } = usePullToRefresh();
+  const columns = splitExams(useColumnCount(MIN_COLUMN_WIDTH));
 
   const screenProps = {
     header: 'large',
-    width: 'wide',
+    width: 'full',
     title: strings.title,
     subtitle: strings.subtitle,
   } as const;
@@ -52,12 +43,12 @@ export function ExamBankScreen() {
   if (firstPapers.data === undefined && firstPapers.error) {
     return (
       <Screen {...screenProps}>
-        <ErrorState error={firstPapers.error} onRetry={() => void refreshLists()} />
+        <ErrorState error={firstPapers.error} onRetry={onRefresh} />
       </Screen>
     );
   }
   return (
-    <Screen {...screenProps} onRefresh={() => void refreshLists()} isRefreshing={isRefreshing && isOnline}>
+    <Screen {...screenProps} onRefresh={onRefresh} isRefreshing={refreshing}>
       {isLocked && (
         <Notice
           tone="gold"

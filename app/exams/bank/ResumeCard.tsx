@@ -8,6 +8,7 @@ import { mockTestDictionary } from '@/constants/i18n/mockTest';
 import { spacing } from '@/constants/layout';
 import { type Attempt, countAnsweredItems } from '@/domain/exams/attempt';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useLayout } from '@/hooks/useLayout';
 
 import { useDeadlineSubmission } from '../data/useDeadlineSubmission';
 import { useSubmitAttempt } from '../data/useSubmitAttempt';
@@ -22,6 +23,7 @@ export function ResumeCard({ attempt }: { attempt: Attempt }) {
   const { untimed } = useDictionary(mockTestDictionary);
   const { showToast } = useToast();
   const showAttempt = useShowAttempt();
+  const { isMedium } = useLayout();
   const isFocused = useIsFocused();
   const [isTimeUp, setIsTimeUp] = useState(false);
   const answeredCount = countAnsweredItems(attempt);
@@ -33,6 +35,15 @@ export function ResumeCard({ attempt }: { attempt: Attempt }) {
   // While the test itself is open above this card, that screen submits.
   useDeadlineSubmission(submission, isTimeUp && isFocused);
 
+  const resumeButton = (
+    <Button
+      size="small"
+      label={strings.resume}
+      isLoading={submission.isPending}
+      onPress={() => showAttempt(attempt)}
+      style={styles.button}
+    />
+  );
   return (
     <Card tone="accent" style={styles.card}>
       <Row gap="md">
@@ -46,16 +57,12 @@ export function ResumeCard({ attempt }: { attempt: Attempt }) {
         {deadlineAt !== null && isFocused && (
           <TimerPill startedAt={startedAt} deadlineAt={deadlineAt} onTimeUpChange={setIsTimeUp} />
         )}
+        {isMedium && resumeButton}
       </Row>
       <ProgressBar value={answeredCount / itemIds.length} />
-      <Button
-        size="small"
-        label={strings.resume}
-        isLoading={submission.isPending}
-        onPress={() => showAttempt(attempt)}
-      />
+      {!isMedium && resumeButton}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.md } });
+const styles = StyleSheet.create({ card: { gap: spacing.md }, button: { minWidth: 160 } });

@@ -2,12 +2,13 @@ import { Badge } from '@/components/ui';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
 import { getTypedText } from '@/domain/exams/answer';
 import type { Attempt } from '@/domain/exams/attempt';
-import { getOptionLetter, isChoiceType } from '@/domain/exams/exam';
+import { isChoiceType } from '@/domain/exams/exam';
 import { getItemOptions, type Question } from '@/domain/exams/question';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
 
 import { OptionList } from '../question/OptionList';
+import { createOptionShortcuts } from '../question/optionShortcuts';
 import { QuestionLayout } from '../question/QuestionLayout';
 import { QuestionStem } from '../question/QuestionStem';
 import { TypedAnswerField } from '../question/TypedAnswerField';
@@ -28,9 +29,7 @@ export function ActiveQuestion({ attempt, question, progress, onOpenSheet }: Act
   const options = isChoice ? getItemOptions(item, group) : [];
 
   useKeyboardShortcuts({
-    ...Object.fromEntries(
-      options.map((_option, index) => [`Key${getOptionLetter(index)}`, () => toggleOption(index)]),
-    ),
+    ...createOptionShortcuts(options.length, toggleOption),
     ArrowLeft: () => progress.goToIndex(progress.questionIndex - 1),
     ArrowRight: () => progress.goToIndex(progress.questionIndex + 1),
     KeyM: () => progress.toggleFlag(item.id),

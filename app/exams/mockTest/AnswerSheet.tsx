@@ -1,88 +1,118 @@
-import { Badge, Button, Notice, Row, Sheet, Stack, Text, useDialog } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Button, Notice, Row, Sheet, Stack, Text } from '@/components/ui';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
+import { spacing } from '@/constants/layout';
 import { isAnswered } from '@/domain/exams/answer';
 import { type Attempt, countAnsweredItems } from '@/domain/exams/attempt';
 import type { ExamItem } from '@/domain/exams/paper';
-import { groupQuestionsBySection, type Question } from '@/domain/exams/question';
+import type { Question } from '@/domain/exams/question';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
-import type { useSubmitAttempt } from '../data/useSubmitAttempt';
-import { type CellAppearance, QuestionGrid } from '../question/QuestionGrid';
+import type { CellAppearance } from '../question/QuestionCell';
+import { useGridColumnCount } from '../question/QuestionGrid';
+import { QuestionNavigator } from '../question/QuestionNavigator';
+import { PANEL_COLUMN_COUNT } from '../question/QuestionScreen';
 
 interface AnswerSheetProps {
   attempt: Attempt;
-  /** Empty when the questions cannot be shown, in which case the sheet only submits. */
-  questions: Question[];
-  currentItemId?: string;
-  submission: ReturnType<typeof useSubmitAttempt>;
+  /** Undefined when the questions cannot be shown, in which case the sheet only submits. */
+  questions: Question[] | undefined;
+  currentItemId: string | undefined;
+  submission: { isPending: boolean; error: Error | null };
   onSelect: (itemId: string) => void;
-  onClose: () => void;
+  onSubmit: () => void;
 }
 
-export function AnswerSheet({
+function AnswerOverview({
   attempt,
   questions,
   currentItemId,
-  submission,
   onSelect,
-  onClose,
-}: AnswerSheetProps) {
+  columnCount,
+}: AnswerSheetProps & { columnCount: number }) {
   const strings = useDictionary(mockTestDictionary);
-  const getErrorMessage = useErrorMessage();
-  const { confirm } = useDialog();
   const answeredCount = countAnsweredItems(attempt);
   const unansweredCount = attempt.itemIds.length - answeredCount;
 
-  async function confirmSubmission(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: strings.submitTitle,
-      message: unansweredCount > 0 ? strings.formatUnanswered(unansweredCount) : strings.allAnswered,
-      confirmLabel: strings.confirmSubmit,
-      cancelLabel: strings.keepWorking,
-    });
-    if (isConfirmed) submission.mutate('user');
-  }
-
   function getAppearance(item: ExamItem): CellAppearance {
+    const isFlagged = attempt.flags.includes(item.id);
     return isAnswered(attempt.answers[item.id])
-      ? { description: strings.answered, tone: 'accent' }
-      : { description: strings.unanswered };
+      ? { isFlagged, description: strings.answered, tone: 'accent' }
+      : { isFlagged, description: strings.unanswered };
   }
 
-  const footer = (
+  return (
+    <>
+      <Row wrap gap="xs" style={styles.inset}>
+        <Badge label={`${strings.answered} ${answeredCount}`} />
+        <Badge tone="neutral" label={`${strings.unanswered} ${unansweredCount}`} />
+        <Badge icon="flag" tone="gold" label={`${strings.flagged} ${attempt.flags.length}`} />
+      </Row>
+      {questions && (
+        <QuestionNavigator
+          questions={questions}
+          columnCount={columnCount}
+          currentItemId={currentItemId}
+          getAppearance={getAppearance}
+          onSelect={onSelect}
+        />
+      )}
+    </>
+  );
+}
+
+function SubmitButton({
+  submission,
+  onSubmit,
+  variant,
+}: AnswerSheetProps & { variant: 'primary' | 'secondary' }) {
+  const strings = useDictionary(mockTestDictionary);
+  const getErrorMessage = useErrorMessage();
+  return (
     <>
       {submission.error && (
         <Notice tone="error" message={strings.formatSubmitFailed(getErrorMessage(submission.error))} />
       )}
-      <Button
-        label={strings.submit}
-        isLoading={submission.isPending}
-        onPress={() => void confirmSubmission()}
-      />
+      <Button variant={variant} label={strings.submit} isLoading={submission.isPending} onPress={onSubmit} />
     </>
   );
+}
+
+export function AnswerSheet({ onClose, ...props }: AnswerSheetProps & { onClose: () => void }) {
+  const { answerSheet } = useDictionary(mockTestDictionary);
+  const columnCount = useGridColumnCount();
   return (
-    <Sheet isVisible title={strings.answerSheet} onClose={onClose} footer={footer}>
-      <Row wrap>
-        <Badge icon="checkmark" label={`${strings.answered} ${answeredCount}`} />
-        <Badge icon="ellipse-outline" tone="neutral" label={`${strings.unanswered} ${unansweredCount}`} />
-        <Badge icon="flag" tone="gold" label={`${strings.flagged} ${attempt.flags.length}`} />
-      </Row>
-      {groupQuestionsBySection(questions).map(([section, sectionQuestions]) => (
-        <Stack key={section.name} gap="sm">
-          <Text role="heading" aria-level={2} variant="secondary" font="bold">
-            {section.name}
-          </Text>
-          <QuestionGrid
-            questions={sectionQuestions}
-            flags={attempt.flags}
-            currentItemId={currentItemId}
-            getAppearance={getAppearance}
-            onSelect={onSelect}
-          />
-        </Stack>
-      ))}
+    <Sheet
+      isVisible
+      body="list"
+      title={answerSheet}
+      onClose={onClose}
+      footer={<SubmitButton {...props} variant="primary" />}
+    >
+      <AnswerOverview {...props} columnCount={columnCount} />
     </Sheet>
   );
 }
+
+/** The answer sheet as the content of the side panel. */
+export function AnswerPanel(props: AnswerSheetProps) {
+  const { answerSheet } = useDictionary(mockTestDictionary);
+  return (
+    <>
+      <Text role="heading" aria-level={2} variant="subheading" style={styles.inset}>
+        {answerSheet}
+      </Text>
+      <AnswerOverview {...props} columnCount={PANEL_COLUMN_COUNT} />
+      <Stack gap="sm" style={styles.submission}>
+        <SubmitButton {...props} variant="secondary" />
+      </Stack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  submission: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});

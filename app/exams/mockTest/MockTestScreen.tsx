@@ -12,6 +12,7 @@ export function MockTestScreen({ route }: StaticScreenProps<{ attemptId: string 
   // The attempt may be finished by this screen, by the timer or by another device.
   useRedirect(attempt && attempt.status !== 'in_progress' ? 'ExamResults' : null, attemptId);
 
-  if (attempt?.status !== 'in_progress') return <ResourceFallbackScreen resource={resource} />;
+  if (attempt?.status !== 'in_progress')
+    return <ResourceFallbackScreen resource={resource} skeleton={attempt ? 'overview' : 'question'} />;
   return <RunningAttempt key={attemptId} attempt={attempt} />;
 }

@@ -1,7 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import { Notice, Screen } from '@/components/ui';
+import { Notice, useLeaveGuard } from '@/components/ui';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
 import type { Attempt } from '@/domain/exams/attempt';
 import { useDictionary } from '@/hooks/useDictionary';
@@ -12,71 +12,77 @@ import { useAttemptQuestions } from '../data/paperQueries';
 import { useDeadlineSubmission } from '../data/useDeadlineSubmission';
 import { useSubmitAttempt } from '../data/useSubmitAttempt';
 import { QuestionsFallback } from '../fallbacks';
+import { QuestionScreen } from '../question/QuestionScreen';
+import { useQuestionLayout } from '../question/useQuestionLayout';
 import { ActiveQuestion } from './ActiveQuestion';
-import { AnswerSheet } from './AnswerSheet';
-import { TestFooter } from './TestFooter';
+import { AnswerPanel, AnswerSheet } from './AnswerSheet';
+import { TestActions } from './TestActions';
 import { TestHeader } from './TestHeader';
 import { TimeUpState } from './TimeUpState';
 import { useAttemptProgress } from './useAttemptProgress';
-import { useLeaveConfirmation } from './useLeaveConfirmation';
+import { useSubmitConfirmation } from './useSubmitConfirmation';
 
 export function RunningAttempt({ attempt }: { attempt: Attempt }) {
   const strings = useDictionary(mockTestDictionary);
   const isOnline = useIsOnline();
-  const questions = useAttemptQuestions(attempt);
-  const progress = useAttemptProgress(attempt);
+  const { isShort } = useQuestionLayout();
+  const resource = useAttemptQuestions(attempt);
+  const progress = useAttemptProgress(attempt, resource.data);
   const submission = useSubmitAttempt(attempt.id);
+  const confirmSubmission = useSubmitConfirmation();
   const [isTimeUp, setIsTimeUp] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { questionIndex } = progress;
-  const question = isTimeUp ? undefined : questions.data?.[questionIndex];
+  const { questionIndex, flushTyping, goToItem } = progress;
+  const question = isTimeUp ? undefined : resource.data?.[questionIndex];
 
-  const flushTyping = useEffectEvent(progress.flushTyping);
   useEffect(() => {
     if (isTimeUp) flushTyping();
-  }, [isTimeUp]);
+  }, [isTimeUp, flushTyping]);
   useDeadlineSubmission(submission, isTimeUp);
-  useLeaveConfirmation(attempt.deadlineAt !== null && !isTimeUp);
+  useLeaveGuard(attempt.deadlineAt !== null && !isTimeUp, {
+    title: strings.leaveTitle,
+    message: strings.leaveMessage,
+    confirmLabel: strings.leave,
+    cancelLabel: strings.keepWorking,
+  });
   useStudyTimer({ isStudying: question !== undefined });
 
   function openSheet(): void {
     Keyboard.dismiss();
-    progress.flushTyping();
+    flushTyping();
     setIsSheetOpen(true);
   }
 
-  function selectItem(itemId: string): void {
-    progress.goToItem(itemId);
-    setIsSheetOpen(false);
+  async function submitAfterConfirmation(): Promise<void> {
+    const answers = { ...attempt.answers, ...flushTyping() };
+    if (await confirmSubmission({ ...attempt, answers })) submission.mutate('user');
   }
+
+  const selectItem = useCallback(
+    (itemId: string) => {
+      goToItem(itemId);
+      setIsSheetOpen(false);
+    },
+    [goToItem],
+  );
 
   function renderBody() {
     if (isTimeUp) return <TimeUpState submitError={submission.error} />;
-    if (!question)
+    if (!question) {
       return (
         <QuestionsFallback
-          resource={questions}
+          resource={resource}
           secondaryAction={{ label: strings.submitAnyway, onPress: openSheet }}
         />
       );
+    }
     return (
       <ActiveQuestion attempt={attempt} question={question} progress={progress} onOpenSheet={openSheet} />
     );
   }
 
-  const toolbar = (
-    <>
-      <TestHeader
-        attempt={attempt}
-        title={question?.section.name ?? attempt.paperTitle}
-        questionIndex={questionIndex}
-        onTimeUpChange={setIsTimeUp}
-      />
-      {!isOnline && question && <Notice tone="gold" icon="cloud-offline" message={strings.offlineNotice} />}
-    </>
-  );
-  const footer = question && (
-    <TestFooter
+  const actions = question && (
+    <TestActions
       isFlagged={attempt.flags.includes(question.item.id)}
       isFirst={questionIndex === 0}
       isLast={questionIndex === attempt.itemIds.length - 1}
@@ -85,28 +91,37 @@ export function RunningAttempt({ attempt }: { attempt: Attempt }) {
       onMove={(offset) => progress.goToIndex(questionIndex + offset)}
     />
   );
+  const toolbar = (
+    <>
+      <TestHeader
+        attempt={attempt}
+        title={question?.section.name ?? attempt.paperTitle}
+        questionIndex={questionIndex}
+        actions={isShort && actions}
+        onTimeUpChange={setIsTimeUp}
+      />
+      {!isOnline && question && <Notice tone="gold" icon="cloud-offline" message={strings.offlineNotice} />}
+    </>
+  );
+  const sheetProps = {
+    attempt,
+    questions: resource.data,
+    currentItemId: question?.item.id,
+    submission,
+    onSelect: selectItem,
+    onSubmit: () => void submitAfterConfirmation(),
+  };
   return (
-    <Screen
+    <QuestionScreen
       header="none"
-      body={question ? 'fixed' : 'scroll'}
-      width="full"
+      title={attempt.paperTitle}
       toolbar={toolbar}
-      footer={footer}
-      contentStyle={styles.content}
+      hasQuestion={question !== undefined}
+      actions={actions}
+      sidePanel={<AnswerPanel {...sheetProps} />}
     >
       {renderBody()}
-      {isSheetOpen && !isTimeUp && (
-        <AnswerSheet
-          attempt={attempt}
-          questions={questions.data ?? []}
-          currentItemId={question?.item.id}
-          submission={submission}
-          onSelect={selectItem}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </Screen>
+      {isSheetOpen && !isTimeUp && <AnswerSheet {...sheetProps} onClose={() => setIsSheetOpen(false)} />}
+    </QuestionScreen>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingBottom: 0 } });

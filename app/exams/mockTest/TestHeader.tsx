@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -22,19 +23,23 @@ interface TestHeaderProps {
   attempt: Attempt;
   title: string;
   questionIndex: number;
+  /** The buttons that a short window shows here instead of under the question. */
+  actions: ReactNode;
   onTimeUpChange: (isTimeUp: boolean) => void;
 }
 
-export function TestHeader({ attempt, title, questionIndex, onTimeUpChange }: TestHeaderProps) {
+export function TestHeader({ attempt, title, questionIndex, actions, onTimeUpChange }: TestHeaderProps) {
   const { startedAt, deadlineAt, itemIds } = attempt;
   const strings = useDictionary(mockTestDictionary);
   const { close } = useDictionary(commonDictionary);
   const goBack = useGoBack();
-  const position = strings.formatPosition(questionIndex + 1, itemIds.length);
+  // Practice starts in the middle of a paper, so its positions are not the printed numbers.
+  const formatPosition = attempt.sectionIndex === null ? strings.formatPosition : strings.formatProgress;
+  const position = formatPosition(questionIndex + 1, itemIds.length);
   useAnnouncement(position);
 
   return (
-    <Stack style={styles.header}>
+    <Stack gap={actions ? 'sm' : 'md'} style={!actions && styles.header}>
       <Row gap="md">
         <IconButton icon="close" label={close} onPress={goBack} />
         <Stack gap="none" flex={1}>
@@ -50,6 +55,7 @@ export function TestHeader({ attempt, title, questionIndex, onTimeUpChange }: Te
         ) : (
           <TimerPill startedAt={startedAt} deadlineAt={deadlineAt} onTimeUpChange={onTimeUpChange} />
         )}
+        {actions}
       </Row>
       <ProgressBar value={(questionIndex + 1) / itemIds.length} />
     </Stack>

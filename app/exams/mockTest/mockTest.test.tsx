@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { BackHandler } from 'react-native';
 
@@ -10,9 +10,12 @@ import { createExpiredSubscription } from '@/tests/support/accountFixtures';
 import { ATTEMPT_PATH, createExamServices } from '@/tests/support/createExamServices';
 import { buildAttempt, buildFinishedAttempt, correctAnswers } from '@/tests/support/examFixtures';
 import { renderApp, restartApp, setAppState, setOnline } from '@/tests/support/renderApp';
+import { setWindowSize } from '@/tests/support/setWindowSize';
 
 const { activePlayers } = require('expo-audio') as typeof import('@/__mocks__/expo-audio');
 const TEST_PATH = '/tests/attempt-1';
+const PHONE_SIZE = { width: 390, height: 844 };
+const DESKTOP_SIZE = { width: 1440, height: 900 };
 const getRealTime = Date.now;
 
 afterEach(() => {
@@ -24,18 +27,19 @@ function shiftWallClock(offsetMs: number): void {
 }
 
 /** Opens an attempt whose items before `itemNumber` are answered, so that it resumes at that item. */
-async function openTest(itemNumber = 1, overrides: Partial<Attempt> = {}) {
+async function openTest(itemNumber = 1, overrides: Partial<Attempt> = {}, windowSize = PHONE_SIZE) {
+  setWindowSize(windowSize.width, windowSize.height);
   const answers = Object.fromEntries(Object.entries(correctAnswers).slice(0, itemNumber - 1));
   const services = createExamServices({
     attempts: [buildAttempt({ startedAt: Date.now(), answers, ...overrides })],
   });
-  const { user } = await renderApp(TEST_PATH, services);
-  await screen.findByRole('button', { name: 'Answer sheet' });
+  await renderApp(TEST_PATH, services);
+  await screen.findByRole('button', { name: 'Previous' });
   const press = async (name: string | RegExp, role = 'button') =>
-    user.press(await screen.findByRole(role, { name }));
+    fireEventAsync.press(await screen.findByRole(role, { name }));
   const waitForAttempt = (fields: object) =>
     waitFor(() => expect(services.database.get(ATTEMPT_PATH)).toMatchObject(fields));
-  return { services, user, press, waitForAttempt };
+  return { services, press, waitForAttempt };
 }
 
 function listPlayingSources() {
@@ -246,13 +250,42 @@ describe('listening', () => {
   });
 });
 
+describe('the window', () => {
+  test('a large one keeps the answer sheet beside the question', async () => {
+    const { press } = await openTest(1, {}, DESKTOP_SIZE);
+    await press('Question 4, Unanswered');
+    expect(await screen.findByText('Question 4 of 7')).toBeOnTheScreen();
+  });
+
+  test('submitting from the side panel counts text that was just typed', async () => {
+    const { press } = await openTest(5, {}, DESKTOP_SIZE);
+    fireEvent.changeText(screen.getByLabelText('Your answer'), 'six');
+    await press('Submit');
+    expect(await screen.findByText('2 unanswered questions will count as wrong.')).toBeOnTheScreen();
+  });
+
+  test('turning a phone keeps a clip playing', async () => {
+    const { press } = await openTest(6);
+    await playClip(press);
+    setWindowSize(844, 390);
+    expect(listPlayingSources()).toHaveLength(1);
+  });
+
+  test('turning a phone keeps typed text', async () => {
+    await openTest(5);
+    fireEvent.changeText(screen.getByLabelText('Your answer'), 'six');
+    setWindowSize(844, 390);
+    expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('six');
+  });
+});
+
 describe('leaving', () => {
   async function pressHardwareBackInTest() {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     addListener.mockClear();
     const { user } = await renderApp('/papers/paper-1', createExamServices());
     await user.press(await screen.findByRole('button', { name: 'Start test' }));
-    await screen.findByRole('button', { name: 'Answer sheet' });
+    await screen.findByRole('button', { name: 'Previous' });
     await act(async () => addListener.mock.calls.forEach(([, listener]) => listener({} as never)));
     await screen.findByText('Leave the test?');
     return user;

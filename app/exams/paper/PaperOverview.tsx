@@ -6,12 +6,14 @@ import { spacing } from '@/constants/layout';
 import { countPaperItems, type ExamPaper } from '@/domain/exams/paper';
 import { sumPoints } from '@/domain/exams/points';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useLayout } from '@/hooks/useLayout';
 
 import { BestScoreBadge } from '../BestScoreBadge';
 import { ExamEmblem } from '../ExamEmblem';
 
 export function PaperSummary({ paper }: { paper: ExamPaper }) {
   const strings = useDictionary(examsDictionary);
+  const { isNarrow } = useLayout();
   const figures = [
     { value: countPaperItems(paper), unit: strings.itemUnit },
     { value: paper.timeLimitMin, unit: strings.minuteUnit },
@@ -21,7 +23,7 @@ export function PaperSummary({ paper }: { paper: ExamPaper }) {
   return (
     <Card variant="hero" style={styles.card}>
       <Row gap="lg">
-        <ExamEmblem exam={paper.exam} size={72} />
+        <ExamEmblem exam={paper.exam} size={isNarrow ? 48 : 72} />
         <Stack gap="xs" flex={1}>
           <Text role="heading" variant="heading">
             {paper.title}

@@ -1,52 +1,28 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { Button, ListCard, ListRow, Notice, Screen, SectionHeader } from '@/components/ui';
+import { Button, Columns, ListCard, ListRow, Notice, Screen, SectionHeader } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { examsDictionary } from '@/constants/i18n/exams';
 import type { ExamPaper } from '@/domain/exams/paper';
+import { useHasTwoColumns } from '@/hooks/useColumnCount';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-import { AttemptRow } from '../AttemptRow';
-import { useFinishedAttempts, useOpenAttempts } from '../data/attemptQueries';
+import { useOpenAttempts } from '../data/attemptQueries';
 import { useExamContent, usePaper } from '../data/paperQueries';
 import { useDeleteAttempt } from '../data/useDeleteAttempt';
 import { ResourceFallbackScreen } from '../fallbacks';
 import { useShowAttempt } from '../useShowAttempt';
+import { AttemptHistory } from './AttemptHistory';
 import { PaperRules, PaperSummary } from './PaperOverview';
 import { useStartAttempt } from './useStartAttempt';
-
-function AttemptHistory({ paperId }: { paperId: string }) {
-  const strings = useDictionary(examsDictionary);
-  const { loadMore } = useDictionary(commonDictionary);
-  const { data: attempts, hasNextPage, isLoadingNextPage, loadNextPage } = useFinishedAttempts(paperId);
-  if (attempts.length === 0) return null;
-  return (
-    <>
-      <SectionHeader title={strings.historyTitle} />
-      <ListCard>
-        {attempts.map((attempt) => (
-          <AttemptRow key={attempt.id} record={attempt} isPaperTitleHidden />
-        ))}
-        {hasNextPage && (
-          <Button
-            variant="text"
-            size="small"
-            label={loadMore}
-            isLoading={isLoadingNextPage}
-            onPress={loadNextPage}
-          />
-        )}
-      </ListCard>
-    </>
-  );
-}
 
 function LoadedPaper({ paper }: { paper: ExamPaper }) {
   const showAttempt = useShowAttempt();
   const strings = useDictionary(examsDictionary);
   const { seePlans } = useDictionary(commonDictionary);
   const isOnline = useIsOnline();
+  const hasTwoColumns = useHasTwoColumns();
   // The questions load while the user reads the rules, so that the test opens at once.
   const { isLocked } = useExamContent(paper.id, paper.version);
   const openAttempt = useOpenAttempts().find((attempt) => attempt.paperId === paper.id);
@@ -54,7 +30,7 @@ function LoadedPaper({ paper }: { paper: ExamPaper }) {
   const { startAttempt, startingIndex } = useStartAttempt(paper.id, openAttempt, isLocked);
   const isUnavailable = !isOnline && !isLocked;
 
-  const footer = openAttempt ? (
+  const actions = openAttempt ? (
     <>
       <Button label={strings.resume} onPress={() => showAttempt(openAttempt)} />
       <Button
@@ -76,12 +52,17 @@ function LoadedPaper({ paper }: { paper: ExamPaper }) {
       />
     </>
   );
-  return (
-    <Screen title={strings.exams[paper.exam].name} width="narrow" footer={footer}>
+  const overview = (
+    <>
       <PaperSummary paper={paper} />
       <SectionHeader title={strings.rulesTitle} />
       <PaperRules paper={paper} />
+      {hasTwoColumns && actions}
       <AttemptHistory paperId={paper.id} />
+    </>
+  );
+  const sections = (
+    <>
       <SectionHeader title={strings.practiceTitle} />
       <ListCard>
         {paper.sections.map(({ name, itemCount, points }, sectionIndex) => (
@@ -104,6 +85,15 @@ function LoadedPaper({ paper }: { paper: ExamPaper }) {
           />
         ))}
       </ListCard>
+    </>
+  );
+  return (
+    <Screen
+      title={strings.exams[paper.exam].name}
+      width={hasTwoColumns ? 'full' : 'narrow'}
+      footer={!hasTwoColumns && actions}
+    >
+      <Columns first={overview} second={sections} />
     </Screen>
   );
 }
@@ -113,6 +103,6 @@ export function PaperScreen({ route }: StaticScreenProps<{ paperId: string }>) {
   return resource.data ? (
     <LoadedPaper paper={resource.data} />
   ) : (
-    <ResourceFallbackScreen resource={resource} />
+    <ResourceFallbackScreen resource={resource} skeleton="overview" />
   );
 }

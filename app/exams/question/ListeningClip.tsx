@@ -10,6 +10,7 @@ import { useDictionary } from '@/hooks/useDictionary';
 import { formatClock } from '@/hooks/useFormatters';
 
 import { type PlayAllowance, useClipPlayback } from './useClipPlayback';
+import { useQuestionLayout } from './useQuestionLayout';
 
 interface ClipControlsProps {
   url: string | null;
@@ -21,6 +22,7 @@ interface ClipControlsProps {
 function ClipControls({ url, hasUrlFailed, allowance, onRetry }: ClipControlsProps) {
   const strings = useDictionary(mockTestDictionary);
   const { retry } = useDictionary(commonDictionary);
+  const { isShort } = useQuestionLayout();
   const { isPlaying, hasFailed, isExhausted, positionSec, durationSec, togglePlayback } = useClipPlayback(
     url,
     allowance,
@@ -38,10 +40,10 @@ function ClipControls({ url, hasUrlFailed, allowance, onRetry }: ClipControlsPro
     return <Notice tone="error" message={strings.audioFailed} action={{ label: retry, onPress: onRetry }} />;
   }
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isShort && styles.shortCard]}>
       <IconButton
         variant="filled"
-        size={sizes.button}
+        size={isShort ? sizes.touchTarget : sizes.button}
         icon={isPlaying ? 'pause' : 'play'}
         label={isPlaying ? strings.pause : strings.play}
         disabled={url === null || isExhausted}
@@ -93,4 +95,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingRight: spacing.lg,
   },
+  shortCard: { paddingVertical: spacing.xs },
 });

@@ -1,15 +1,16 @@
 import { type ReactNode, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
+import { ScrollArea } from '@/components/ui';
 import { columnWidths, spacing } from '@/constants/layout';
 import type { Answers } from '@/domain/exams/answer';
-import type { Question } from '@/domain/exams/question';
+import { hasMaterial, type Question } from '@/domain/exams/question';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
-import { useLayout } from '@/hooks/useLayout';
 
 import { ListeningClip } from './ListeningClip';
 import { MaterialCard } from './MaterialCard';
 import type { PlayAllowance } from './useClipPlayback';
+import { useQuestionLayout } from './useQuestionLayout';
 
 interface QuestionLayoutProps {
   question: Question;
@@ -33,21 +34,21 @@ export function QuestionLayout({
   children,
 }: QuestionLayoutProps) {
   const { group, item } = question;
-  const { isWide } = useLayout();
+  const { isLandscape, isLarge, hasSidePanel } = useQuestionLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const answerPaneRef = useRef<ScrollView>(null);
   // Above a phone's keyboard there is room only for the question and its field.
-  const hasMaterial = (group.passage !== '' || group.imageKey !== null) && (isWide || !isKeyboardVisible);
-  const hasTwoPanes = isWide && hasMaterial;
+  const isMaterialShown = hasMaterial(group) && (isLandscape || isLarge || !isKeyboardVisible);
+  const hasTwoPanes = isLandscape && isMaterialShown;
 
   return (
-    <View style={[styles.layout, !hasTwoPanes && styles.singlePane]}>
+    <View style={[styles.layout, !hasTwoPanes && !hasSidePanel && styles.singlePane]}>
       {/* The key releases the player when the group changes, so a skipped clip stops. */}
       {group.audioKey !== null && (
         <ListeningClip key={group.id} audioKey={group.audioKey} allowance={playAllowance} />
       )}
       <View style={[styles.layout, hasTwoPanes && styles.twoPanes]}>
-        {hasMaterial && (
+        {isMaterialShown && (
           <MaterialCard
             key={group.id}
             question={question}
@@ -56,17 +57,15 @@ export function QuestionLayout({
             isCompact={isCompact}
           />
         )}
-        <ScrollView
+        <ScrollArea
           key={item.id}
           ref={answerPaneRef}
-          tabIndex={0}
           onLayout={() => isKeyboardVisible && answerPaneRef.current?.scrollToEnd()}
-          style={styles.answerPane}
+          style={[styles.answerPane, hasTwoPanes && styles.besideMaterial]}
           contentContainerStyle={styles.answerContent}
-          keyboardShouldPersistTaps="handled"
         >
           {children}
-        </ScrollView>
+        </ScrollArea>
       </View>
     </View>
   );
@@ -75,8 +74,9 @@ export function QuestionLayout({
 const styles = StyleSheet.create({
   layout: { flex: 1, gap: spacing.sm },
   singlePane: { width: '100%', maxWidth: columnWidths.regular, alignSelf: 'center' },
-  twoPanes: { flexDirection: 'row', gap: spacing.xl },
+  twoPanes: { flexDirection: 'row', gap: spacing.lg },
   // The padding leaves room for the options' shadows and focus rings, which a ScrollView clips.
   answerPane: { flex: 1, marginHorizontal: -spacing.sm },
+  besideMaterial: { marginTop: -spacing.xs },
   answerContent: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
 });

@@ -23,7 +23,7 @@ export function TypedAnswerField({ itemType, initialText, onChangeText }: TypedA
   const isEssay = itemType === 'essay';
   const { height } = useLayout();
   // With a fixed height the field scrolls itself, which keeps the caret above the keyboard.
-  const essayHeight = height * (useIsKeyboardVisible() ? 0.2 : 0.34);
+  const essayHeight = height * (useIsKeyboardVisible() ? 0.2 : 0.28);
   const maxLength = isEssay ? MAX_ANSWER_LENGTH : MAX_TRANSLATION_LENGTH;
 
   return (

@@ -1,16 +1,14 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import { useState } from 'react';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { ReportMistakeButton } from '@/components/ReportMistakeButton';
-import { Button, Row, Screen, Stack, useGoBack } from '@/components/ui';
+import { Stack, Text } from '@/components/ui';
 import { examResultsDictionary } from '@/constants/i18n/examResults';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
-import { columnWidths } from '@/constants/layout';
+import { columnWidths, spacing } from '@/constants/layout';
 import type { Attempt } from '@/domain/exams/attempt';
 import type { AnswerKey } from '@/domain/exams/paper';
 import { getItemOptions, type Question } from '@/domain/exams/question';
-import { filterQuestions, REVIEW_FILTERS, type ReviewFilter } from '@/domain/exams/reviewFilter';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts';
 import { useStudyTimer } from '@/hooks/useStudyTimer';
@@ -18,16 +16,16 @@ import { useStudyTimer } from '@/hooks/useStudyTimer';
 import { useAttempt } from '../data/attemptQueries';
 import { useAttemptQuestions } from '../data/paperQueries';
 import { QuestionsFallback, ResourceFallbackScreen } from '../fallbacks';
+import { QuestionActions } from '../question/QuestionActions';
+import { QuestionNavigator } from '../question/QuestionNavigator';
+import { PANEL_COLUMN_COUNT, QuestionScreen } from '../question/QuestionScreen';
+import { useQuestionLayout } from '../question/useQuestionLayout';
 import { useRedirect } from '../useRedirect';
-import { EmptyFilterState } from './ResultsReview';
+import { EmptyFilterState } from './EmptyFilterState';
 import { ReviewedQuestion } from './ReviewedQuestion';
 import { ReviewFilterControl } from './ReviewFilterControl';
-
-type ReviewParams = {
-  attemptId: string;
-  itemId?: string;
-  filter?: ReviewFilter;
-};
+import { useOutcomeAppearance } from './useOutcomeAppearance';
+import { type ReviewParams, useReviewPosition } from './useReviewPosition';
 
 function getReportSubject(paperId: string, { item, group }: Question) {
   const optionTexts = getItemOptions(item, group).map((option) => option.text);
@@ -35,76 +33,76 @@ function getReportSubject(paperId: string, { item, group }: Question) {
   return { target: { type: 'question' as const, paperId, itemId: item.id }, excerpt };
 }
 
-function LoadedReview({
-  attempt,
-  answerKey,
-  params,
-}: {
+interface LoadedReviewProps {
   attempt: Attempt;
   answerKey: AnswerKey;
   params: ReviewParams;
-}) {
+}
+
+function LoadedReview({ attempt, answerKey, params }: LoadedReviewProps) {
+  const navigation = useNavigation();
   const strings = useDictionary(examResultsDictionary);
-  const { previous, next, formatPosition } = useDictionary(mockTestDictionary);
-  const goBack = useGoBack();
+  const { formatPosition, formatProgress } = useDictionary(mockTestDictionary);
+  const { isShort } = useQuestionLayout();
+  const getAppearance = useOutcomeAppearance(attempt);
   const resource = useAttemptQuestions(attempt);
-  const [filter, setFilter] = useState(REVIEW_FILTERS.find((name) => name === params.filter) ?? 'all');
-  const [itemId, setItemId] = useState(params.itemId);
-  const questions = filterQuestions(attempt, resource.data ?? [], filter);
-  const index = Math.max(
-    0,
-    questions.findIndex(({ item }) => item.id === itemId),
+  const { filter, questions, index, selectItem, setFilter, moveBy } = useReviewPosition(
+    attempt,
+    resource.data,
+    params,
   );
   const question = questions[index];
-  const isLast = index === questions.length - 1;
-
-  function moveBy(offset: number): void {
-    setItemId(questions[index + offset]?.item.id ?? itemId);
-  }
-
-  function selectItem(selectedId: string): void {
-    if (!questions.some(({ item }) => item.id === selectedId)) setFilter('all');
-    setItemId(selectedId);
-  }
+  const isWholePaper = filter === 'all' && attempt.sectionIndex === null;
+  const openResults = () => navigation.navigate('ExamResults', { attemptId: attempt.id }, { pop: true });
 
   useKeyboardShortcuts({ ArrowLeft: () => moveBy(-1), ArrowRight: () => moveBy(1) });
   useStudyTimer({ isStudying: question !== undefined });
 
-  const toolbar = resource.data && (
-    <Stack style={styles.column}>
+  const actions = (
+    <QuestionActions
+      isFirst={index === 0}
+      finalAction={
+        index === questions.length - 1 ? { label: strings.backToResults, onPress: openResults } : undefined
+      }
+      onMove={moveBy}
+      shortcutHint={strings.shortcuts}
+    />
+  );
+  const headerTrailing = question && (
+    <>
+      <ReportMistakeButton isIconOnly getSubject={() => getReportSubject(attempt.paperId, question)} />
+      {isShort && actions}
+    </>
+  );
+  const toolbar = resource.data && !(isShort && question) && (
+    <Stack style={styles.filter}>
       <ReviewFilterControl attempt={attempt} questions={resource.data} value={filter} onChange={setFilter} />
     </Stack>
   );
-  const footer = question && (
-    <Row style={styles.column}>
-      <Button
-        variant="secondary"
-        label={previous}
-        disabled={index === 0}
-        onPress={() => moveBy(-1)}
-        style={styles.button}
+  const sidePanel = (
+    <>
+      <Text role="heading" aria-level={2} variant="subheading" style={styles.panelTitle}>
+        {strings.reviewTitle}
+      </Text>
+      <QuestionNavigator
+        key={filter}
+        questions={questions}
+        columnCount={PANEL_COLUMN_COUNT}
+        currentItemId={question?.item.id}
+        getAppearance={getAppearance}
+        onSelect={selectItem}
       />
-      <Button
-        label={isLast ? strings.backToResults : next}
-        onPress={isLast ? goBack : () => moveBy(1)}
-        style={styles.button}
-      />
-    </Row>
+    </>
   );
   return (
-    <Screen
+    <QuestionScreen
       title={question?.section.name ?? strings.reviewTitle}
-      subtitle={question && formatPosition(index + 1, questions.length)}
-      headerTrailing={
-        question && (
-          <ReportMistakeButton isIconOnly getSubject={() => getReportSubject(attempt.paperId, question)} />
-        )
-      }
-      width="full"
-      body={question ? 'fixed' : 'scroll'}
+      subtitle={question && (isWholePaper ? formatPosition : formatProgress)(index + 1, questions.length)}
+      headerTrailing={headerTrailing}
       toolbar={toolbar}
-      footer={footer}
-      contentStyle={styles.content}
+      hasQuestion={question !== undefined}
+      actions={actions}
+      sidePanel={sidePanel}
     >
       {!resource.data && <QuestionsFallback resource={resource} />}
       {resource.data && !question && <EmptyFilterState filter={filter} />}
@@ -116,7 +114,7 @@ function LoadedReview({
           onSelectItem={selectItem}
         />
       )}
-    </Screen>
+    </QuestionScreen>
   );
 }
 
@@ -125,12 +123,11 @@ export function ReviewScreen({ route: { params } }: StaticScreenProps<ReviewPara
   const attempt = resource.data;
   useRedirect(attempt?.status === 'in_progress' ? 'MockTest' : null, params.attemptId);
 
-  if (!attempt?.answerKey) return <ResourceFallbackScreen resource={resource} />;
+  if (!attempt?.answerKey) return <ResourceFallbackScreen resource={resource} skeleton="question" />;
   return <LoadedReview attempt={attempt} answerKey={attempt.answerKey} params={params} />;
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: 0 },
-  column: { width: '100%', maxWidth: columnWidths.regular, alignSelf: 'center' },
-  button: { flex: 1 },
+  filter: { width: '100%', maxWidth: columnWidths.form, alignSelf: 'center' },
+  panelTitle: { paddingHorizontal: spacing.lg },
 });

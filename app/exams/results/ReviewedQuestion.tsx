@@ -15,8 +15,8 @@ import { OptionList } from '../question/OptionList';
 import { QuestionLayout } from '../question/QuestionLayout';
 import { QuestionStem } from '../question/QuestionStem';
 import { roundForDisplay } from '../scoreDisplay';
-import { OUTCOME_APPEARANCES } from './outcomeAppearance';
 import { ReviewNote } from './ReviewNote';
+import { useOutcomeAppearance } from './useOutcomeAppearance';
 import { WritingFeedback } from './WritingFeedback';
 
 interface ReviewedQuestionProps {
@@ -33,7 +33,8 @@ export function ReviewedQuestion({ attempt, answerKey, question, onSelectItem }:
   const { answerIndexes = [], acceptedAnswers = [], explanation = '' } = answerKey.items[item.id] ?? {};
   const answer = attempt.answers[item.id];
   const outcome = getItemOutcome(item, attempt.itemPoints);
-  const appearance = OUTCOME_APPEARANCES[outcome];
+  const getAppearance = useOutcomeAppearance(attempt);
+  const appearance = getAppearance(item);
   const lateAnswer = formatAnswer(item, group, attempt.lateAnswers[item.id]);
   const writingGrade = attempt.writingGrades[item.id];
   const isChoice = isChoiceType(item.type);
@@ -49,13 +50,13 @@ export function ReviewedQuestion({ attempt, answerKey, question, onSelectItem }:
     if (!isAnswered(answer)) return strings.notAnswered;
     return outcome === 'partial'
       ? strings.formatEarned(roundForDisplay(attempt.itemPoints[item.id] ?? 0))
-      : strings.outcomes[outcome];
+      : appearance.description;
   }
 
   const badges = (
     <>
       <Badge label={getOutcomeLabel()} tone={appearance.tone} icon={appearance.icon ?? 'checkmark'} />
-      {attempt.flags.includes(item.id) && <Badge label={flagged} tone="gold" icon="flag" />}
+      {appearance.isFlagged && <Badge label={flagged} tone="gold" icon="flag" />}
     </>
   );
   return (

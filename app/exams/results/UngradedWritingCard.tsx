@@ -1,4 +1,5 @@
 import { useIsMutating } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
 
 import { TutorNotice, useCanRequestTutor } from '@/components/tutor/TutorNotice';
 import { Button, Card, Illustration, Row, Stack, Text } from '@/components/ui';
@@ -21,7 +22,7 @@ export function UngradedWritingCard({ attemptId }: { attemptId: string }) {
       <Stack>
         <Row gap="md">
           <Illustration name="fountain-pen" size={40} />
-          <Text role="status" variant="secondary" style={{ flex: 1 }}>
+          <Text role="status" variant="secondary" style={styles.status}>
             {isGrading ? strings.grading : strings.ungradedNotice}
           </Text>
         </Row>
@@ -38,3 +39,5 @@ export function UngradedWritingCard({ attemptId }: { attemptId: string }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ status: { flex: 1 } });
