@@ -62,7 +62,7 @@ export function ActiveQuestion({ attempt, question, progress, onOpenSheet }: Act
       ) : (
         <TypedAnswerField
           itemType={item.type}
-          initialText={getTypedText(attempt.answers[item.id])}
+          savedText={getTypedText(attempt.answers[item.id])}
           onChangeText={(text) => progress.bufferTyping(item.id, text)}
         />
       )}

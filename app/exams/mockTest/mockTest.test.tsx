@@ -94,6 +94,13 @@ describe('answering', () => {
     await waitForAttempt({ answers: { q5: 'o’clock' } });
   });
 
+  test('text that was typed on another device replaces the cached answer', async () => {
+    const { services } = await openTest(5);
+    const attempt = services.database.get(ATTEMPT_PATH);
+    await act(async () => services.database.set(ATTEMPT_PATH, { ...attempt, answers: { q5: 'six' } }));
+    expect(await screen.findByDisplayValue('six')).toBeOnTheScreen();
+  });
+
   test('a flagged question is marked on the answer sheet', async () => {
     const { press } = await openTest();
     await press('Flag this question');

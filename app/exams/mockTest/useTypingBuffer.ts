@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef } from 'react';
+import { AppState } from 'react-native';
 
 import type { Answers } from '@/domain/exams/answer';
 import { SECOND_MS } from '@/domain/time/duration';
-import { useIsForeground } from '@/hooks/useIsForeground';
 import { useSession } from '@/hooks/useSession';
 
 /** Typing is saved at this interval, since each save is a write to the server. */
@@ -13,7 +13,6 @@ export function useTypingBuffer(attemptId: string) {
   const { records } = useSession();
   const unsavedAnswers = useRef<Answers | null>(null);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const isForeground = useIsForeground();
 
   /** Saves the buffered answers, and returns them. */
   const flushTyping = useCallback((): Answers => {
@@ -29,7 +28,14 @@ export function useTypingBuffer(attemptId: string) {
     unsavedAnswers.current = { ...unsavedAnswers.current, [itemId]: text };
   }
 
-  useEffect(() => () => void flushTyping(), [flushTyping, isForeground]);
+  useEffect(() => {
+    // The listener saves directly, because a page that is being unloaded does not render again.
+    const subscription = AppState.addEventListener('change', flushTyping);
+    return () => {
+      subscription.remove();
+      flushTyping();
+    };
+  }, [flushTyping]);
 
   return { bufferTyping, flushTyping };
 }

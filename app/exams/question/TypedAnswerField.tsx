@@ -12,14 +12,16 @@ import { useLayout } from '@/hooks/useLayout';
 
 interface TypedAnswerFieldProps {
   itemType: ItemType;
-  initialText: string;
+  /** Shown until the user types, so that a newer answer from another device replaces a cached one. */
+  savedText: string;
   onChangeText: (text: string) => void;
 }
 
 /** Spelling is part of the test, so the keyboard offers no corrections. */
-export function TypedAnswerField({ itemType, initialText, onChangeText }: TypedAnswerFieldProps) {
+export function TypedAnswerField({ itemType, savedText, onChangeText }: TypedAnswerFieldProps) {
   const strings = useDictionary(mockTestDictionary);
-  const [text, setText] = useState(initialText);
+  const [editedText, setEditedText] = useState<string | null>(null);
+  const text = editedText ?? savedText;
   const isEssay = itemType === 'essay';
   const { height } = useLayout();
   // With a fixed height the field scrolls itself, which keeps the caret above the keyboard.
@@ -31,7 +33,7 @@ export function TypedAnswerField({ itemType, initialText, onChangeText }: TypedA
       label={strings.yourAnswer}
       value={text}
       onChangeText={(newText) => {
-        setText(newText);
+        setEditedText(newText);
         onChangeText(newText.slice(0, maxLength));
       }}
       multiline={itemType !== 'fillIn'}
