@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { AppError } from '@/domain/AppError';
 import type { Attempt } from '@/domain/exams/attempt';
@@ -22,9 +22,9 @@ const RESULTS_PATH = '/tests/attempt-1/results';
 
 async function openScreen(path: string, options: Parameters<typeof createExamServices>[0] = {}) {
   const services = createExamServices(options);
-  const { user } = await renderApp(path, services);
+  await renderApp(path, services);
   const press = async (name: string | RegExp, role = 'button') =>
-    user.press(await screen.findByRole(role, { name }));
+    fireEventAsync.press(await screen.findByRole(role, { name }));
   return { services, press };
 }
 

@@ -1,4 +1,5 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { getDueCutoff } from '@/domain/review/dueDates';
 import { type ReviewCard, reviewCardSchema } from '@/domain/review/reviewCard';
@@ -234,6 +235,8 @@ describe('the card list', () => {
 
   test('a wide window shows the first card beside the list', async () => {
     setWindowSize(1440, 900);
+    // The presets report a font scale of 2, at which two columns do not fit.
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
     await openScreen('/review/cards', [lanternCard]);
     expect(await screen.findByText('天燈升起。')).toBeOnTheScreen();
   });

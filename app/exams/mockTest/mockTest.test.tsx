@@ -115,6 +115,13 @@ describe('answering', () => {
     expect(await screen.findByText('Question 2 of 7')).toBeOnTheScreen();
   });
 
+  test('a restart returns to a question that was answered without moving on', async () => {
+    const { press, services } = await openTest();
+    await press('B, umbrella', 'radio');
+    await restartApp(TEST_PATH, services);
+    expect(await screen.findByText('Question 1 of 7')).toBeOnTheScreen();
+  });
+
   test('an answer given offline is sent after a restart and a reconnection', async () => {
     const { press, services, waitForAttempt } = await openTest();
     await setOnline(services, false);

@@ -1,4 +1,4 @@
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 
 import { isAnswered, toggleOption } from '@/domain/exams/answer';
 import type { Attempt } from '@/domain/exams/attempt';
@@ -26,6 +26,11 @@ export function useAttemptProgress(
   );
   const questionIndex = deviceState.questionIndex ?? initialIndex;
   const { bufferTyping, flushTyping } = useTypingBuffer(id);
+
+  // Without this, answering the first question shown would move the point at which a restart resumes.
+  useEffect(() => {
+    if (attemptStore.get(id).questionIndex === null) attemptStore.update(id, { questionIndex: initialIndex });
+  }, [attemptStore, id, initialIndex]);
 
   const goToIndex = useCallback(
     (index: number) => {
