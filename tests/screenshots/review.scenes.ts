@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { commonDictionary } from '@/constants/i18n/common';
+import { examsDictionary } from '@/constants/i18n/exams';
 import { reviewDictionary } from '@/constants/i18n/review';
 import { DAY_MS } from '@/domain/time/duration';
 import { capture } from '@/tests/support/browser/capture';
@@ -101,8 +102,9 @@ test('review: a session', { tag: '@content' }, async ({ page, signIn, backend, l
 test('review: states', async ({ page, signIn, language }) => {
   const strings = reviewDictionary[language];
   await signIn();
-  await page.goto('/');
-  await expect(page.getByText(strings.today)).toBeVisible();
+  // This caches the profile but, unlike Home, not the queue.
+  await page.goto('/exams');
+  await expect(page.getByRole('heading', { name: examsDictionary[language].title })).toBeVisible();
   await disruptServers(page, 'unresponsive', ['firestore']);
   await page.goto('/review');
   await expect(page.getByRole('heading', { name: strings.title })).toBeVisible();

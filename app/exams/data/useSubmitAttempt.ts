@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { notifyManager, useMutation, useQueryClient } from '@tanstack/react-query';
 
 import type { Answers } from '@/domain/exams/answer';
 import { type Attempt, hasUngradedWriting } from '@/domain/exams/attempt';
@@ -60,8 +60,9 @@ export function useSubmitAttempt(attemptId: string, onFinished?: () => void) {
     },
     onSuccess(attempt) {
       if (attempt.status === 'in_progress') return;
-      attemptStore.remove(attemptId);
       cacheDocument(queryClient, path, attempt);
+      // Removing the position before the result has rendered would show the test at another question.
+      notifyManager.schedule(() => attemptStore.remove(attemptId));
       onFinished?.();
       if (hasUngradedWriting(attempt) && !isExhausted) gradeWriting();
       // "Practise my mistakes" adds the cards too, so a failure here loses nothing.
