@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { AppError } from '@/domain/AppError';
+import { createPendingResult } from '@/tests/support/createPendingResult';
 import { TEST_UID } from '@/tests/support/createTestAuth';
 import { createTestServices } from '@/tests/support/createTestServices';
 import { renderApp, restartApp, setOnline } from '@/tests/support/renderApp';
@@ -36,7 +37,7 @@ describe('Welcome', () => {
 
   it('shows a spinner and blocks the other methods while sign-in is slow', async () => {
     const { user, services } = await openWelcome();
-    services.auth.signInWithProvider.mockReturnValue(new Promise(() => undefined));
+    services.auth.signInWithProvider.mockReturnValue(createPendingResult());
 
     await user.press(await findButton('Continue with Google'));
 

@@ -4,6 +4,7 @@ import { AppError } from '@/domain/AppError';
 import type { Subscription } from '@/domain/subscription/subscription';
 import { DAY_MS } from '@/domain/time/duration';
 import { createSubscription } from '@/tests/support/accountFixtures';
+import { createPendingResult } from '@/tests/support/createPendingResult';
 import { TEST_UID } from '@/tests/support/createTestAuth';
 import { createTestServices, type TestServicesOptions } from '@/tests/support/createTestServices';
 import { renderApp } from '@/tests/support/renderApp';
@@ -91,7 +92,7 @@ describe('paywall', () => {
 
   it('shows progress while the store is slow', async () => {
     const { user, services } = await openSubscription();
-    services.subscriptionService.startTrial.mockReturnValue(new Promise(() => undefined));
+    services.subscriptionService.startTrial.mockReturnValue(createPendingResult());
 
     await user.press(await findButton(TRIAL_BUTTON));
 
