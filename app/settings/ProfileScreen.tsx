@@ -1,4 +1,4 @@
-import { TotalsRow } from '@/app/progress/TotalsRow';
+import { ProgressSummary } from '@/app/progress/ProgressSummary';
 import { WeekCard } from '@/app/progress/WeekCard';
 import { SubscriptionBanner } from '@/app/subscription/SubscriptionBanner';
 import { Columns, Screen } from '@/components/ui';
@@ -22,15 +22,10 @@ export function ProfileScreen() {
       <ProfileSummary />
       <SubscriptionBanner position="top" />
       <Columns
-        first={
-          <>
-            <WeekCard />
-            {isMedium && <TotalsRow />}
-            {hasAccess && subscription && <AiQuotaCard plan={subscription.plan} />}
-          </>
-        }
+        first={isMedium ? <ProgressSummary /> : <WeekCard />}
         second={
           <>
+            {hasAccess && subscription && <AiQuotaCard plan={subscription.plan} />}
             <ProfileMenu />
             <LearningSection />
           </>
