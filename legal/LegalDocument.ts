@@ -1,6 +1,6 @@
 import type { Language } from '@/domain/language';
 
-export interface Credit {
+interface Credit {
   name: string;
   /** The authors and the license. */
   attribution: string;

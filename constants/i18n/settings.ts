@@ -116,7 +116,7 @@ export const settingsDictionary = defineDictionary({
     deleteAccount: 'Delete account',
     deletion: {
       headline: 'Delete your account for good',
-      consequences: "This can't be restored afterwards",
+      consequences: 'What you lose',
       deletedItems: [
         'Watch progress, study time and streak',
         'Test results, game scores and review cards',

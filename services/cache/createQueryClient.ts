@@ -14,8 +14,12 @@ export function createQueryClient(): QueryClient {
         retry: (_failureCount, error) => isConnectionError(error),
         retryDelay: (failureCount) => Math.min(SECOND_MS * 2 ** failureCount, 10 * SECOND_MS),
       },
-      // A mutation fails at once while offline; writes that must survive go through the write queue.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: {
+        // A mutation fails at once while offline; writes that must survive go through the write queue.
+        networkMode: 'always',
+        // Its variables may hold a password. With 0, an unmounted pending mutation would poll without pause.
+        gcTime: SECOND_MS,
+      },
     },
   });
 }

@@ -2,30 +2,15 @@ import { commonDictionary } from '@/constants/i18n/common';
 import { progressDictionary } from '@/constants/i18n/progress';
 import { sessionDictionary } from '@/constants/i18n/session';
 import { settingsDictionary } from '@/constants/i18n/settings';
-import { DAY_MS } from '@/domain/time/duration';
 import { getTaipeiDate } from '@/domain/time/taipeiTime';
 import { getAiUsagePath } from '@/domain/tutor/aiUsage';
 import { LEGAL_DOCUMENT_NAMES } from '@/legal/legalDocuments';
 import { capture } from '@/tests/support/browser/capture';
 import { expect, test } from '@/tests/support/browser/fixtures';
 import { disruptServers, setOffline } from '@/tests/support/browser/network';
+import { createStudyDayDocuments } from '@/tests/support/studyFixtures';
 
 const profile = { level: 'intermediate', notifyReminder: true } as const;
-
-function createStudyDays(uid: string) {
-  const entries = [18, 24, 15, 32, 9, 26, 18].map((minutes, dayIndex) => {
-    const date = getTaipeiDate(Date.now() - dayIndex * DAY_MS);
-    const studyDay = {
-      date,
-      deviceId: 'phone',
-      studySec: minutes * 60,
-      streakDayCount: 12 - dayIndex,
-      updatedAt: Date.now(),
-    };
-    return [`users/${uid}/studyDays/${date}_phone`, studyDay] as const;
-  });
-  return Object.fromEntries(entries);
-}
 
 test(
   'profile, settings and account deletion',
@@ -34,7 +19,7 @@ test(
     const strings = settingsDictionary[language];
     const { uid } = await signIn({ subscription: 'smart', profile });
     await backend.writeDocuments({
-      ...createStudyDays(uid),
+      ...createStudyDayDocuments(uid),
       [getAiUsagePath(uid, getTaipeiDate(Date.now()))]: { count: 17 },
     });
 
