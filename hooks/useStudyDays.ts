@@ -1,4 +1,4 @@
-import { studyDaySchema, type StudyDay } from '@/domain/progress/studyDay';
+import { LATEST_STUDY_DAY_COUNT, studyDaySchema, type StudyDay } from '@/domain/progress/studyDay';
 import { getRecordCollectionPath } from '@/domain/sync/recordPaths';
 
 import type { Resource } from './data/Resource';
@@ -11,7 +11,6 @@ export function useStudyDays(limit: number): Resource<StudyDay[]> {
   return useDocumentList({ collectionPath, orderBy: ['date', 'desc'], limit }, studyDaySchema);
 }
 
-/** Returns enough study days to continue the streak: today's and yesterday's, or two devices' for one of them. */
 export function useLatestStudyDays(): StudyDay[] | undefined {
-  return useStudyDays(2).data;
+  return useStudyDays(LATEST_STUDY_DAY_COUNT).data;
 }

@@ -23,9 +23,7 @@ export function useStudyTimer({ isStudying = true, isListening = false }: StudyT
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isCounting = isListening || (isStudying && isFocused && isForeground);
-  const addStudyTime = useEffectEvent((studySec: number) =>
-    studyLog.addStudyTime(studySec, latestDays ?? []),
-  );
+  const addStudyTime = useEffectEvent((studySec: number) => studyLog.addStudyTime(studySec, latestDays));
 
   useEffect(() => {
     if (!isCounting) return;

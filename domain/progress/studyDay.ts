@@ -15,6 +15,9 @@ export const studyDaySchema = z.object({
 });
 export type StudyDay = z.infer<typeof studyDaySchema>;
 
+/** Enough documents to continue the streak: today's and yesterday's, or two devices' for one of them. */
+export const LATEST_STUDY_DAY_COUNT = 2;
+
 type StreakRecord = Pick<StudyDay, 'date' | 'streakDayCount'>;
 
 /** Returns the number of consecutive study days that end on the day of `timestamp`. */
@@ -42,4 +45,17 @@ export function getWeekMinutes(
     const totalSec = studyDays.filter((day) => day.date === date).reduce((sum, day) => sum + day.studySec, 0);
     return Math.ceil(totalSec / 60);
   });
+}
+
+/** Returns true if `latestDays`, the newest documents by date, would include `writtenDay` had it not been deleted. */
+export function isStudyDayDeleted(
+  writtenDay: Pick<StudyDay, 'date' | 'deviceId'>,
+  latestDays: readonly StudyDay[],
+): boolean {
+  const isListed = latestDays.some(
+    (day) => day.date === writtenDay.date && day.deviceId === writtenDay.deviceId,
+  );
+  const isInRange =
+    latestDays.length < LATEST_STUDY_DAY_COUNT || latestDays.some((day) => day.date < writtenDay.date);
+  return isInRange && !isListed;
 }

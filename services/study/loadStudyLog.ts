@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getStreakDayCount, type StudyDay } from '@/domain/progress/studyDay';
+import { getStreakDayCount, isStudyDayDeleted, type StudyDay } from '@/domain/progress/studyDay';
 import { getTaipeiDate } from '@/domain/time/taipeiTime';
 import type { ServerClock } from '@/services/clock/loadServerClock';
 import { loadPersistedStore } from '@/services/storage/loadPersistedStore';
@@ -14,8 +14,8 @@ const dayTotalSchema = z.object({
 });
 
 export interface StudyLog {
-  /** Adds to today's total of this device. `recentDays` are the user's latest study days, for the streak. */
-  addStudyTime(studySec: number, recentDays: readonly StudyDay[]): void;
+  /** Adds to today's total of this device. `latestDays` are the user's newest study days, if they have loaded. */
+  addStudyTime(studySec: number, latestDays: readonly StudyDay[] | undefined): void;
   /** Starts today's total again, after the user has deleted their study time. */
   resetTotal(): void;
 }
@@ -23,8 +23,8 @@ export interface StudyLog {
 interface StudyLogOptions {
   storage: ScopedStorage;
   deviceId: string;
-  clock: ServerClock;
-  records: RecordWriter;
+  clock: Pick<ServerClock, 'getTime'>;
+  records: Pick<RecordWriter, 'saveRecord'>;
 }
 
 export async function loadStudyLog({
@@ -35,19 +35,27 @@ export async function loadStudyLog({
 }: StudyLogOptions): Promise<StudyLog> {
   const dayTotal = await loadPersistedStore(storage, 'studyDayTotal', dayTotalSchema);
 
+  const resetTotal = () => dayTotal.setState(dayTotalSchema.parse({}));
+
   return {
-    addStudyTime(studySec, recentDays) {
+    addStudyTime(studySec, latestDays) {
+      // Time and a streak that the user deleted on another device must not return with this write.
+      if (latestDays && isStudyDayDeleted({ ...dayTotal.getState(), deviceId }, latestDays)) resetTotal();
+
       const now = clock.getTime();
       const date = getTaipeiDate(now);
       const previousTotal = dayTotal.getState();
       const total = {
         date,
         studySec: (previousTotal.date === date ? previousTotal.studySec : 0) + studySec,
-        streakDayCount: getStreakDayCount([...recentDays, previousTotal, { date, streakDayCount: 1 }], now),
+        streakDayCount: getStreakDayCount(
+          [...(latestDays ?? []), previousTotal, { date, streakDayCount: 1 }],
+          now,
+        ),
       };
       dayTotal.setState(total);
       records.saveRecord('studyDays', `${date}_${deviceId}`, { ...total, deviceId });
     },
-    resetTotal: () => dayTotal.setState(dayTotalSchema.parse({})),
+    resetTotal,
   };
 }
