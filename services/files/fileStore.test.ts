@@ -10,6 +10,16 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) })
 const DIRECTORY = 'downloads/learner';
 const LOCAL_PATH = `${DIRECTORY}/issue_textbook.pdf`;
 
+function downloadFile(): Promise<void> {
+  const { signal } = new AbortController();
+  return fileStore.downloadFile({
+    url: 'https://media.test/1',
+    localPath: LOCAL_PATH,
+    signal,
+    onProgress() {},
+  });
+}
+
 beforeEach(async () => {
   fakeFileSystem.files.set(`${fakeFileSystem.documentDirectory}/${LOCAL_PATH}`, 'pdf');
   await fileStore.shareFile(LOCAL_PATH, 'Textbook.pdf');
@@ -28,15 +38,17 @@ test('deleting a directory also deletes the shared copies of its files', async (
 });
 
 test("a download's directory is excluded from the backup on iOS only", async () => {
-  const { signal } = new AbortController();
-
-  await fileStore.downloadFile({
-    url: 'https://media.test/1',
-    localPath: LOCAL_PATH,
-    signal,
-    onProgress() {},
-  });
+  await downloadFile();
 
   const expectedCalls = Platform.OS === 'ios' ? [[`/documents/${DIRECTORY}`]] : [];
   expect(jest.mocked(ReactNativeBlobUtil.ios.excludeFromBackupKey).mock.calls).toEqual(expectedCalls);
+});
+
+test.each([
+  ['Unable to download a file: response has status 503', 'unknown'],
+  ['The Internet connection appears to be offline.', 'offline'],
+])('the native error "%s" has the code %s', async (message, code) => {
+  fakeFileSystem.onDownloadHalfway = () => Promise.reject(new Error(message));
+
+  await expect(downloadFile()).rejects.toMatchObject({ code });
 });

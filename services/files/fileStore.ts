@@ -3,7 +3,7 @@ import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 
-import { AppError } from '@/domain/AppError';
+import { AppError, type AppErrorCode } from '@/domain/AppError';
 
 import type { FileStore } from './FileStore.types';
 
@@ -38,6 +38,12 @@ async function excludeFromBackup(directory: Directory): Promise<void> {
   await ReactNativeBlobUtil.ios.excludeFromBackupKey(directory.uri.replace('file://', ''));
 }
 
+/** The native errors have no codes. Both platforms word an HTTP error as "response has status". */
+function getDownloadErrorCode(error: unknown): AppErrorCode {
+  if (Paths.availableDiskSpace < FULL_DISK_FREE_BYTES) return 'notEnoughStorage';
+  return String(error).includes('response has status') ? 'unknown' : 'offline';
+}
+
 export const fileStore: FileStore = {
   getFreeBytes: async () => Paths.availableDiskSpace,
 
@@ -53,8 +59,8 @@ export const fileStore: FileStore = {
           onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
       });
     } catch (error) {
-      // The native errors have no code for a full disk, and deleting the partial file frees space again.
-      const failureCode = Paths.availableDiskSpace < FULL_DISK_FREE_BYTES ? 'notEnoughStorage' : 'offline';
+      // Read before the deletion, which frees space again.
+      const failureCode = getDownloadErrorCode(error);
       deleteIfPresent(partialFile);
       throw new AppError(signal.aborted ? 'canceled' : failureCode, `Downloading ${localPath} failed.`, {
         cause: error,

@@ -9,7 +9,9 @@ const files = createStore('moonread-files', 'files');
 
 async function fetchBlob({ url, signal, onProgress }: FileDownload): Promise<Blob> {
   const response = await fetch(url, { signal });
-  if (!response.ok || !response.body) throw new Error(`The server answered with status ${response.status}.`);
+  if (!response.ok || !response.body) {
+    throw new AppError('unknown', `The server answered with status ${response.status}.`);
+  }
   const totalByteCount = Number(response.headers.get('Content-Length'));
   let receivedByteCount = 0;
   const progressStream = new TransformStream<Uint8Array, Uint8Array>({
@@ -53,6 +55,7 @@ export const fileStore: FileStore = {
   async downloadFile(download) {
     const { localPath, signal } = download;
     const blob = await fetchBlob(download).catch((error) => {
+      if (error instanceof AppError) throw error;
       throw new AppError(signal.aborted ? 'canceled' : 'offline', `Downloading ${localPath} failed.`, {
         cause: error,
       });
