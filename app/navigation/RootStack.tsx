@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 
 import { authScreens, onboardingScreens } from '@/app/auth/authScreens';
 import { examTabs } from '@/app/exams/examScreens';
@@ -24,6 +25,8 @@ import { TabBar } from './TabBar';
 import { TabScreenLayout } from './TabScreenLayout';
 
 const Tabs = createBottomTabNavigator({
+  // A browser's Back retraces the visited tabs; Android's returns to Home.
+  backBehavior: Platform.OS === 'web' ? 'fullHistory' : 'firstRoute',
   tabBar: (props) => <TabBar {...props} />,
   screenLayout: ({ children }) => <TabScreenLayout>{children}</TabScreenLayout>,
   screens: { ...homeTabs, ...magazineTabs, ...themeTabs, ...examTabs, ...tutorTabs },
