@@ -1,22 +1,22 @@
-import { useState } from 'react';
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen, SegmentedControl } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { magazineDictionary } from '@/constants/i18n/magazine';
 import { columnWidths } from '@/constants/layout';
-import { type Level, LEVELS } from '@/domain/level';
+import { type Level, LEVELS, levelSchema } from '@/domain/level';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useProfile } from '@/hooks/useProfile';
 
 import { IssueGrid } from './IssueGrid';
 
-export function LibraryScreen() {
+export function LibraryScreen({ route }: StaticScreenProps<{ level?: Level } | undefined>) {
+  const navigation = useNavigation();
   const strings = useDictionary(magazineDictionary);
   const { tabs } = useDictionary(commonDictionary);
   const profile = useProfile();
-  const [selectedLevel, setSelectedLevel] = useState<Level | null>(null);
-  const level = selectedLevel ?? profile.level ?? 'beginner';
+  const level = levelSchema.safeParse(route.params?.level).data ?? profile.level ?? 'beginner';
 
   return (
     <Screen
@@ -30,7 +30,7 @@ export function LibraryScreen() {
             label={strings.levelTabsLabel}
             options={LEVELS.map((value) => ({ value, label: strings.levelTabs[value] }))}
             value={level}
-            onChange={setSelectedLevel}
+            onChange={(value) => navigation.dispatch(CommonActions.setParams({ level: value }))}
           />
         </View>
       }

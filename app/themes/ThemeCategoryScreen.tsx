@@ -1,23 +1,30 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 
 import { SearchField } from '@/components/SearchField';
 import { Illustration, Screen } from '@/components/ui';
 import { themesDictionary } from '@/constants/i18n/themes';
 import { sizes } from '@/constants/layout';
-import { THEME_CATEGORY_LABELS, type ThemeCategory, themeCategorySchema } from '@/domain/content/themeVideo';
+import { THEME_CATEGORY_LABELS, type ThemeCategory } from '@/domain/content/themeVideo';
+import type { Level } from '@/domain/level';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useSearchText } from '@/hooks/useSearchText';
 
 import { CATEGORY_ARTWORK } from './categoryArtwork';
+import { type ThemeFilters, themeFiltersSchema } from './themeQuery';
 import { ThemeVideoList } from './ThemeVideoList';
 
-export function ThemeCategoryScreen({ route }: StaticScreenProps<{ category: ThemeCategory | 'all' }>) {
+type ThemeCategoryParams = { category: ThemeCategory | 'all'; level?: Level; year?: number };
+
+export function ThemeCategoryScreen({ route }: StaticScreenProps<ThemeCategoryParams>) {
+  const navigation = useNavigation();
   const strings = useDictionary(themesDictionary);
   const language = useLanguage();
   const search = useSearchText();
-  // A URL can carry any text. Whatever is not a category lists all videos.
-  const category = themeCategorySchema.safeParse(route.params.category).data;
+  const filters = themeFiltersSchema.parse(route.params);
+  const { category } = filters;
+  const setFilters = ({ level, year }: ThemeFilters) =>
+    navigation.dispatch(CommonActions.setParams({ level, year }));
 
   return (
     <Screen
@@ -29,7 +36,7 @@ export function ThemeCategoryScreen({ route }: StaticScreenProps<{ category: The
       width="full"
       body="list"
     >
-      <ThemeVideoList category={category} search={search} />
+      <ThemeVideoList filters={filters} onFiltersChange={setFilters} search={search} />
     </Screen>
   );
 }

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import {
   Button,
   EmptyState,
@@ -12,7 +10,6 @@ import {
 import { commonDictionary } from '@/constants/i18n/common';
 import { themesDictionary } from '@/constants/i18n/themes';
 import { isConnectionError } from '@/domain/AppError';
-import type { ThemeCategory } from '@/domain/content/themeVideo';
 import type { PagedResource } from '@/hooks/data/useDocumentPages';
 import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
@@ -29,15 +26,20 @@ import { type ThemeListItem, useThemeVideos } from './useThemeVideos';
 /** Rows stay mounted for this many screen heights, centered on the visible one. */
 const WINDOW_SIZE = 5;
 
-export function ThemeVideoList({ category, search }: { category?: ThemeCategory; search: SearchText }) {
-  const [filters, setFilters] = useState<ThemeFilters>({});
-  const videos = useThemeVideos({ ...filters, category }, search.query);
+interface ThemeVideoListProps {
+  filters: ThemeFilters;
+  onFiltersChange: (filters: ThemeFilters) => void;
+  search: SearchText;
+}
+
+export function ThemeVideoList({ filters, onFiltersChange, search }: ThemeVideoListProps) {
+  const videos = useThemeVideos(filters, search.query);
   const isLocked = useAccess().state === 'denied';
   const columnCount = useThemeColumnCount();
   const isFiltered = Boolean(filters.level ?? filters.year ?? search.query);
 
   function clearFilters() {
-    setFilters({});
+    onFiltersChange({ category: filters.category });
     search.setText('');
   }
 
@@ -68,7 +70,7 @@ export function ThemeVideoList({ category, search }: { category?: ThemeCategory;
       onEndReached={videos.data?.length ? videos.loadNextPage : undefined}
       onEndReachedThreshold={0.5}
       keyboardDismissMode="on-drag"
-      ListHeaderComponent={<FilterChips filters={filters} onChange={setFilters} />}
+      ListHeaderComponent={<FilterChips filters={filters} onChange={onFiltersChange} />}
       ListFooterComponent={
         <ListStatus videos={videos} onClearFilters={isFiltered ? clearFilters : undefined} />
       }

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { SearchField } from '@/components/SearchField';
 import { Screen } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
@@ -7,12 +9,14 @@ import { useSearchText } from '@/hooks/useSearchText';
 
 import { CategoryGrid } from './CategoryGrid';
 import { LatestVideos } from './LatestVideos';
+import type { ThemeFilters } from './themeQuery';
 import { ThemeVideoList } from './ThemeVideoList';
 
 export function ThemesScreen() {
   const strings = useDictionary(themesDictionary);
   const { tabs } = useDictionary(commonDictionary);
   const search = useSearchText();
+  const [filters, setFilters] = useState<ThemeFilters>({});
   const isSearching = search.query !== '';
 
   return (
@@ -25,7 +29,7 @@ export function ThemesScreen() {
       body={isSearching ? 'list' : 'scroll'}
     >
       {isSearching ? (
-        <ThemeVideoList search={search} />
+        <ThemeVideoList filters={filters} onFiltersChange={setFilters} search={search} />
       ) : (
         <>
           <CategoryGrid />

@@ -1,16 +1,20 @@
-import type { ThemeCategory } from '@/domain/content/themeVideo';
+import { z } from 'zod';
+
+import { FIRST_THEME_YEAR, themeCategorySchema } from '@/domain/content/themeVideo';
 import type { DocumentFilter } from '@/domain/database/documentQuery';
-import type { Level } from '@/domain/level';
+import { levelSchema } from '@/domain/level';
 import type { LimitedQuery } from '@/services/cache/databaseQueries';
 
 /** A page costs one read per video, and at most as many again for their watched state. */
 export const THEME_PAGE_SIZE = 12;
 
-export interface ThemeFilters {
-  category?: ThemeCategory;
-  level?: Level;
-  year?: number;
-}
+/** A URL can carry any text, so a value that is no filter is ignored. */
+export const themeFiltersSchema = z.object({
+  category: themeCategorySchema.optional().catch(undefined),
+  level: levelSchema.optional().catch(undefined),
+  year: z.coerce.number().int().min(FIRST_THEME_YEAR).optional().catch(undefined),
+});
+export type ThemeFilters = z.infer<typeof themeFiltersSchema>;
 
 /** Returns the query for the newest videos that match `filters` and contain `searchToken`. */
 export function createThemeQuery(

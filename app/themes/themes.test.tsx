@@ -69,6 +69,16 @@ describe('browsing', () => {
     await waitForTitles(['Mountain Tea']);
   });
 
+  test.each(['level=upper', 'year=2022'])('a link with %s opens the filtered list', async (query) => {
+    await renderApp(`/themes/food?${query}`, createServices());
+    await waitForTitles(['Mountain Tea']);
+  });
+
+  test('a link with invalid filters lists the whole category', async () => {
+    await renderApp('/themes/food?level=expert&year=soon', createServices());
+    await waitForTitles(['Beef Noodles', 'Mountain Tea']);
+  });
+
   test('a filter survives a rotation that changes the number of columns', async () => {
     const { user } = await renderApp('/themes/food', createServices());
     await user.press(await screen.findByRole('radio', { name: '2022' }));

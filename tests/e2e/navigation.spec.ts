@@ -115,6 +115,17 @@ test('navigation: Back on a screen that a link opened leads to Home', async ({ p
   await expectScreen(page, '/', 'Home');
 });
 
+test("navigation: a reload keeps the library's level", async ({ page, signIn }) => {
+  await signIn({ profile: { level: 'intermediate' } });
+  await page.goto('/magazines');
+  await page.getByRole('tab', { name: 'Beginner' }).click();
+  await expect(page).toHaveURL(/level=beginner/);
+
+  await page.reload();
+
+  await expect(page.getByRole('tab', { name: 'Beginner', selected: true })).toBeVisible();
+});
+
 test('navigation: an unknown path opens Home', async ({ page, signIn }) => {
   await signIn();
 
