@@ -57,6 +57,12 @@ describe('modes', () => {
     expect(await screen.findByText('Nothing to practice here yet')).toBeVisible();
   });
 
+  test('a mode without prompts leads to the other modes', async () => {
+    await openWord({ profile: { level: 'upper' } });
+    await pressButton('See other modes');
+    expect(await screen.findByText('From one word to a conversation')).toBeVisible();
+  });
+
   test('the pass that unlocks a mode is announced', async () => {
     const { services } = await openWord({ profile: { speakingPassCounts: { word: 2 } } });
     await screen.findByText('2 / 3 to unlock');
@@ -286,6 +292,13 @@ describe('a stored session', () => {
         { source: 'https://media.test/recordings/a/b.wav', currentStatus: { playing: true } },
       ]),
     );
+  });
+
+  test('is listed on the modes screen, and leads on to more practice', async () => {
+    await renderApp('/speaking', createSpeakingServices({ documents }));
+    await pressButton(/think/);
+    await pressButton('Practice more words');
+    expect(await screen.findByRole('button', { name: 'Record' })).toBeVisible();
   });
 
   test('is deleted from Progress through the function that deletes its audio', async () => {

@@ -23,9 +23,9 @@ export const speakingDictionary = defineDictionary({
     tryIt: '去試試',
     emptyTitle: '這裡還沒有練習題',
     emptyMessage: '新內容上架後會出現在這裡。先試試其他模式吧。',
+    otherModes: '看其他模式',
     sayThisSentence: '跟讀這句',
     recentSessions: '最近的練習',
-    seeAll: '查看全部',
     tipsTitle: '錄音小訣竅',
     tips: {
       room: { title: '找個安靜的地方', subtitle: '旁人的說話聲和音樂都會影響評分' },
@@ -157,9 +157,9 @@ export const speakingDictionary = defineDictionary({
     tryIt: 'Try it',
     emptyTitle: 'Nothing to practice here yet',
     emptyMessage: 'New material appears here when it is published. Try another mode for now.',
+    otherModes: 'See other modes',
     sayThisSentence: 'Say this sentence',
     recentSessions: 'Recent sessions',
-    seeAll: 'See all',
     tipsTitle: 'Recording tips',
     tips: {
       room: { title: 'Find a quiet spot', subtitle: 'Other voices and music affect your score' },

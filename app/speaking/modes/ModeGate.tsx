@@ -55,11 +55,16 @@ export function MissingPromptsScreen({
   mode: SpeakingMode;
   resource: Resource<unknown>;
 }) {
+  const navigation = useNavigation();
   const strings = useDictionary(speakingDictionary);
+  const action = {
+    label: strings.otherModes,
+    onPress: () => navigation.dispatch(StackActions.popTo('Speaking')),
+  };
   return (
     <Screen title={strings.modes[mode].title} width="narrow">
       <ResourceView resource={resource} skeleton={skeleton}>
-        {() => <EmptyState title={strings.emptyTitle} message={strings.emptyMessage} />}
+        {() => <EmptyState title={strings.emptyTitle} message={strings.emptyMessage} action={action} />}
       </ResourceView>
     </Screen>
   );
