@@ -98,7 +98,6 @@ export const ThemeVideoCard = memo(function ThemeVideoCard({
       </Stack>
       <Stack gap="xs" flex={1}>
         <Row align="flex-start">
-          {' '}
           <Stack gap="none" flex={1}>
             <Text variant="label" numberOfLines={3}>
               {video.title}
