@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { CatalogImage } from '@/components/CatalogImage';
 import { ListRow } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import type { ContentItem } from '@/domain/publishing/contentItem';
 import { useDictionary } from '@/hooks/useDictionary';
 
@@ -18,12 +19,13 @@ interface ContentRowProps {
 
 export function ContentRow({ item, kind, onPress }: ContentRowProps) {
   const { levels } = useDictionary(commonDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const facts = [...(item.level ? [levels[item.level]] : []), formatTaipeiDateTime(item.publishAt)];
   const aspectRatio = kind.ownerCollection === 'issues' ? 3 / 4 : 16 / 9;
   return (
     <ListRow
       title={item.title}
-      subtitle={facts.join(' · ')}
+      subtitle={joinFacts(...facts)}
       illustration={item.imageKey ? undefined : kind.illustration}
       leading={
         item.imageKey && (

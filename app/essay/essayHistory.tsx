@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { HistoryRowProps, HistorySource } from '@/app/progress/HistorySource';
 import { Badge, ListRow } from '@/components/ui';
 import { essayDictionary } from '@/constants/i18n/essay';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import { essaySchema, getEssayStatus, type Essay } from '@/domain/writing/essay';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -19,6 +20,7 @@ function getEssayTitle({ title, text }: Essay): string {
 function EssayRow({ record, action }: HistoryRowProps<Essay>) {
   const navigation = useNavigation();
   const strings = useDictionary(essayDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const now = useSession().clock.getTime();
   const date = useFormatters().formatRelativeDate(record.updatedAt, now);
   const status = getEssayStatus(record, now);
@@ -27,7 +29,7 @@ function EssayRow({ record, action }: HistoryRowProps<Essay>) {
     <ListRow
       illustration="fountain-pen"
       title={getEssayTitle(record) || strings.freeTopic}
-      subtitle={`${strings.title} · ${date}`}
+      subtitle={joinFacts(strings.title, date)}
       trailing={<Badge tone={STATUS_TONES[status]} label={result} />}
       onPress={() => navigation.navigate('Essay', { essayId: record.id })}
       action={action}

@@ -1,6 +1,7 @@
 import { CatalogImage } from '@/components/CatalogImage';
 import { ListRow } from '@/components/ui';
 import { progressDictionary } from '@/constants/i18n/progress';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import { watchProgressSchema, type WatchProgress } from '@/domain/progress/watchProgress';
 import { useDictionary } from '@/hooks/useDictionary';
 import { formatClock, useFormatters } from '@/hooks/useFormatters';
@@ -14,6 +15,7 @@ function LessonHistoryRow({ record, action }: HistoryRowProps<WatchProgress>) {
   const openVideo = useOpenWatchedVideo(record);
   const { isNarrow } = useLayout();
   const strings = useDictionary(progressDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const { clock } = useSession();
   const { formatRelativeDate } = useFormatters();
   const status = record.completed ? strings.completed : strings.stoppedAt(formatClock(record.positionSec));
@@ -22,7 +24,7 @@ function LessonHistoryRow({ record, action }: HistoryRowProps<WatchProgress>) {
     <ListRow
       leading={<CatalogImage mediaKey={record.thumbnailKey} style={{ width: isNarrow ? 52 : 76 }} />}
       title={record.title}
-      subtitle={`${status} · ${formatRelativeDate(record.updatedAt, clock.getTime())}`}
+      subtitle={joinFacts(status, formatRelativeDate(record.updatedAt, clock.getTime()))}
       onPress={openVideo}
       action={action}
     />

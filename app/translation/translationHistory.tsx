@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { HistoryRowProps, HistorySource } from '@/app/progress/HistorySource';
 import { Badge, ListRow } from '@/components/ui';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import { translationDictionary } from '@/constants/i18n/translation';
 import { tutorDictionary } from '@/constants/i18n/tutor';
 import { translationAttemptSchema, type TranslationAttempt } from '@/domain/writing/translationAttempt';
@@ -13,6 +14,7 @@ function TranslationRow({ record, action }: HistoryRowProps<TranslationAttempt>)
   const navigation = useNavigation();
   const strings = useDictionary(translationDictionary);
   const { fixCount } = useDictionary(tutorDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const date = useFormatters().formatRelativeDate(record.createdAt, useSession().clock.getTime());
   const { verdict, errors } = record;
   const result = verdict === 'almost' ? fixCount(errors.length) : strings.shortVerdicts[verdict];
@@ -20,7 +22,7 @@ function TranslationRow({ record, action }: HistoryRowProps<TranslationAttempt>)
     <ListRow
       illustration="speech-balloon"
       title={record.sourceZh}
-      subtitle={`${strings.title} · ${date}`}
+      subtitle={joinFacts(strings.title, date)}
       trailing={<Badge tone={verdict === 'correct' ? 'success' : 'accent'} label={result} />}
       onPress={() => navigation.navigate('TranslationAttempt', { attemptId: record.id })}
       action={action}

@@ -1,5 +1,7 @@
 import { Badge, Card, ListCard, ListRow, Row, Stack, Text } from '@/components/ui';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import { scenarioSchema, sentenceSetSchema, topicSchema } from '@/domain/speaking/speakingPrompts';
+import { useDictionary } from '@/hooks/useDictionary';
 
 import { selectDocuments, type PreviewProps } from '../EditorKind';
 
@@ -14,12 +16,13 @@ export function SentenceSetPreview({ documents }: PreviewProps) {
 }
 
 export function ScenarioPreview({ documents }: PreviewProps) {
+  const { joinFacts } = useDictionary(punctuationDictionary);
   return selectDocuments(documents, 'tutorPrompts', scenarioSchema).map((scenario) => (
     <Stack key={scenario.id}>
       <ListRow
         illustration={scenario.picture}
         title={scenario.title}
-        subtitle={`${scenario.character} · ${scenario.goalZh}`}
+        subtitle={joinFacts(scenario.character, scenario.goalZh)}
       />
       {scenario.steps.map(({ name, line, lineZh, replies }) => (
         <Card key={name}>
