@@ -58,6 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   paper: {
     flex: 1,
+    overflow: 'hidden',
     backgroundColor: colors.card,
     borderColor: colors.border,
     borderTopWidth: 1,

@@ -26,7 +26,7 @@ export function LetterSlots({ word, result, isLarge }: LetterSlotsProps) {
     return (
       <View key={index} style={[styles.slot, isLarge && styles.largeSlot, result && styles[result]]}>
         <Text
-          variant={isLarge ? 'numeral' : 'heading'}
+          variant="heading" size={isLarge ? 32 : undefined}
           font="display"
           align="center"
           maxFontSizeMultiplier={1}
@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.neutralTint,
     borderRadius: spacing.sm,
   },
-  largeSlot: { width: 52 },
+  largeSlot: { width: 48 },
   correct: { backgroundColor: colors.successTint },
   incorrect: { backgroundColor: colors.errorTint },
 }));

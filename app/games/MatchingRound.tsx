@@ -10,6 +10,7 @@ import { createBoards, isBoardComplete, matchPair } from '@/domain/games/matchin
 import { useDictionary } from '@/hooks/useDictionary';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useIsPhoneLandscape } from '@/hooks/useIsPhoneLandscape';
+import { useLayout } from '@/hooks/useLayout';
 import { usePreference } from '@/hooks/usePreference';
 import { usePronunciation } from '@/hooks/usePronunciation';
 
@@ -32,6 +33,7 @@ export function MatchingRound({ round, recordAnswer, finishRound }: RoundProps) 
   const [isSoundEnabled] = usePreference('isGameSoundEnabled');
   // Five rows do not fit on a phone on its side, so there the words stand above the meanings.
   const isTransposed = useIsPhoneLandscape();
+  const { isMedium } = useLayout();
   const [boards, setBoards] = useState(() => createBoards(round.words, Math.random));
   const [boardIndex, setBoardIndex] = useState(0);
   const [selection, setSelection] = useState<Selection>({});
@@ -73,6 +75,7 @@ export function MatchingRound({ round, recordAnswer, finishRound }: RoundProps) 
       <MatchingTile
         label={column === 'word' ? entry.word : entry.zh}
         isEnglish={column === 'word'}
+        isLarge={isMedium && !isTransposed}
         state={state}
         onPress={() => selectTile(column, entry)}
       />

@@ -8,13 +8,13 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useDictionary } from '@/hooks/useDictionary';
 
 import { AnswerMotion } from './AnswerMotion';
-import { useHasLargeBoard } from './useHasLargeBoard';
 
 export type TileState = 'idle' | 'selected' | 'correct' | 'incorrect';
 
 interface MatchingTileProps {
   label: string;
   isEnglish: boolean;
+  isLarge: boolean;
   state: TileState;
   onPress: () => void;
 }
@@ -22,11 +22,10 @@ interface MatchingTileProps {
 const MAX_LARGE_LABEL_LENGTH = 10;
 const LABEL_COLORS = { idle: 'text', selected: 'onAccent', correct: 'success', incorrect: 'text' } as const;
 
-export function MatchingTile({ label, isEnglish, state, onPress }: MatchingTileProps) {
+export function MatchingTile({ label, isEnglish, isLarge, state, onPress }: MatchingTileProps) {
   const styles = useStyles();
   const { matched } = useDictionary(gamesDictionary);
   const { incorrect } = useDictionary(commonDictionary);
-  const isLarge = useHasLargeBoard();
   const phoneFontSize = label.length <= MAX_LARGE_LABEL_LENGTH ? 19 : 16;
   const result = state === 'correct' || state === 'incorrect' ? state : null;
   const status = { correct: matched, incorrect };

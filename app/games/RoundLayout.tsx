@@ -41,6 +41,7 @@ export function RoundLayout({ round, doneCount, instruction, footer, children }:
       headerTrailing={<SoundToggle />}
       toolbar={<ProgressBar value={doneCount / round.words.length} label={progress} />}
       footer={footer}
+      contentStyle={styles.content}
     >
       <Row justify="space-between" style={styles.heading}>
         <Text variant="label" style={styles.instruction}>
@@ -57,4 +58,6 @@ export function RoundLayout({ round, doneCount, instruction, footer, children }:
   );
 }
 
-const styles = StyleSheet.create({ heading: { minHeight: 28 }, instruction: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  heading: { minHeight: 28 }, instruction: { flexShrink: 1 } });

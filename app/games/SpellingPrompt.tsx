@@ -11,20 +11,19 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { usePronunciation } from '@/hooks/usePronunciation';
 
 import { AnswerMotion } from './AnswerMotion';
-import { useHasLargeBoard } from './useHasLargeBoard';
 import { LetterSlots } from './LetterSlots';
 
 interface SpellingPromptProps {
   entry: WordListEntry;
   result: 'correct' | 'incorrect' | null;
+  isLarge: boolean;
 }
 
-export function SpellingPrompt({ entry, result }: SpellingPromptProps) {
+export function SpellingPrompt({ entry, result, isLarge }: SpellingPromptProps) {
   const strings = useDictionary(gamesDictionary);
   const language = useLanguage();
   const pronounce = usePronunciation();
   const { word, zh, partOfSpeech, audioKey, example } = entry;
-  const isLarge = useHasLargeBoard();
   useAnnouncement(zh);
 
   return (

@@ -115,9 +115,9 @@ export function SpellingRound(props: RoundProps & { wordList: WordListEntry[] })
         )
       }
     >
-      <Stack gap="lg" style={hasTwoPanes ? styles.panes : styles.column}>
+      <Stack gap="lg" style={hasTwoPanes && styles.panes}>
         <FadeIn key={wordIndex} style={hasTwoPanes && styles.promptPane}>
-          <SpellingPrompt entry={entry} result={result} />
+          <SpellingPrompt entry={entry} result={result} isLarge={isMedium && !hasTwoPanes} />
         </FadeIn>
         {isMedium && (
           <Stack style={hasTwoPanes && styles.formPane}>
@@ -131,8 +131,7 @@ export function SpellingRound(props: RoundProps & { wordList: WordListEntry[] })
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, justifyContent: 'center' },
-  panes: { flexDirection: 'row', marginVertical: 'auto' },
+  panes: { flexDirection: 'row' },
   promptPane: { flex: 3 },
   formPane: { flex: 2 },
   // The room is reserved, so that the centered prompt does not move when the verdict appears.

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import * as KeepAwake from 'expo-keep-awake';
 import { BackHandler, Platform } from 'react-native';
 
@@ -51,7 +51,7 @@ describe('subtitles', () => {
 describe('speed', () => {
   async function chooseSpeed(label: string) {
     await pressButton(/^Speed/);
-    fireEvent.press(screen.getByRole('tab', { name: label }));
+    await userEvent.press(screen.getByRole('tab', { name: label }));
   }
 
   test('changes with the pitch preserved', async () => {

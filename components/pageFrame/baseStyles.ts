@@ -14,7 +14,7 @@ html {
   touch-action: manipulation;
 }
 html, body, main { height: 100%; overflow: hidden; }
-body { color: var(--text); font: 1rem/1.5 var(--regular); overflow-wrap: anywhere; }
+body { color: var(--text); font: 1rem/1.5 var(--regular); overflow-wrap: anywhere; text-wrap: pretty; }
 body:has(section) { background: var(--card); }
 main { display: flex; overflow-x: auto; overscroll-behavior-x: contain; scroll-snap-type: x mandatory; scrollbar-width: none; }
 main::-webkit-scrollbar { display: none; }

@@ -67,7 +67,11 @@ const contentsStyles = `
 .entry .letters { display: grid; place-items: center; color: var(--goldText); background: var(--goldTint); font: 700 28px var(--display); }
 .entry b { font: 700 1.125rem/1.25 var(--display); }
 .entry-number { color: var(--goldText); font: 700 1.25rem var(--display); }
-@media (min-width: 720px) {
+@media (min-width: 640px) and (max-height: 399.98px) {
+  .entries { grid-template-columns: 1fr 1fr; column-gap: 32px; }
+  .entries li + li { border: 0; }
+}
+@media (min-width: 720px) and (min-height: 400px) {
   .entries { grid-template-columns: repeat(3, 1fr); gap: 8px 24px; }
   .entries li + li { border: 0; }
   .entry { grid-template-columns: 1fr auto; align-items: baseline; gap: 12px; }

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { wordsDictionary } from '@/constants/i18n/words';
@@ -33,20 +34,19 @@ export function CueText({ cue, cueIndex, isActive }: CueTextProps) {
   }
 
   return (
-    <Text
-      variant="label"
-      size={17}
-      font={isActive ? 'bold' : 'regular'}
+    // On iOS, the element that VoiceOver gets for a Text has none of the Text's actions.
+    <View
       accessible
       accessibilityLanguage="en"
       accessibilityActions={[{ name: 'listWords', label: strings.lookUpWords }]}
       onAccessibilityAction={() => showWordList(listCueWords(video, cue, glossaryIndex))}
     >
+<Text variant="label" size={17} font={isActive ? 'bold' : 'regular'}>
       {segments.map(({ text, startIndex, isWord }) =>
         isWord ? (
           <Text
             key={startIndex}
-            // Pressable text is a link by default, which makes each word a stop for VoiceOver.
+            // Pressable text is a link by default, which a screen reader would announce for each word.
             role="none"
             onPress={() => selectWordAt(startIndex)}
             style={startIndex === selectedIndex && styles.selected}
@@ -58,6 +58,7 @@ export function CueText({ cue, cueIndex, isActive }: CueTextProps) {
         ),
       )}
     </Text>
+</View>
   );
 }
 
