@@ -36,7 +36,7 @@ async function openEbookAt(pageIndex: number, services = createEbookServices()) 
 describe('opening', () => {
   test('the Issue screen opens the e-book at its cover', async () => {
     await renderApp('/issues/pingxi', createEbookServices());
-    await pressButton(/Interactive e-book/);
+    await pressButton(/E-book/);
     await loadFrame();
     expect(getShownPageIndex()).toBe(PAGE_INDEXES.cover);
     expect(getPageHtml(PAGE_INDEXES.cover)).toContain('Lights Over Pingxi');

@@ -96,6 +96,7 @@ export function GameMenu({ issue, onStart }: GameMenuProps) {
         keyExtractor={({ word }) => word}
         numColumns={columnCount}
         initialNumToRender={5}
+        windowSize={5}
         columnWrapperStyle={columnCount > 1 && getGridRowStyle('md')}
         ListHeaderComponent={<MenuHeader issue={issue} wordCount={words.length} onStart={onStart} />}
         renderItem={({ item }) => {

@@ -26,7 +26,8 @@ export function LetterSlots({ word, result, isLarge }: LetterSlotsProps) {
     return (
       <View key={index} style={[styles.slot, isLarge && styles.largeSlot, result && styles[result]]}>
         <Text
-          variant="heading" size={isLarge ? 32 : undefined}
+          variant="heading"
+          size={isLarge ? 32 : undefined}
           font="display"
           align="center"
           maxFontSizeMultiplier={1}

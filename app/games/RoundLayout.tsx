@@ -60,4 +60,6 @@ export function RoundLayout({ round, doneCount, instruction, footer, children }:
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  heading: { minHeight: 28 }, instruction: { flexShrink: 1 } });
+  heading: { minHeight: 28 },
+  instruction: { flexShrink: 1 },
+});

@@ -3,9 +3,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { activePlayers } from '@/__mocks__/expo-audio';
 import { createTestServices, type TestServices } from '@/tests/support/createTestServices';
 import { TEST_UID } from '@/tests/support/createTestAuth';
+import { createEbook } from '@/tests/support/ebookFixtures';
 import { createIssue } from '@/tests/support/magazineFixtures';
 import { renderApp, restartApp, setOnline } from '@/tests/support/renderApp';
-import { createGameIssue, createWordList } from '@/tests/support/reviewFixtures';
+import { createWordList } from '@/tests/support/reviewFixtures';
 import { setWindowSize } from '@/tests/support/setWindowSize';
 
 const GAME_PATH = '/issues/pingxi/game';
@@ -18,7 +19,7 @@ const isSoundPlaying = () => [...activePlayers].some((player) => player.currentS
 function createGameServices(meaningsByWord: Record<string, string>, options: { subscription?: null } = {}) {
   const documents = {
     'issues/pingxi': createIssue(),
-    'ebookIssues/pingxi': createGameIssue(createWordList(meaningsByWord)),
+    'ebookIssues/pingxi': createEbook({ wordList: createWordList(meaningsByWord) }),
   };
   return createTestServices({ ...options, documents });
 }

@@ -49,7 +49,7 @@ export const gamesDictionary = defineDictionary({
   },
   en: {
     title: 'Vocabulary game',
-    ebook: 'Interactive e-book',
+    ebook: 'E-book',
     locked: 'Subscribers only',
     lockedMessage: "Make each issue's words stick with matching and spelling games.",
     modes: { matching: 'Matching', spelling: 'Spelling' },

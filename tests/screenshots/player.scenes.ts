@@ -121,6 +121,19 @@ test('player: without access', { tag: '@content' }, async ({ page, signIn, backe
   await capture(page, 'player-locked');
 });
 
+test('player: a video without subtitles or notes', async ({ page, signIn, backend, language }) => {
+  const strings = playerDictionary[language];
+  const { uid } = await signIn({ subscription: 'value' });
+  const lesson = await readSampleLesson(backend);
+  await backend.writeDocument(`lessonContents/empty-${uid}`, { ...lesson, cues: [], explanations: [] });
+  await page.goto(`/lessons/empty-${uid}`);
+  await expect(page.getByText(strings.noTranscript)).toBeVisible();
+  await capture(page, 'player-no-transcript');
+
+  await page.getByRole('tab', { name: strings.tabs.explanations }).click();
+  await capture(page, 'player-no-explanations');
+});
+
 test('player: failures', async ({ page, signIn, backend, language }) => {
   const strings = playerDictionary[language];
   const { uid } = await signIn({ subscription: 'value' });

@@ -1,4 +1,4 @@
-import type { EbookIssue, WordListEntry } from '@/domain/content/ebookIssue';
+import type { WordListEntry } from '@/domain/content/ebookIssue';
 import { createReviewCard } from '@/domain/review/createReviewCard';
 import type { ExamItemContent, ReviewCard, ReviewContent, WordContent } from '@/domain/review/reviewCard';
 import { getRecordPath } from '@/domain/sync/recordPaths';
@@ -67,21 +67,4 @@ export function createWordList(meaningsByWord: Record<string, string>): WordList
     audioKey: null,
     example: null,
   }));
-}
-
-export function createGameIssue(wordList: WordListEntry[]): EbookIssue {
-  return {
-    id: 'pingxi',
-    issueId: 'pingxi',
-    publishAt: 0,
-    isPublished: true,
-    level: 'intermediate',
-    month: '2026-03',
-    title: 'Lights Over Pingxi',
-    titleZh: '平溪的燈火',
-    coverKey: 'covers/issues/pingxi/cover.webp',
-    pages: [],
-    wordList,
-    glossary: [],
-  };
 }

@@ -41,24 +41,24 @@ export function CueText({ cue, cueIndex, isActive }: CueTextProps) {
       accessibilityActions={[{ name: 'listWords', label: strings.lookUpWords }]}
       onAccessibilityAction={() => showWordList(listCueWords(video, cue, glossaryIndex))}
     >
-<Text variant="label" size={17} font={isActive ? 'bold' : 'regular'}>
-      {segments.map(({ text, startIndex, isWord }) =>
-        isWord ? (
-          <Text
-            key={startIndex}
-            // Pressable text is a link by default, which a screen reader would announce for each word.
-            role="none"
-            onPress={() => selectWordAt(startIndex)}
-            style={startIndex === selectedIndex && styles.selected}
-          >
-            {text}
-          </Text>
-        ) : (
-          text
-        ),
-      )}
-    </Text>
-</View>
+      <Text variant="label" size={17} font={isActive ? 'bold' : 'regular'}>
+        {segments.map(({ text, startIndex, isWord }) =>
+          isWord ? (
+            <Text
+              key={startIndex}
+              // Pressable text is a link by default, which a screen reader would announce for each word.
+              role="none"
+              onPress={() => selectWordAt(startIndex)}
+              style={startIndex === selectedIndex && styles.selected}
+            >
+              {text}
+            </Text>
+          ) : (
+            text
+          ),
+        )}
+      </Text>
+    </View>
   );
 }
 
