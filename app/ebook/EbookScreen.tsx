@@ -1,9 +1,11 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 
 import { getIssuePath } from '@/app/magazine/issueQueries';
+import { useOpenLibrary } from '@/app/magazine/useOpenLibrary';
 import { ErrorState, LockedState, OfflineState, Screen } from '@/components/ui';
 import { useScreenLayout } from '@/components/ui/useScreenLayout';
 import { ebookDictionary } from '@/constants/i18n/ebook';
+import { magazineDictionary } from '@/constants/i18n/magazine';
 import { getErrorCode } from '@/domain/AppError';
 import { issueSchema } from '@/domain/content/issue';
 import { identifierSchema } from '@/domain/identifier';
@@ -20,6 +22,7 @@ export function EbookScreen({ route }: StaticScreenProps<{ issueId: string }>) {
   const { issueId } = route.params;
   const strings = useDictionary(ebookDictionary);
   const navigation = useNavigation();
+  const browse = { label: useDictionary(magazineDictionary).browseLibrary, onPress: useOpenLibrary() };
   const isOnline = useIsOnline();
   const { bottomInset } = useScreenLayout();
   const store = useSavedReaderStore();
@@ -51,7 +54,7 @@ export function EbookScreen({ route }: StaticScreenProps<{ issueId: string }>) {
   }
 
   function renderState() {
-    if (errorCode === 'notFound') return <ErrorState error={error} />;
+    if (errorCode === 'notFound') return <ErrorState error={error} action={browse} />;
     if (lockedIssue) {
       const openPaywall = () => navigation.navigate('Subscription', { feature: 'ebook' });
       return (

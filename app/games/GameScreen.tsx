@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 
 import { useEbookIssue } from '@/app/ebook/useEbookIssue';
+import { useOpenLibrary } from '@/app/magazine/useOpenLibrary';
 import {
   EmptyState,
   ErrorState,
@@ -43,6 +44,7 @@ export function GameScreen({ route }: StaticScreenProps<{ issueId: string }>) {
   const strings = useDictionary(gamesDictionary);
   const { browseLibrary } = useDictionary(magazineDictionary);
   const navigation = useNavigation();
+  const browse = { label: browseLibrary, onPress: useOpenLibrary() };
   const { content: issue, summary: lockedIssue, error, refetch } = useEbookIssue(route.params.issueId);
   if (issue && issue.wordList.length > 0) return <Game key={issue.id} issue={issue} />;
 
@@ -51,10 +53,6 @@ export function GameScreen({ route }: StaticScreenProps<{ issueId: string }>) {
       const openPlans = () => navigation.navigate('Subscription', { feature: 'game' });
       return <LockedState message={strings.lockedMessage} onSubscribe={openPlans} />;
     }
-    const browse = {
-      label: browseLibrary,
-      onPress: () => navigation.navigate('Tabs', { screen: 'Magazines' }, { pop: true }),
-    };
     if (issue)
       return <EmptyState title={strings.noWordsTitle} message={strings.noWordsMessage} action={browse} />;
     if (!error) return <MenuSkeleton />;

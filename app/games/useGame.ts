@@ -4,10 +4,10 @@ import { useState } from 'react';
 import type { EbookIssue, WordListEntry } from '@/domain/content/ebookIssue';
 import type { GameMode, GameResult } from '@/domain/games/gameResult';
 import { createMissedWordCard, selectRoundWords } from '@/domain/games/roundWords';
+import { useReviewCards } from '@/hooks/useReviewCards';
 import { useSession } from '@/hooks/useSession';
 
 import { useGameFeedback } from './useGameFeedback';
-import { useMissedWordCards } from './useMissedWordCards';
 
 export interface Round {
   resultId: string;
@@ -32,7 +32,7 @@ export function getRoundScore({ words, missedWords }: Round): number {
 /** Holds the current round. A missed word is queued for review at once, and a finished round is saved. */
 export function useGame(issue: EbookIssue) {
   const { records, clock } = useSession();
-  const queueMissedWord = useMissedWordCards();
+  const { addCards } = useReviewCards();
   const playFeedback = useGameFeedback();
   const [round, setRound] = useState<Round | null>(null);
 
@@ -45,7 +45,7 @@ export function useGame(issue: EbookIssue) {
     if (!round) return;
     playFeedback(isCorrect ? 'correct' : 'incorrect');
     const isFirstMiss = !isCorrect && !round.missedWords.includes(entry);
-    if (isFirstMiss) queueMissedWord(createMissedWordCard(entry, issue));
+    if (isFirstMiss) addCards([createMissedWordCard(entry, issue)]);
     setRound({
       ...round,
       missedWords: isFirstMiss ? [...round.missedWords, entry] : round.missedWords,

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { useOpenLibrary } from '@/app/magazine/useOpenLibrary';
 import { ErrorState, OfflineState, Screen } from '@/components/ui';
+import { magazineDictionary } from '@/constants/i18n/magazine';
 import { playerDictionary } from '@/constants/i18n/player';
 import { getErrorCode } from '@/domain/AppError';
 import { watchProgressSchema } from '@/domain/progress/watchProgress';
@@ -26,6 +28,7 @@ interface PlayerLoaderProps extends Resource<PlayableVideo> {
 export function PlayerLoader({ mediaId, startSec, data: video, ...request }: PlayerLoaderProps) {
   const strings = useDictionary(playerDictionary);
   const navigation = useNavigation();
+  const browse = { label: useDictionary(magazineDictionary).browseLibrary, onPress: useOpenLibrary() };
   const isOnline = useIsOnline();
   const [hasBeenOnline, setHasBeenOnline] = useState(isOnline);
   if (isOnline && !hasBeenOnline) setHasBeenOnline(true);
@@ -52,7 +55,7 @@ export function PlayerLoader({ mediaId, startSec, data: video, ...request }: Pla
   return (
     <Screen title={video?.title ?? progress.data?.title}>
       {isOnline && getErrorCode(error) !== 'offline' ? (
-        <ErrorState error={error} onRetry={isMissing ? undefined : retry} />
+        <ErrorState error={error} {...(isMissing ? { action: browse } : { onRetry: retry })} />
       ) : (
         <OfflineState
           message={strings.offlineMessage + resumeMessage}

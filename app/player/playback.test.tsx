@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import * as KeepAwake from 'expo-keep-awake';
 import { BackHandler, Platform } from 'react-native';
 
@@ -94,7 +94,7 @@ describe('sentences', () => {
 
   test('the seek bar seeks', async () => {
     const { player } = await openLesson();
-    fireEvent(screen.getByLabelText('Position'), 'slidingComplete', 120);
+    await fireEventAsync(screen.getByLabelText('Position'), 'slidingComplete', 120);
     expect(player.currentTime).toBe(120);
   });
 

@@ -30,9 +30,9 @@ export const ebookDictionary = defineDictionary({
     totals: { articles: '文章', words: '單字', quizzes: '測驗答對' },
     playGame: '玩單字遊戲',
     backToContents: '回到目錄',
-    lockedMessage: '訂閱後就能閱讀整本互動電子書：點字發音、中文翻譯和小測驗。',
+    lockedMessage: '訂閱後就能閱讀整本互動電子書，還有單字發音、中文翻譯和小測驗。',
     offlineMessage: '開啟電子書需要網路。已下載的課本 PDF 可以離線閱讀。',
-    seeDownloads: '查看下載',
+    seeDownloads: '查看已下載的 PDF',
   },
   en: {
     title: 'E-book',
@@ -65,6 +65,6 @@ export const ebookDictionary = defineDictionary({
     backToContents: 'Back to contents',
     lockedMessage: 'Subscribe to read the whole issue, with spoken words, translations and quizzes.',
     offlineMessage: 'Opening an e-book needs a connection. Downloaded textbooks open offline.',
-    seeDownloads: 'See downloads',
+    seeDownloads: 'See downloaded PDFs',
   },
 });

@@ -104,6 +104,21 @@ test('player: the transcript follows a seek', async ({ page, signIn, backend }) 
   await expect(page.getByTestId('active-sentence')).toBeInViewport({ ratio: 0.9 });
 });
 
+test('player: the word card does not cover the sentence that was tapped', async ({
+  page,
+  signIn,
+  backend,
+}) => {
+  await signIn({ subscription: 'value' });
+  await page.goto(`/lessons/${(await readSampleLesson(backend)).id}`);
+  const sentence = page.getByTestId(/sentence$/).filter({ hasText: 'They come to watch' });
+
+  await sentence.getByText('They', { exact: true }).click();
+
+  await expect(page.getByTestId('word-card')).toBeVisible();
+  await expect(sentence).toBeInViewport({ ratio: 0.95 });
+});
+
 test('player: fullscreen keeps the same video playing', async ({ page, signIn, backend }) => {
   await signIn({ subscription: 'value' });
   await page.goto(`/lessons/${(await readSampleLesson(backend)).id}`);

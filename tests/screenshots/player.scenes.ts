@@ -95,11 +95,12 @@ test.describe('in landscape', () => {
     const startSec = lesson.cues[3]?.startSec ?? 0;
     await page.goto(`/lessons/${lesson.id}?startSec=${startSec}`);
     await waitForPosition(page, startSec);
-    await pressButton(page, playerDictionary[language].pause);
+    await page.keyboard.press('Space');
     await capture(page, 'player-fullscreen');
 
     await pressButton(page, playerDictionary[language].exitFullscreen);
-    await page.getByTestId('active-sentence').getByText('lanterns', { exact: true }).click();
+    await expect(page.getByTestId('active-sentence')).toBeInViewport({ ratio: 1 });
+    await page.getByTestId('active-sentence').getByText('lanterns', { exact: true }).dispatchEvent('click');
     await capture(page, 'player-landscape');
   });
 });

@@ -13,6 +13,7 @@ import { useDictionary } from '@/hooks/useDictionary';
 import { selectActiveCueIndex } from '../playback/createPlaybackStore';
 import { usePlayback, usePlayer } from '../PlayerContext';
 import { TranscriptRow } from './TranscriptRow';
+import { useSelectionReveal } from './useSelectionReveal';
 import { useTranscriptFollowing } from './useTranscriptFollowing';
 
 /** The list scrolls itself as rows change height, so it must not also compensate for the change. */
@@ -26,10 +27,11 @@ export function Transcript() {
   const strings = useDictionary(playerDictionary);
   const { video } = usePlayer();
   const { listProps, visibleIndexes, scrollToActiveCue } = useTranscriptFollowing();
+  const revealSelection = useSelectionReveal(listProps.ref);
   if (video.cues.length === 0) return <EmptyState isInline title={strings.noTranscript} />;
 
   return (
-    <View style={styles.fill}>
+    <View onLayout={revealSelection} style={styles.fill}>
       <FlashList
         {...listProps}
         testID="transcript"

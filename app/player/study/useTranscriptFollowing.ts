@@ -43,8 +43,6 @@ export function useTranscriptFollowing() {
 
   const listProps = {
     ref: listRef,
-    // Until the list has measured its rows and its height, it can only estimate where to scroll.
-    onLoad: scrollToActiveCue,
     onScrollBeginDrag: () => (isDragging.current = true),
     onScrollEndDrag: () => (isDragging.current = false),
     onViewableItemsChanged: ({ viewableItems }: { viewableItems: ViewToken<PairedCue>[] }) =>
