@@ -4,6 +4,7 @@ import { getScoreTone } from '@/app/exams/scoreDisplay';
 import type { HistoryRowProps, HistorySource } from '@/app/progress/HistorySource';
 import { Badge, ListRow } from '@/components/ui';
 import { gamesDictionary } from '@/constants/i18n/games';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import { type GameResult, gameResultSchema } from '@/domain/games/gameResult';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -14,13 +15,14 @@ import { MODE_ILLUSTRATIONS } from './modeIllustrations';
 function GameResultRow({ record, action }: HistoryRowProps<GameResult>) {
   const navigation = useNavigation();
   const strings = useDictionary(gamesDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const { issueId, issueTitle, mode, score, wordCount, playedAt } = record;
   const date = useFormatters().formatRelativeDate(playedAt, useSession().clock.getTime());
   return (
     <ListRow
       illustration={MODE_ILLUSTRATIONS[mode]}
       title={issueTitle}
-      subtitle={`${strings.modes[mode]} · ${date}`}
+      subtitle={joinFacts(strings.modes[mode], date)}
       trailing={<Badge tone={getScoreTone(score / wordCount)} label={`${score}/${wordCount}`} />}
       onPress={() => navigation.navigate('Game', { issueId })}
       action={action}

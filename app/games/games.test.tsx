@@ -147,7 +147,7 @@ describe('the menu', () => {
   test('opens from the Issue screen', async () => {
     const { user } = await renderApp('/issues/pingxi', createGameServices(FRUITS));
     await user.press(await screen.findByRole('button', { name: 'Vocabulary game' }));
-    expect(await screen.findByText(/^2 words in this issue, 2 a round/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^2 words in this issue, 2 per round/)).toBeOnTheScreen();
   });
 
   test('opens offline once the Issue screen has been shown', async () => {

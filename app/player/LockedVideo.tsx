@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { CatalogImage } from '@/components/CatalogImage';
 import { LockedState, Screen, Stack, Text } from '@/components/ui';
 import { playerDictionary } from '@/constants/i18n/player';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import { radii, spacing } from '@/constants/layout';
 import type { LessonSummary } from '@/domain/content/lesson';
 import { useDictionary } from '@/hooks/useDictionary';
@@ -18,6 +19,7 @@ interface LockedVideoProps {
 
 export function LockedVideo({ summary, feature }: LockedVideoProps) {
   const strings = useDictionary(playerDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const { formatMinutes } = useFormatters();
   const navigation = useNavigation();
   const { width, height, isMedium } = useLayout();
@@ -35,7 +37,7 @@ export function LockedVideo({ summary, feature }: LockedVideoProps) {
             {summary.title}
           </Text>
           <Text variant="secondary" color="mutedText">
-            {summary.titleZh}・{formatMinutes(summary.durationSec)}
+            {joinFacts(summary.titleZh, formatMinutes(summary.durationSec))}
           </Text>
         </Stack>
       </Stack>

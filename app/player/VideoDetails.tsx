@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card, Notice, Stack, Text } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { playerDictionary } from '@/constants/i18n/player';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import { spacing } from '@/constants/layout';
 import { useDictionary } from '@/hooks/useDictionary';
 import { HAS_KEYBOARD_SHORTCUTS } from '@/hooks/useKeyboardShortcuts';
@@ -21,12 +22,13 @@ const MIN_HEIGHT_FOR_LOWER_CARD = 700;
 /** What stands under the video when the player has two panes. */
 export function VideoDetails() {
   const strings = useDictionary(playerDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const { levels } = useDictionary(commonDictionary);
   const { video } = usePlayer();
   const { selection } = useWordLookup();
   const insets = useSafeAreaInsets();
   const isShort = useLayout().height < MIN_HEIGHT_FOR_LOWER_CARD;
-  const placement = video.kind === 'theme' ? video.year : strings.lessonNumber(video.lessonNumber);
+  const placement = video.kind === 'theme' ? String(video.year) : strings.lessonNumber(video.lessonNumber);
 
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
@@ -39,7 +41,7 @@ export function VideoDetails() {
           {video.title}
         </Text>
         <Text variant="secondary" color="mutedText">
-          {[video.titleZh, levels[video.level], placement].join('・')}
+          {joinFacts(video.titleZh, levels[video.level], placement)}
         </Text>
       </Stack>
       {!isShort && <SelectedWordCard />}

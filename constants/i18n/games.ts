@@ -20,7 +20,7 @@ export const gamesDictionary = defineDictionary({
     unmuteSound: '開啟音效',
     progress: (doneCount: number, totalCount: number) => `已完成 ${doneCount} / ${totalCount}`,
     streak: (count: number) => `連對 ${count} 題`,
-    matchingInstruction: '點一個英文，再點它的意思',
+    matchingInstruction: '點一個單字，再點它的意思',
     matched: '已配對',
     spellingInstruction: '拼出這個單字',
     letterHint: (letterCount: number, firstLetter: string) => `${letterCount} 個字母，${firstLetter} 開頭`,
@@ -58,7 +58,7 @@ export const gamesDictionary = defineDictionary({
       spelling: 'Read the meaning, listen, and spell',
     },
     roundSummary: (roundCount, listCount) =>
-      `${formatCount(listCount, 'word')} in this issue, ${roundCount} a round`,
+      `${formatCount(listCount, 'word')} in this issue, ${roundCount} per round`,
     bestScore: (score) => `Best ${score}`,
     reviewNote: 'Words you miss are added to your review.',
     noWordsTitle: 'This issue has no word list',
@@ -94,7 +94,7 @@ export const gamesDictionary = defineDictionary({
     addedToReview: (count) => `${count} added to review`,
     correctWords: 'Words you knew',
     reviewMissed: 'Review these',
-    changeMode: 'Other mode',
+    changeMode: 'Switch mode',
     playAgain: 'Play again',
   },
 });

@@ -46,7 +46,7 @@ export const playerDictionary = defineDictionary({
     resumeMessage: (clock: string) => `恢復連線後，會從 ${clock} 繼續播放。`,
     seeDownloads: '查看已下載的 PDF',
     playbackFailed: '影片無法播放',
-    positionKept: (clock: string) => `已為你記住 ${clock} 的位置。`,
+    positionKept: (clock: string) => `下次會從 ${clock} 繼續播放。`,
   },
   en: {
     close: 'Close player',
@@ -76,7 +76,7 @@ export const playerDictionary = defineDictionary({
     noExplanationsMessage: 'Tap any word in the script for its sound and meaning.',
     translateAll: 'Translate all',
     lessonNumber: (lessonNumber) => `Lesson ${lessonNumber}`,
-    wordHint: 'Select any word in the text for its phonetics, sound and meaning.',
+    wordHint: 'Select any word in the text for its pronunciation and meaning.',
     spaceKey: 'Space',
     playOrPause: 'Play or pause',
     changeSentence: 'Change sentence',
@@ -93,6 +93,6 @@ export const playerDictionary = defineDictionary({
     resumeMessage: (clock) => `Once you're back online, playback continues from ${clock}.`,
     seeDownloads: 'See downloaded PDFs',
     playbackFailed: "This video won't play",
-    positionKept: (clock) => `Your position, ${clock}, is kept.`,
+    positionKept: (clock) => `Playback will resume from ${clock}.`,
   },
 });

@@ -50,7 +50,7 @@ test('ebook: the closing page is still open on return from the game', async ({ p
   await page.goto(SAMPLE_EBOOK_URL);
   await page.getByRole('button', { name: 'Contents' }).click();
   await page.getByRole('button', { name: 'Wrap-up' }).click();
-  const gameButton = getOpenPage(page).getByRole('button', { name: 'Play the word game' });
+  const gameButton = getOpenPage(page).getByRole('button', { name: 'Play the vocabulary game' });
   await gameButton.press('Enter');
   await expect(page).toHaveURL(/\/game$/);
 

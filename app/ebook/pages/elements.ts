@@ -1,10 +1,14 @@
 import { commonDictionary } from '@/constants/i18n/common';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 
 import { markup, type Markup } from '@/components/pageFrame/markup';
 import type { PageContext } from './PageContext';
 
 export function formatEdition({ ebook, language, monthLabel }: PageContext): string {
-  return `${monthLabel} · ${commonDictionary[language].levels[ebook.level]}`;
+  return punctuationDictionary[language].joinFacts(
+    monthLabel,
+    commonDictionary[language].levels[ebook.level],
+  );
 }
 
 export function formatTwoDigits(value: number): string {

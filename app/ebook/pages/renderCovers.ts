@@ -1,4 +1,5 @@
 import { ebookDictionary } from '@/constants/i18n/ebook';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import { scoreQuizzes } from '@/domain/ebook/quizAnswers';
 import { findPageIndex } from '@/domain/ebook/readerPages';
 
@@ -18,6 +19,7 @@ function countArticles({ pages }: PageContext): number {
 export function renderCover(pageIndex: number, context: PageContext): Markup {
   const { ebook, language } = context;
   const strings = ebookDictionary[language];
+  const counts = [strings.articleCount(countArticles(context)), strings.wordCount(ebook.wordList.length)];
   return markup`
     <div class="full-bleed cover">
       ${renderBackdrop(context)}
@@ -25,7 +27,7 @@ export function renderCover(pageIndex: number, context: PageContext): Markup {
       <div class="cover-text">
         <p class="eyebrow">${formatEdition(context)}</p>
         <h1><span lang="en">${ebook.title}</span><small lang="zh-TW">${ebook.titleZh}</small></h1>
-        <p>${strings.articleCount(countArticles(context))} · ${strings.wordCount(ebook.wordList.length)}</p>
+        <p>${punctuationDictionary[language].joinFacts(...counts)}</p>
         <button class="button inverse" ${sendOnPress({ type: 'openPage', pageIndex: pageIndex + 1 })}>
           ${strings.startReading}${renderIcon('arrow')}
         </button>

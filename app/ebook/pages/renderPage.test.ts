@@ -40,7 +40,7 @@ test('an article marks the inflected form of a key word', () => {
 });
 
 test('the closing page offers no game for an issue without words', () => {
-  expect(renderPages(createEbook({ wordList: [] })).at(-1)).not.toContain('Play the word game');
+  expect(renderPages(createEbook({ wordList: [] })).at(-1)).not.toContain('Play the vocabulary game');
 });
 
 test('a preview has no button to a lesson or the game', () => {
