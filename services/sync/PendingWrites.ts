@@ -18,6 +18,7 @@ type Entry = z.infer<typeof entrySchema>;
  */
 export class PendingWrites {
   private readonly entries: Map<string, Entry>;
+  private readonly acceptedKeys = new Set<string>();
   private nextSequence: number;
 
   private constructor(
@@ -55,6 +56,7 @@ export class PendingWrites {
       write: previous ? coalesceWrites(previous.write, write) : write,
     };
     this.entries.set(key, entry);
+    this.acceptedKeys.delete(key);
     await Promise.all([...removals, this.storage.write(key, entry)]);
   }
 
@@ -68,5 +70,19 @@ export class PendingWrites {
     const key = getCoalescingKey(write);
     this.entries.delete(key);
     await this.storage.remove(key);
+  }
+
+  /** Removes `write` as `remove` does, but leaves its stored value until `deleteAcceptedValues` is called. */
+  markAccepted(write: QueuedWrite): void {
+    if (!this.has(write)) return;
+    const key = getCoalescingKey(write);
+    this.entries.delete(key);
+    this.acceptedKeys.add(key);
+  }
+
+  async deleteAcceptedValues(): Promise<void> {
+    const keys = [...this.acceptedKeys];
+    this.acceptedKeys.clear();
+    await Promise.all(keys.map((key) => this.storage.remove(key)));
   }
 }

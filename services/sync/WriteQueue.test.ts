@@ -68,6 +68,41 @@ test('pending writes survive a kill, in order', async () => {
   expect(restarted.getPendingWrites()).toEqual(writes);
 });
 
+test('an accepted write survives a kill until it has been reported to the cache', async () => {
+  const { queue, sendWrite, keyValueStore, reconnect } = await createOfflineQueue();
+  sendWrite.mockResolvedValueOnce().mockReturnValueOnce(new Promise(() => undefined));
+  const writes = [createMerge('accepted'), createMerge('unanswered')];
+  writes.forEach((write) => queue.enqueue(write));
+  await reconnect();
+
+  const restarted = await createOfflineQueue(keyValueStore);
+
+  expect(restarted.getPendingWrites()).toEqual(writes);
+});
+
+test('an accepted write is deleted from storage once it has been reported', async () => {
+  const { queue, keyValueStore, reconnect } = await createOfflineQueue();
+  queue.enqueue(createMerge('a'));
+
+  await reconnect();
+
+  expect(keyValueStore.listUserKeys()).toEqual([]);
+});
+
+test('a write that follows an accepted one to the same document survives a kill', async () => {
+  const { queue, sendWrite, keyValueStore, reconnect } = await createOfflineQueue();
+  sendWrite.mockResolvedValueOnce().mockReturnValueOnce(new Promise(() => undefined));
+  queue.enqueue(createMerge('accepted'));
+  queue.enqueue(createMerge('unanswered'));
+  await reconnect();
+  const laterWrite = createMerge('accepted', { updatedAt: 2 });
+  queue.enqueue(laterWrite);
+
+  const restarted = await createOfflineQueue(keyValueStore);
+
+  expect(restarted.getPendingWrites()).toContainEqual(laterWrite);
+});
+
 test("another user's queue holds none of them", async () => {
   const { queue, keyValueStore } = await createOfflineQueue();
   queue.enqueue(createMerge('a'));

@@ -129,13 +129,14 @@ export class WriteQueue {
     try {
       await database.sendWrite(sentWrite);
       this.acceptedWrites.push(sentWrite);
+      pendingWrites.markAccepted(write);
     } catch (error) {
       // After sign-out a refusal only means that the request carried no token.
       if (this.isStopped || !REJECTION_CODES.includes(getErrorCode(error))) throw error;
       await onRejected(write);
+      // The user's next session may have loaded the stored write and coalesced a newer one into it.
+      if (!this.isStopped) await pendingWrites.remove(write);
     }
-    // The user's next session may have loaded the stored write and coalesced a newer one into it.
-    if (!this.isStopped) await pendingWrites.remove(write);
   }
 
   private scheduleRetry(): void {
@@ -151,8 +152,11 @@ export class WriteQueue {
 
   private publishWrites(): void {
     if (this.isStopped) return;
-    this.options.onAccepted(this.acceptedWrites.splice(0));
-    this.store.setState({ writes: this.options.pendingWrites.list() });
+    const { onAccepted, pendingWrites } = this.options;
+    onAccepted(this.acceptedWrites.splice(0));
+    // Only now does the cache hold these writes. Without them, a restart would build on older documents.
+    pendingWrites.deleteAcceptedValues().catch((error) => logError('Deleting accepted writes', error));
+    this.store.setState({ writes: pendingWrites.list() });
   }
 
   private setStorageFailed(hasStorageFailed: boolean): void {
