@@ -56,7 +56,9 @@ export const fileStore: FileStore = {
     const { localPath, signal } = download;
     const blob = await fetchBlob(download).catch((error) => {
       if (error instanceof AppError) throw error;
-      throw new AppError(signal.aborted ? 'canceled' : 'offline', `Downloading ${localPath} failed.`, {
+      // `fetch` also rejects on an HTTP error that lacks CORS headers.
+      const failureCode = navigator.onLine ? 'unknown' : 'offline';
+      throw new AppError(signal.aborted ? 'canceled' : failureCode, `Downloading ${localPath} failed.`, {
         cause: error,
       });
     });
