@@ -63,14 +63,55 @@ it.each([
   expect(await isStored(key)).toBe(true);
 });
 
-it('keeps an upload that is newer than the publication', async () => {
+it("keeps a draft's upload when a colleague publishes the item afterwards", async () => {
   const key = 'content/themeVideos/tea/draft.mp4';
   await publishVideo();
   await objectStorage.putObject(key, createMp4(1), 'video/mp4');
-  const uploadTime = new Date(backend.getNow() + DAY_MS);
-  utimesSync(path.join(backend.mediaDirectory, key), uploadTime, uploadTime);
+  await publishVideo({ 'video.mp4': createMp4(91) });
 
   await runAfter(REPLACED_FILE_RETENTION_MS);
 
   expect(await isStored(key)).toBe(true);
+});
+
+it('deletes a video that an earlier publication replaced', async () => {
+  const oldestVideo = await publishVideo();
+  await publishVideo({ 'video.mp4': createMp4(91) });
+  await publishVideo({ 'video.mp4': createMp4(92) });
+
+  await runAfter(REPLACED_FILE_RETENTION_MS);
+
+  expect(await isStored(oldestVideo?.videoKey)).toBe(false);
+});
+
+it('replaces the video of a source that was stored without replacedKeys', async () => {
+  const oldVideo = await publishVideo();
+  const sourceReference = backend.dependencies.firestore.doc('contentSources/themeVideos_tea');
+  await sourceReference.set({ sourceJson: (await sourceReference.get()).get('sourceJson') });
+  await publishVideo({ 'video.mp4': createMp4(91) });
+
+  await runAfter(REPLACED_FILE_RETENTION_MS);
+
+  expect(await isStored(oldVideo?.videoKey)).toBe(false);
+});
+
+it('keeps a replaced video that was published again', async () => {
+  await publishVideo();
+  await publishVideo({ 'video.mp4': createMp4(91) });
+  const restoredVideo = await publishVideo();
+
+  await runAfter(REPLACED_FILE_RETENTION_MS);
+
+  expect(await isStored(restoredVideo?.videoKey)).toBe(true);
+});
+
+it('keeps a replaced video that was uploaded again after the publication', async () => {
+  const oldVideo = await publishVideo();
+  await publishVideo({ 'video.mp4': createMp4(91) });
+  const uploadTime = new Date(backend.getNow() + DAY_MS);
+  utimesSync(path.join(backend.mediaDirectory, String(oldVideo?.videoKey)), uploadTime, uploadTime);
+
+  await runAfter(REPLACED_FILE_RETENTION_MS);
+
+  expect(await isStored(oldVideo?.videoKey)).toBe(true);
 });

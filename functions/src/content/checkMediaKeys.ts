@@ -49,7 +49,7 @@ export async function checkMediaKeys(source: unknown, owner: MediaOwner, files: 
   return { problems: problems.flat(), fileSizes };
 }
 
-function listMediaReferences(value: unknown, path: FieldPath): MediaReference[] {
+export function listMediaReferences(value: unknown, path: FieldPath): MediaReference[] {
   if (typeof value === 'string') {
     const field = findMediaField(path);
     return field ? [{ path, key: value, field }] : [];

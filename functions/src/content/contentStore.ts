@@ -10,6 +10,7 @@ import {
 } from '@/domain/publishing/contentItem';
 
 import { parseDocument, serializeDocument } from '../core/documents';
+import { listReplacedKeys, storedSourceSchema } from './replacedKeys';
 
 /** A validated item, ready to be written. */
 export interface PreparedContent {
@@ -44,6 +45,8 @@ export function writeContent(
   now: number,
 ): Promise<ContentItem> {
   const itemReference = firestore.doc(`contentItems/${content.item.id}`);
+  const sourceReference = firestore.doc(`contentSources/${content.item.id}`);
+  const { sourceJson } = content;
   const { publishAt } = content.item;
   const status = getStatusAt(publishAt, now);
   const isPublished = status === 'published';
@@ -53,6 +56,7 @@ export function writeContent(
     if (storedItem?.revision !== content.previousItem?.revision) {
       throw new AppError('conflict', `Item "${content.item.id}" changed while it was being published.`);
     }
+    const storedSource = parseDocument(await transaction.get(sourceReference), storedSourceSchema);
 
     const builtPaths = new Set(content.documents.map(({ path }) => path));
     const staleDocuments = (storedItem?.documents ?? []).filter(({ path }) => !builtPaths.has(path));
@@ -73,7 +77,10 @@ export function writeContent(
     ];
     const item = { ...content.item, status, updatedAt: now, documents };
     transaction.set(itemReference, serializeDocument(item));
-    transaction.set(firestore.doc(`contentSources/${item.id}`), { sourceJson: content.sourceJson });
+    transaction.set(sourceReference, {
+      sourceJson,
+      replacedKeys: listReplacedKeys(storedSource, sourceJson),
+    });
     return item;
   });
 }

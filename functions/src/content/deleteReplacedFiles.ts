@@ -2,18 +2,17 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { OWNER_COLLECTIONS, parseContentKey, type StorageArea } from '@/domain/content/storageKey';
 import { getContentItemId } from '@/domain/publishing/contentItem';
-import { getFileExtension } from '@/domain/publishing/mediaField';
 import { DAY_MS } from '@/domain/time/duration';
 
+import { parseDocument } from '../core/documents';
 import type { FunctionDependencies } from '../core/FunctionDependencies';
 import type { ObjectStorage, ObjectSummary } from '../storage/ObjectStorage';
 import { readContentItem } from './contentStore';
+import { isDeletableKey, storedSourceSchema } from './replacedKeys';
 
 /** Cached documents and other editors' drafts may name a replaced file for a while. */
 export const REPLACED_FILE_RETENTION_MS = 30 * DAY_MS;
 
-/** Pictures and audio stay, because learners' progress, review cards and test attempts hold their keys. */
-const DELETABLE_EXTENSIONS = ['mp4', 'pdf', 'srt', 'vtt'];
 const DELETABLE_AREAS: StorageArea[] = ['previews', 'content'];
 
 async function listDeletableFilesByItemId(objectStorage: ObjectStorage) {
@@ -22,7 +21,7 @@ async function listDeletableFilesByItemId(objectStorage: ObjectStorage) {
   const filesByItemId = new Map<string, ObjectSummary[]>();
   for (const file of files) {
     const parts = parseContentKey(file.key);
-    if (!parts || !DELETABLE_EXTENSIONS.includes(getFileExtension(file.key))) continue;
+    if (!parts || !isDeletableKey(file.key)) continue;
     const itemId = getContentItemId(parts.collection, parts.documentId);
     filesByItemId.set(itemId, [...(filesByItemId.get(itemId) ?? []), file]);
   }
@@ -36,14 +35,16 @@ async function selectReplacedFiles(
   now: number,
 ) {
   // The source is read first, so a publication between the two reads shows as a recent `updatedAt`.
-  const sourceJson: unknown = (await firestore.doc(`contentSources/${itemId}`).get()).get('sourceJson');
+  const source = parseDocument(await firestore.doc(`contentSources/${itemId}`).get(), storedSourceSchema);
   const item = await readContentItem(firestore, itemId);
-  if (typeof sourceJson !== 'string' || !item || now - item.updatedAt < REPLACED_FILE_RETENTION_MS) return [];
-  // A file that was uploaded after the publication belongs to a draft.
-  return files.filter(({ key, modifiedAt }) => modifiedAt < item.updatedAt && !sourceJson.includes(key));
+  if (!source || !item || now - item.updatedAt < REPLACED_FILE_RETENTION_MS) return [];
+  // A file that was uploaded again after the publication is about to be published again.
+  return files.filter(
+    ({ key, modifiedAt }) => source.replacedKeys.includes(key) && modifiedAt < item.updatedAt,
+  );
 }
 
-/** Deletes the videos, PDFs and subtitles that an item's last publication left out, once it is old enough. */
+/** Deletes the videos, PDFs and subtitles that an item no longer names, once its last publication is old enough. */
 export async function deleteReplacedFiles({ firestore, objectStorage, getNow }: FunctionDependencies) {
   for (const [itemId, files] of await listDeletableFilesByItemId(objectStorage)) {
     for (const { key } of await selectReplacedFiles(firestore, itemId, files, getNow())) {
