@@ -29,7 +29,7 @@ export function DueSummary({ dueCount, dueCards }: { dueCount: number; dueCards:
         </Stack>
       </Row>
       {kindCounts.length > 0 && (
-        <Row wrap>
+        <Row wrap gap="xs">
           {kindCounts.map(({ kind, count }) => (
             <Badge key={kind} label={`${strings.kinds[kind]} ${count}`} />
           ))}

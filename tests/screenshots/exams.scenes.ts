@@ -157,7 +157,7 @@ test('exams: offline and out of time', async ({ page, signIn, backend, language 
   await expect(page.getByText(strings.formatSubmitFailed(''))).toBeVisible();
   await capture(page, 'exams-submit-failed');
   await page.reload();
-  await expect(page.getByText(commonDictionary[language].errors.offline)).toBeVisible();
+  await expect(page.getByRole('heading', { name: commonDictionary[language].errors.offline })).toBeVisible();
   await capture(page, 'exams-test-offline-restart');
   await page.clock.install();
   await page.clock.fastForward(40 * MINUTE_MS);
@@ -183,7 +183,7 @@ test('exams: loading and missing', async ({ page, signIn, language }) => {
   await capture(page, 'exams-test-loading');
   await setOffline(page, true);
   await page.goto('/exams');
-  await expect(page.getByText(commonDictionary[language].errors.offline)).toBeVisible();
+  await expect(page.getByRole('heading', { name: commonDictionary[language].errors.offline })).toBeVisible();
   await capture(page, 'exams-bank-offline');
 });
 

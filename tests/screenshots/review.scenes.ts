@@ -114,7 +114,7 @@ test('review: states', async ({ page, signIn, language }) => {
   await capture(page, 'review-session-loading');
   await setOffline(page, true);
   await page.goto('/review');
-  await expect(page.getByText(commonDictionary[language].errors.offline)).toBeVisible();
+  await expect(page.getByRole('heading', { name: commonDictionary[language].errors.offline })).toBeVisible();
   await capture(page, 'review-offline');
 });
 

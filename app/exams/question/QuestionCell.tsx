@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable } from '@/components/ui';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
-import { radii, sizes } from '@/constants/layout';
+import { radii, sizes, spacing } from '@/constants/layout';
 import { type Tone, toneColors } from '@/constants/theme';
 import type { ExamItem } from '@/domain/exams/paper';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
@@ -21,7 +21,8 @@ export interface CellAppearance {
 
 interface QuestionCellProps extends CellAppearance {
   item: ExamItem;
-  isCurrent?: boolean;
+  columnCount: number;
+  isCurrent: boolean;
   onSelect: (itemId: string) => void;
 }
 
@@ -30,37 +31,42 @@ export const MAX_CELL_FONT_SCALE = 1.3;
 
 /** A question's number in a row of equal cells. With a stable `onSelect`, an answer renders only its own cell. */
 export const QuestionCell = memo(function QuestionCell(props: QuestionCellProps) {
-  const { item, description, tone, icon, isFlagged, isCurrent, onSelect } = props;
+  const { item, columnCount, description, tone, icon, isFlagged, isCurrent, onSelect } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const strings = useDictionary(mockTestDictionary);
   const color = tone ? toneColors[tone].text : 'mutedText';
   const labels = [strings.formatQuestion(item.number), description, ...(isFlagged ? [strings.flagged] : [])];
+  // Widths that sum to exactly 100% can wrap early by a rounding error.
+  const width = `${100 / columnCount - 0.01}%` as const;
 
   return (
-    <Touchable
-      aria-label={labels.join(', ')}
-      onPress={() => onSelect(item.id)}
-      style={[
-        styles.cell,
-        tone ? { backgroundColor: colors[toneColors[tone].tint] } : styles.empty,
-        isCurrent && styles.current,
-      ]}
-    >
-      <Text variant="secondary" font="bold" color={color} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
-        {item.number}
-      </Text>
-      {icon && <Icon name={icon} size={13} color={color} />}
-      {isFlagged && (
-        <View style={styles.flag}>
-          <Icon name="flag" size={11} color="goldText" />
-        </View>
-      )}
-    </Touchable>
+    <View style={[styles.slot, { width }]}>
+      <Touchable
+        aria-label={labels.join(', ')}
+        onPress={() => onSelect(item.id)}
+        style={[
+          styles.cell,
+          tone ? { backgroundColor: colors[toneColors[tone].tint] } : styles.empty,
+          isCurrent && styles.current,
+        ]}
+      >
+        <Text variant="secondary" font="bold" color={color} maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
+          {item.number}
+        </Text>
+        {icon && <Icon name={icon} size={13} color={color} />}
+        {isFlagged && (
+          <View style={styles.flag}>
+            <Icon name="flag" size={11} color="goldText" />
+          </View>
+        )}
+      </Touchable>
+    </View>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  slot: { padding: spacing.xs },
   cell: {
     height: sizes.touchTarget,
     flexDirection: 'row',

@@ -31,19 +31,17 @@ export function QuestionGrid({
   getAppearance,
   onSelect,
 }: QuestionGridProps) {
-  // Widths that sum to exactly 100% can wrap early by a rounding error.
-  const width = `${100 / columnCount - 0.01}%` as const;
   return (
     <View style={styles.grid}>
       {questions.map(({ item }) => (
-        <View key={item.id} style={[styles.slot, { width }]}>
-          <QuestionCell
-            {...getAppearance(item)}
-            item={item}
-            isCurrent={item.id === currentItemId}
-            onSelect={onSelect}
-          />
-        </View>
+        <QuestionCell
+          key={item.id}
+          {...getAppearance(item)}
+          item={item}
+          columnCount={columnCount}
+          isCurrent={item.id === currentItemId}
+          onSelect={onSelect}
+        />
       ))}
     </View>
   );
@@ -51,5 +49,4 @@ export function QuestionGrid({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
-  slot: { padding: spacing.xs },
 });

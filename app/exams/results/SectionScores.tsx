@@ -8,6 +8,9 @@ import { useDictionary } from '@/hooks/useDictionary';
 
 import { getScoreRatio, getScoreTone, roundForDisplay } from '../scoreDisplay';
 
+const COUNT_WIDTH = 42;
+const POINTS_WIDTH = 64;
+
 function SectionRow({ name, score, hasPoints }: { name: string; score: SectionScore; hasPoints: boolean }) {
   const strings = useDictionary(examResultsDictionary);
   const ratio = getScoreRatio(score);
@@ -24,11 +27,18 @@ function SectionRow({ name, score, hasPoints }: { name: string; score: SectionSc
         {name}
       </Text>
       <ProgressBar value={ratio} tone={getScoreTone(ratio)} style={styles.bar} />
-      <Text variant="secondary" font="bold" align="right" style={styles.count}>
-        {count}
-      </Text>
+      {count !== '' && (
+        <Text variant="secondary" font="bold" align="right" style={styles.count}>
+          {count}
+        </Text>
+      )}
       {hasPoints && (
-        <Text variant="caption" color="mutedText" align="right" style={styles.points}>
+        <Text
+          variant="caption"
+          color="mutedText"
+          align="right"
+          style={count === '' ? styles.pointsAlone : styles.points}
+        >
           {points}
         </Text>
       )}
@@ -53,6 +63,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   name: { width: '25%' },
   bar: { flex: 1 },
-  count: { minWidth: 42 },
-  points: { minWidth: 58 },
+  count: { minWidth: COUNT_WIDTH },
+  points: { minWidth: POINTS_WIDTH },
+  pointsAlone: { minWidth: COUNT_WIDTH + spacing.sm + POINTS_WIDTH },
 });

@@ -21,7 +21,7 @@ const MIN_SPACIOUS_HEIGHT = 640;
 export function TermFace({ content, sentence, isRevealed }: FaceProps<'word' | 'pronunciation'>) {
   const language = useLanguage();
   const { isLarge, isShort } = useQuestionLayout();
-  const { height } = useLayout();
+  const isCompact = useLayout().height < MIN_SPACIOUS_HEIGHT;
   const pronounce = usePronunciation();
   const { term, kk } = content;
   const word = content.kind === 'word' ? content : null;
@@ -31,38 +31,40 @@ export function TermFace({ content, sentence, isRevealed }: FaceProps<'word' | '
   useAnnouncement(isRevealed ? answer : term);
 
   return (
-    <Card variant="hero" style={[styles.card, height < MIN_SPACIOUS_HEIGHT && styles.shortCard]}>
-      <Stack align="center" gap="sm" style={isShort && styles.shortHeading}>
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="numeral"
-          size={isLarge ? 48 : phoneTermSize}
-          align="center"
-          maxFontSizeMultiplier={1.3}
-        >
-          {term}
-        </Text>
-        {(word || isRevealed) && (
-          <>
-            {kk !== null && (
-              <Text font="phonetic" color="mutedText">
-                [{kk}]
-              </Text>
-            )}
-            <PronounceButton
-              term={term}
-              onPress={() => pronounce({ term, audioKey: word?.audioKey ?? null })}
-            />
-          </>
+    <Card variant="hero" style={[styles.card, isCompact && styles.compactCard, isShort && styles.sideBySide]}>
+      <Stack gap={isCompact ? 'sm' : 'lg'} flex={isShort ? 3 : undefined}>
+        <Stack align="center" gap="sm" style={isShort && styles.shortHeading}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="numeral"
+            size={isLarge ? 48 : phoneTermSize}
+            align="center"
+            maxFontSizeMultiplier={1.3}
+          >
+            {term}
+          </Text>
+          {(word || isRevealed) && (
+            <>
+              {kk !== null && (
+                <Text font="phonetic" color="mutedText">
+                  [{kk}]
+                </Text>
+              )}
+              <PronounceButton
+                term={term}
+                onPress={() => pronounce({ term, audioKey: word?.audioKey ?? null })}
+              />
+            </>
+          )}
+        </Stack>
+        {sentence && sentence.en !== term && (
+          <TermSentence sentence={sentence.en} term={term} partOfSpeech={partOfSpeech} />
         )}
       </Stack>
-      {sentence && sentence.en !== term && (
-        <TermSentence sentence={sentence.en} term={term} partOfSpeech={partOfSpeech} />
-      )}
       {isRevealed && Boolean(answer ?? sentence?.zh) && (
-        <FadeIn style={styles.answer}>
-          <Divider />
+        <FadeIn style={isShort ? styles.sideAnswer : styles.answer}>
+          {!isShort && <Divider />}
           <Stack align="center" gap="sm">
             {partOfSpeech && <Badge tone="gold" label={PART_OF_SPEECH_LABELS[partOfSpeech][language]} />}
             <Text variant={word ? 'title' : 'body'} align="center">
@@ -82,7 +84,9 @@ export function TermFace({ content, sentence, isRevealed }: FaceProps<'word' | '
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.xl },
-  shortCard: { gap: spacing.sm, paddingVertical: spacing.md },
+  compactCard: { gap: spacing.sm, paddingVertical: spacing.md },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  sideAnswer: { flex: 2 },
   shortHeading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.lg },
   answer: { gap: spacing.lg },
 });
