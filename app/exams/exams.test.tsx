@@ -135,6 +135,12 @@ describe('Results', () => {
     expect(screen.getAllByRole('button', { name: /^Question/ })).toHaveLength(1);
   });
 
+  test('a large screen lists the first mistakes, each of which opens its explanation', async () => {
+    const { press } = await openResults();
+    await press(/^Vocabulary · Question 1/);
+    expect(await screen.findByText('下雨要帶雨傘。')).toBeOnTheScreen();
+  });
+
   test('keeps the scores but locks the review after the subscription has ended', async () => {
     await openScreen(RESULTS_PATH, {
       attempts: [buildFinishedAttempt()],

@@ -1,18 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 
 import { Badge, Card, ListRow } from '@/components/ui';
 import { reviewDictionary } from '@/constants/i18n/review';
 import { formatDueCount } from '@/domain/review/cardQueries';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useIsForeground } from '@/hooks/useIsForeground';
 
 import { countCardsByKind } from './cardKinds';
 import { useReviewQueue } from './useReviewQueue';
 
-/** Home's row. It costs one read, unless the cards have to be cached for offline use. */
+/** Home's row. It costs one read, and caches the due cards for offline use once the learner has left Home. */
 export function ReviewRow() {
   const strings = useDictionary(reviewDictionary);
   const navigation = useNavigation();
-  const { dueCards, dueCount } = useReviewQueue({ fetchPolicy: 'whenOutdated' });
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const { dueCards, dueCount } = useReviewQueue({
+    fetchPolicy: isFocused && isForeground ? 'countOnly' : 'whenOutdated',
+  });
 
   function getSubtitle(): string {
     if (dueCount === 0) return strings.idleSubtitle;

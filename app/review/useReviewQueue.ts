@@ -26,8 +26,11 @@ export interface ReviewQueue extends Resource<ReviewCard[]> {
 }
 
 interface ReviewQueueOptions {
-  /** `always` revalidates on mount; `whenOutdated` loads only if the cache is empty or disagrees with the count. */
-  fetchPolicy: 'always' | 'whenOutdated' | 'never';
+  /**
+   * `always` revalidates the cards on mount, and `whenOutdated` loads them only if the cache disagrees with the
+   * count. `countOnly` reads only the count, and `never` only the cache.
+   */
+  fetchPolicy: 'always' | 'whenOutdated' | 'countOnly' | 'never';
 }
 
 /** Reads the head of the queue and the number due today, from the cache first and with unsent writes applied. */
@@ -61,13 +64,12 @@ export function useReviewQueue({ fetchPolicy }: ReviewQueueOptions): ReviewQueue
 
   const refetchIfOutdated = useEffectEvent(() => {
     if (count.data === undefined || count.isFetching) return;
-    const isMissingCards =
-      list.data === undefined || syncedDueCount < Math.min(count.data, SESSION_CARD_COUNT);
+    const isMissingCards = syncedDueCount < Math.min(count.data, SESSION_CARD_COUNT);
     const hasCardsReviewedElsewhere = syncedDueCount > count.data;
     if (isMissingCards || hasCardsReviewedElsewhere) void list.refetch({ cancelRefetch: false });
   });
   useEffect(() => {
-    if (fetchPolicy !== 'never') refetchIfOutdated();
+    if (fetchPolicy === 'always' || fetchPolicy === 'whenOutdated') refetchIfOutdated();
   }, [fetchPolicy, count.dataUpdatedAt]);
 
   function getDueCount(): number | undefined {

@@ -102,7 +102,7 @@ test('review: a session', { tag: '@content' }, async ({ page, signIn, backend, l
 test('review: states', async ({ page, signIn, language }) => {
   const strings = reviewDictionary[language];
   await signIn();
-  // This caches the profile but, unlike Home, not the queue.
+  // The app needs a cached profile to get past its start while Firestore does not answer.
   await page.goto('/exams');
   await expect(page.getByRole('heading', { name: examsDictionary[language].title })).toBeVisible();
   await disruptServers(page, 'unresponsive', ['firestore']);

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Badge, Button, Notice, Row, Sheet, Stack, Text } from '@/components/ui';
@@ -36,12 +37,15 @@ function AnswerOverview({
   const answeredCount = countAnsweredItems(attempt);
   const unansweredCount = attempt.itemIds.length - answeredCount;
 
-  function getAppearance(item: ExamItem): CellAppearance {
-    const isFlagged = attempt.flags.includes(item.id);
-    return isAnswered(attempt.answers[item.id])
-      ? { isFlagged, description: strings.answered, tone: 'accent' }
-      : { isFlagged, description: strings.unanswered };
-  }
+  const getAppearance = useCallback(
+    (item: ExamItem): CellAppearance => {
+      const isFlagged = attempt.flags.includes(item.id);
+      return isAnswered(attempt.answers[item.id])
+        ? { isFlagged, description: strings.answered, tone: 'accent' }
+        : { isFlagged, description: strings.unanswered };
+    },
+    [attempt, strings],
+  );
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
@@ -15,6 +15,32 @@ const HEIGHT_PER_LEADING_ROW = 280;
 /** The share of the window's height that the list takes at most, in a sheet or a panel. */
 const MAX_HEIGHT_RATIO = 0.7;
 const ROW_BATCH_SIZE = 3;
+
+/** With a stable `getAppearance`, moving to another question renders only the rows that it leaves and enters. */
+const NavigatorRowView = memo(function NavigatorRowView({
+  row,
+  ...gridProps
+}: Omit<QuestionGridProps, 'questions'> & { row: NavigatorRow }) {
+  return (
+    <>
+      {row.title !== null && (
+        <View style={styles.title}>
+          <Text
+            role="heading"
+            aria-level={3}
+            variant="secondary"
+            font="bold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          >
+            {row.title}
+          </Text>
+        </View>
+      )}
+      <QuestionGrid {...gridProps} questions={row.questions} />
+    </>
+  );
+});
 
 /** The questions by section, scrolled to the current one. Only the rows in view are rendered at first. */
 export function QuestionNavigator({ questions, ...gridProps }: QuestionGridProps) {
@@ -36,25 +62,13 @@ export function QuestionNavigator({ questions, ...gridProps }: QuestionGridProps
     if (isLaidOut) listRef.current?.scrollToOffset({ offset: topOffset, animated: !isMotionReduced });
   }, [isLaidOut, topOffset, isMotionReduced]);
 
-  function renderRow({ item: row }: { item: NavigatorRow }) {
+  function renderRow({ item: row, index }: { item: NavigatorRow; index: number }) {
     return (
-      <>
-        {row.title !== null && (
-          <View style={styles.title}>
-            <Text
-              role="heading"
-              aria-level={3}
-              variant="secondary"
-              font="bold"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
-            >
-              {row.title}
-            </Text>
-          </View>
-        )}
-        <QuestionGrid {...gridProps} questions={row.questions} />
-      </>
+      <NavigatorRowView
+        {...gridProps}
+        row={row}
+        currentItemId={index === currentRowIndex ? currentItemId : undefined}
+      />
     );
   }
 

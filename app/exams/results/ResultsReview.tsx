@@ -7,9 +7,11 @@ import type { Attempt } from '@/domain/exams/attempt';
 import type { Question } from '@/domain/exams/question';
 import { filterQuestions, type ReviewFilter } from '@/domain/exams/reviewFilter';
 import { useDictionary } from '@/hooks/useDictionary';
+import { useLayout } from '@/hooks/useLayout';
 
 import { QuestionGrid, useGridColumnCount } from '../question/QuestionGrid';
 import { EmptyFilterState } from './EmptyFilterState';
+import { MistakePreview } from './MistakePreview';
 import { ReviewFilterControl } from './ReviewFilterControl';
 import { useOutcomeAppearance } from './useOutcomeAppearance';
 
@@ -22,6 +24,7 @@ export function ResultsReview({ attempt, questions }: { attempt: Attempt; questi
   const strings = useDictionary(examResultsDictionary);
   const getAppearance = useOutcomeAppearance(attempt);
   const columnCount = useGridColumnCount();
+  const { isMedium } = useLayout();
   const [filter, setFilter] = useState<ReviewFilter>('all');
   const cellCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT * columnCount);
   const filteredQuestions = filterQuestions(attempt, questions, filter);
@@ -45,6 +48,7 @@ export function ResultsReview({ attempt, questions }: { attempt: Attempt; questi
           onSelect={openItem}
         />
       )}
+      {isMedium && <MistakePreview attempt={attempt} questions={filteredQuestions} onSelect={openItem} />}
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { examResultsDictionary } from '@/constants/i18n/examResults';
 import type { Attempt } from '@/domain/exams/attempt';
 import type { ExamItem } from '@/domain/exams/paper';
@@ -16,8 +18,15 @@ const OUTCOME_STYLES = {
 /** Returns a function that says how an item of a finished attempt is marked. */
 export function useOutcomeAppearance({ itemPoints, flags }: Attempt) {
   const { outcomes } = useDictionary(examResultsDictionary);
-  return (item: ExamItem) => {
-    const outcome = getItemOutcome(item, itemPoints);
-    return { ...OUTCOME_STYLES[outcome], description: outcomes[outcome], isFlagged: flags.includes(item.id) };
-  };
+  return useCallback(
+    (item: ExamItem) => {
+      const outcome = getItemOutcome(item, itemPoints);
+      return {
+        ...OUTCOME_STYLES[outcome],
+        description: outcomes[outcome],
+        isFlagged: flags.includes(item.id),
+      };
+    },
+    [itemPoints, flags, outcomes],
+  );
 }

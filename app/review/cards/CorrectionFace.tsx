@@ -35,4 +35,6 @@ export function CorrectionFace({ content, sentence, isRevealed, input }: FacePro
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.sm, padding: spacing.xl } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
+});
