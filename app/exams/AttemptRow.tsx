@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Badge, ListRow } from '@/components/ui';
 import { examsDictionary } from '@/constants/i18n/exams';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import type { Attempt } from '@/domain/exams/attempt';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -20,6 +21,7 @@ interface AttemptRowProps {
 export function AttemptRow({ record: attempt, action, isPaperTitleHidden }: AttemptRowProps) {
   const showAttempt = useShowAttempt();
   const strings = useDictionary(examsDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const { formatRelativeDate, formatTime } = useFormatters();
   const now = useNow();
   const isOpen = attempt.status === 'in_progress';
@@ -29,7 +31,7 @@ export function AttemptRow({ record: attempt, action, isPaperTitleHidden }: Atte
   return (
     <ListRow
       title={isPaperTitleHidden ? mode : attempt.paperTitle}
-      subtitle={isPaperTitleHidden ? time : `${mode} · ${time}`}
+      subtitle={isPaperTitleHidden ? time : joinFacts(mode, time)}
       trailing={
         isOpen ? (
           <Badge label={strings.inProgress} />

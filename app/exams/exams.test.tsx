@@ -113,7 +113,7 @@ describe('a paper', () => {
     '%s is not found',
     async (path) => {
       await openScreen(path);
-      expect(await screen.findByText('This test was not found')).toBeOnTheScreen();
+      expect(await screen.findByText("We couldn't find this test")).toBeOnTheScreen();
     },
   );
 });
@@ -126,7 +126,7 @@ describe('Results', () => {
 
   test('shows the change since the last attempt', async () => {
     await openResults({}, [buildFinishedAttempt({ id: 'earlier', answers: { q1: 1 } })]);
-    expect(await screen.findByText('Up 7 points on last time')).toBeOnTheScreen();
+    expect(await screen.findByText('Up 7 points from last time')).toBeOnTheScreen();
   });
 
   test('filters the grid by flag', async () => {
@@ -146,7 +146,7 @@ describe('Results', () => {
       attempts: [buildFinishedAttempt()],
       subscription: createExpiredSubscription(),
     });
-    expect(await screen.findByText('Subscribe to see the questions and explanations.')).toBeOnTheScreen();
+    expect(await screen.findByText(/Subscribe to see the questions and explanations/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/Reading, 0 of 4 correct/)).toBeOnTheScreen();
   });
 

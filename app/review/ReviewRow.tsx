@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 
 import { Badge, Card, ListRow } from '@/components/ui';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import { reviewDictionary } from '@/constants/i18n/review';
 import { formatDueCount } from '@/domain/review/cardQueries';
 import { useDictionary } from '@/hooks/useDictionary';
@@ -12,6 +13,7 @@ import { useReviewQueue } from './useReviewQueue';
 /** Home's row. It costs one read, and caches the due cards for offline use once the learner has left Home. */
 export function ReviewRow() {
   const strings = useDictionary(reviewDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
@@ -22,9 +24,9 @@ export function ReviewRow() {
   function getSubtitle(): string {
     if (dueCount === 0) return strings.idleSubtitle;
     if (dueCount !== dueCards.length) return strings.dueSubtitle;
-    return countCardsByKind(dueCards)
-      .map(({ kind, count }) => `${strings.kinds[kind]} ${count}`)
-      .join(' · ');
+    return joinFacts(
+      ...countCardsByKind(dueCards).map(({ kind, count }) => `${strings.kinds[kind]} ${count}`),
+    );
   }
 
   return (

@@ -3,7 +3,7 @@ import { defineDictionary, formatCount } from './defineDictionary';
 export const mockTestDictionary = defineDictionary({
   'zh-TW': {
     formatPosition: (position: number, itemCount: number) => `第 ${position} 題，共 ${itemCount} 題`,
-    formatProgress: (position: number, itemCount: number) => `進度 ${position}／${itemCount}`,
+    formatProgress: (position: number, itemCount: number) => `進度 ${position} / ${itemCount}`,
     formatQuestion: (number: number) => `第 ${number} 題`,
     formatPoints: (points: number) => `${points} 分`,
     formatTimeLeft: (clock: string) => `剩餘時間 ${clock}`,
@@ -48,7 +48,7 @@ export const mockTestDictionary = defineDictionary({
     pictureOption: '圖片',
     spokenOption: '請聽音檔',
     yourAnswer: '你的答案',
-    formatWordCount: (wordCount: number, minimum: number) => `${wordCount} 個單詞（至少 ${minimum} 個）`,
+    formatWordCount: (wordCount: number, minimum: number) => `${wordCount} 個單字（至少 ${minimum} 個）`,
     formatTooLong: (maxLength: number) => `最多 ${maxLength} 個字元，超過的部分不會儲存。`,
     play: '播放音檔',
     pause: '暫停',
@@ -92,7 +92,7 @@ export const mockTestDictionary = defineDictionary({
     timeUpTitle: 'Time is up',
     submitting: 'Submitting your answers…',
     timeUpOffline: "You're offline. Your answers are saved on this device and submitted when you reconnect.",
-    missingTitle: 'This test was not found',
+    missingTitle: "We couldn't find this test",
     missingMessage: 'It may have been deleted or withdrawn.',
     backToExams: 'Back to the Exam Bank',
     submitAnyway: 'Submit my answers so far',

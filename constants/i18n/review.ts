@@ -31,7 +31,7 @@ export const reviewDictionary = defineDictionary({
     dueIn: (dayCount: number): string => ['今天', '明天'][dayCount] ?? `${dayCount} 天後`,
     minutes: (count: number) => `${count} 分鐘`,
     days: (count: number) => `${count} 天`,
-    progress: (doneCount: number, totalCount: number) => `已完成 ${doneCount}／${totalCount}`,
+    progress: (doneCount: number, totalCount: number) => `已完成 ${doneCount} / ${totalCount}`,
     instructions: {
       word: '記得它的意思嗎？',
       examItem: '再答一次這一題',
@@ -74,7 +74,7 @@ export const reviewDictionary = defineDictionary({
     sourcesTitle: 'Where cards come from',
     kindSources: {
       word: 'Saved in lessons and e-books, or missed in a game',
-      examItem: 'Answered wrongly in a mock test or in practice',
+      examItem: 'Missed in a mock test or in practice',
       correction: 'Sentences that the AI tutor corrected',
       pronunciation: 'Words that you mispronounced in speaking practice',
     },

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, ProgressBar, Row, Stack, Text, useToast } from '@/components/ui';
 import { examsDictionary } from '@/constants/i18n/exams';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import { spacing } from '@/constants/layout';
 import { type Attempt, countAnsweredItems } from '@/domain/exams/attempt';
 import { useDictionary } from '@/hooks/useDictionary';
@@ -20,6 +21,7 @@ export function ResumeCard({ attempt }: { attempt: Attempt }) {
   const { id: attemptId, startedAt, deadlineAt, sectionName, itemIds } = attempt;
   const navigation = useNavigation();
   const strings = useDictionary(examsDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const { untimed } = useDictionary(mockTestDictionary);
   const { showToast } = useToast();
   const showAttempt = useShowAttempt();
@@ -50,7 +52,10 @@ export function ResumeCard({ attempt }: { attempt: Attempt }) {
         <Stack gap="none" flex={1}>
           <Text variant="label">{attempt.paperTitle}</Text>
           <Text variant="caption" size={13} color="mutedText">
-            {`${sectionName ?? strings.mockTest} · ${strings.formatAnswered(answeredCount, itemIds.length)}`}
+            {joinFacts(
+              sectionName ?? strings.mockTest,
+              strings.formatAnswered(answeredCount, itemIds.length),
+            )}
           </Text>
         </Stack>
         {deadlineAt === null && <Badge label={untimed} icon="infinite" tone="neutral" />}

@@ -1,6 +1,7 @@
 import { ListCard, ListRow, SectionHeader } from '@/components/ui';
 import { examResultsDictionary } from '@/constants/i18n/examResults';
 import { mockTestDictionary } from '@/constants/i18n/mockTest';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import type { Attempt } from '@/domain/exams/attempt';
 import { getBlankSentence, type Question } from '@/domain/exams/question';
 import { isMistake } from '@/domain/exams/scoreAttempt';
@@ -17,6 +18,7 @@ const MAX_ROW_COUNT = 5;
 /** The first mistakes by their wording, for which a large screen has room under the grid. */
 export function MistakePreview({ attempt, questions, onSelect }: MistakePreviewProps) {
   const { mistakesTitle } = useDictionary(examResultsDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const { formatQuestion } = useDictionary(mockTestDictionary);
   const mistakes = questions
     .filter(({ item }) => isMistake(item, attempt.itemPoints))
@@ -32,7 +34,7 @@ export function MistakePreview({ attempt, questions, onSelect }: MistakePreviewP
           return (
             <ListRow
               key={item.id}
-              title={`${section.name} · ${formatQuestion(item.number)}`}
+              title={joinFacts(section.name, formatQuestion(item.number))}
               subtitle={item.stem || getBlankSentence(question)}
               onPress={() => onSelect(item.id)}
             />

@@ -16,8 +16,12 @@ export function CorrectionFace({ content, sentence, isRevealed, input }: FacePro
   return (
     <>
       <Card variant="hero" style={styles.card}>
-        {sentence?.zh ? <Text color="mutedText">{sentence.zh}</Text> : null}
-        <Text variant="reading" size={20}>
+        {sentence?.zh ? (
+          <Text color="mutedText" align="center">
+            {sentence.zh}
+          </Text>
+        ) : null}
+        <Text variant="reading" size={22} align="center">
           {content.original}
         </Text>
       </Card>
