@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, IconButton, Row, Stack, useAnnouncement } from '@/components/ui';
+import { Card, IconButton, Row, Stack, useNativeAnnouncement } from '@/components/ui';
 import { wordsDictionary } from '@/constants/i18n/words';
 import { spacing } from '@/constants/layout';
 import type { GlossaryEntry } from '@/domain/glossary/glossaryEntry';
@@ -36,7 +36,7 @@ export function WordCard({ text, entry, origin, onClose, children }: WordCardPro
   const { isNarrow } = useLayout();
   const pronounce = usePronunciation();
   const term = entry?.term ?? text;
-  useAnnouncement(onClose && `${term}, ${entry?.zh ?? strings.noMeaning}`);
+  useNativeAnnouncement(onClose && `${term}, ${entry?.zh ?? strings.noMeaning}`);
 
   return (
     <Card testID="word-card" style={styles.card}>

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { FadeIn, Stack } from '@/components/ui';
+import { announce, FadeIn, Stack } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { gamesDictionary } from '@/constants/i18n/games';
 import type { WordListEntry } from '@/domain/content/ebookIssue';
@@ -62,7 +62,7 @@ export function MatchingRound({ round, recordAnswer, finishRound }: RoundProps) 
 
     const nextBoard = matchPair(board, word, meaning);
     recordAnswer(word, nextBoard !== null);
-    AccessibilityInfo.announceForAccessibility(nextBoard ? commonStrings.correct : commonStrings.incorrect);
+    announce(nextBoard ? commonStrings.correct : commonStrings.incorrect);
     setSelection(nextBoard ? {} : { word, meaning });
     if (nextBoard) setBoards(boards.map((other) => (other === board ? nextBoard : other)));
   }

@@ -16,7 +16,7 @@ import {
   SectionHeader,
   Stack,
   Text,
-  useAnnouncement,
+  useNativeAnnouncement,
 } from '@/components/ui';
 import { gamesDictionary } from '@/constants/i18n/games';
 import { spacing } from '@/constants/layout';
@@ -50,7 +50,7 @@ function RoundScoreCard({ round }: { round: Round }) {
   const rank = score === wordCount ? 'perfect' : imperfectRank;
   const scoreText = strings.score(score, wordCount);
   const { isNarrow } = useLayout();
-  useAnnouncement(scoreText);
+  useNativeAnnouncement(scoreText);
 
   return (
     <Card role="status" variant="hero" style={[styles.scoreCard, !isNarrow && styles.horizontal]}>

@@ -9,7 +9,7 @@ import {
   SectionHeader,
   Stack,
   Text,
-  useAnnouncement,
+  useNativeAnnouncement,
 } from '@/components/ui';
 import { translationDictionary } from '@/constants/i18n/translation';
 import { toneColors } from '@/constants/theme';
@@ -76,7 +76,7 @@ export function TranslationFeedback({ attempt }: { attempt: TranslationAttempt }
   const strings = useDictionary(translationDictionary);
   const { id, verdict, errors, modelAnswer, sourceZh, userEn, correctedEn } = attempt;
   const { tone, illustration } = VERDICT_APPEARANCES[verdict];
-  useAnnouncement(strings.verdicts[verdict]);
+  useNativeAnnouncement(strings.verdicts[verdict]);
 
   const references = (
     <>

@@ -8,7 +8,7 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import type { Action } from './StateView';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useNativeAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -30,7 +30,7 @@ export function Notice({ message, tone = 'accent', icon = toneIcons[tone], actio
   const { colors } = useTheme();
   const { text, tint } = toneColors[tone];
   const isResult = tone === 'error' || tone === 'success';
-  useAnnouncement(isResult ? message : null);
+  useNativeAnnouncement(isResult ? message : null);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[tint] }]}>

@@ -11,7 +11,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useNativeAnnouncement } from './useAnnouncement';
 
 /** `maxLength` is left out because it truncates text during Zhuyin composition: validate instead. */
 interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
@@ -42,7 +42,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const multilineStyle = [styles.multiline, { lineHeight: Math.round(fontSize * 1.6) }];
-  useAnnouncement(error);
+  useNativeAnnouncement(error);
 
   return (
     <View style={[styles.container, containerStyle]}>

@@ -1,3 +1,4 @@
+export { announce } from './announce';
 export { Badge } from './Badge';
 export { Button } from './Button';
 export { Card } from './Card';
@@ -35,6 +36,6 @@ export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';
-export { useAnnouncement } from './useAnnouncement';
+export { useAnnouncement, useNativeAnnouncement } from './useAnnouncement';
 export { useGoBack } from './useGoBack';
 export { useLeaveGuard } from './useLeaveGuard';

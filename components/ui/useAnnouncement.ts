@@ -1,9 +1,18 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { Platform } from 'react-native';
 
-/** Has VoiceOver or TalkBack read `message` when it changes. The web needs a role of `alert` or `status`. */
-export function useAnnouncement(message: string | null | undefined): void {
+import { announce } from './announce';
+
+type Message = string | null | undefined;
+
+/** Has the screen reader speak `message` when it changes. */
+export function useAnnouncement(message: Message): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announce(message);
   }, [message]);
+}
+
+/** For text with the role `alert` or `status`, which a browser speaks by itself and a phone does not. */
+export function useNativeAnnouncement(message: Message): void {
+  useAnnouncement(Platform.OS === 'web' ? null : message);
 }

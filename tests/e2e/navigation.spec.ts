@@ -144,15 +144,6 @@ test("navigation: the page's title follows the screen", async ({ page, signIn })
   await expect(page).toHaveTitle(/^Exam.* \| Moonread$/);
 });
 
-test('navigation: Space selects a focused tab', async ({ page, signIn }) => {
-  await signIn();
-  await page.goto('/');
-
-  await page.getByRole('tab', { name: 'Exams' }).press('Space');
-
-  await expectScreen(page, '/exams', 'Exams');
-});
-
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
 

@@ -8,7 +8,7 @@ import {
   Row,
   Stack,
   Text,
-  useAnnouncement,
+  useNativeAnnouncement,
   useGoBack,
 } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
@@ -36,7 +36,7 @@ export function TestHeader({ attempt, title, questionIndex, actions, onTimeUpCha
   // Practice starts in the middle of a paper, so its positions are not the printed numbers.
   const formatPosition = attempt.sectionIndex === null ? strings.formatPosition : strings.formatProgress;
   const position = formatPosition(questionIndex + 1, itemIds.length);
-  useAnnouncement(position);
+  useNativeAnnouncement(position);
 
   return (
     <Stack gap={actions ? 'sm' : 'md'} style={!actions && styles.header}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Row, Stack, Text, useAnnouncement } from '@/components/ui';
+import { Row, Stack, Text, useNativeAnnouncement } from '@/components/ui';
 import { sizes, spacing } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useLayout } from '@/hooks/useLayout';
@@ -24,7 +24,7 @@ export function StageMessage({ posterKey, overline, title, message, children }: 
   const styles = useStyles();
   const { isMedium } = useLayout();
   const { video } = usePlayer();
-  useAnnouncement(title);
+  useNativeAnnouncement(title);
   return (
     <>
       <Poster mediaKey={posterKey ?? video.thumbnailKey} />

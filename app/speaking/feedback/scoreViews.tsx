@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Badge, ProgressRing, Text, useAnnouncement } from '@/components/ui';
+import { Badge, ProgressRing, Text, useNativeAnnouncement } from '@/components/ui';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useTextScale } from '@/hooks/useTextScale';
@@ -13,7 +13,7 @@ export function ScoreRing({ score }: { score: number }) {
   const strings = useDictionary(speakingDictionary);
   const { tone, verdict } = getScoreAppearance(score);
   const textScale = useTextScale();
-  useAnnouncement(`${strings.score(score)}. ${strings.verdicts[verdict]}`);
+  useNativeAnnouncement(`${strings.score(score)}. ${strings.verdicts[verdict]}`);
   return (
     <View role="status">
       <ProgressRing value={score / 100} label={strings.score(score)} tone={tone} size={RING_SIZE * textScale}>

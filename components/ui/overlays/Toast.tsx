@@ -10,7 +10,7 @@ import { Button } from '../Button';
 import { FadeIn } from '../FadeIn';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { useAnnouncement } from '../useAnnouncement';
+import { useNativeAnnouncement } from '../useAnnouncement';
 import type { ToastRequest } from './overlayStore';
 
 const DURATION_MS = 3500;
@@ -27,7 +27,7 @@ export function Toast({ toast, onDismiss }: { toast: ToastRequest; onDismiss: ()
   const { message, tone = 'neutral', action } = toast;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useAnnouncement(message);
+  useNativeAnnouncement(message);
 
   useEffect(() => {
     const timer = setTimeout(onDismiss, action ? DURATION_WITH_ACTION_MS : DURATION_MS);
