@@ -22,7 +22,7 @@ function getCommonBig5Characters(): string {
 
 const latin = getCharacterRange(0x20, 0x17f) + getCharacterRange(0x2010, 0x2027);
 /** Everyday characters outside the common range. A system font draws any other. */
-const additionalCharacters = '・−⋯✓［］饋糬摀蠵伎';
+const additionalCharacters = '・−⋯✓［］饋糬摀蠵伎菇紓飆埕';
 /** Noto Sans TC draws these full-width, which splits English words, so they are left to the fallback font. */
 const LATIN_PUNCTUATION_PATTERN = /[‘’“”·]/g;
 const chinese = `${latin}${getCommonBig5Characters()}${additionalCharacters}`.replace(
