@@ -38,10 +38,10 @@ export const contentDictionary = defineDictionary({
     missingWordsWarning: (count: number) => `還有 ${count} 個單字沒有中文解釋。`,
     withdrawDialog: {
       title: '要下架嗎？',
-      message: '學員就看不到這份內容了。之後可以重新發布。',
+      message: '下架後學員就看不到這份內容，之後可以重新發布。',
       confirmLabel: '下架',
     },
-    discardDialog: { title: '捨棄還沒發布的變更？', message: '捨棄後無法復原。', confirmLabel: '捨棄' },
+    discardDialog: { title: '要捨棄還沒發布的變更嗎？', message: '捨棄後無法復原。', confirmLabel: '捨棄' },
     conflictDialog: {
       title: '有人改過這份內容',
       message: '你開始編輯後，已經有人發布了新版本。覆蓋會取代對方的變更；想看對方的版本，請取消後捨棄變更。',
@@ -51,7 +51,7 @@ export const contentDictionary = defineDictionary({
       title: '要離開嗎？',
       message: '還沒上傳完的檔案和無法儲存的變更會遺失。',
       confirmLabel: '離開',
-      cancelLabel: '留下',
+      cancelLabel: '留在這裡',
     },
   },
   en: {
@@ -73,7 +73,7 @@ export const contentDictionary = defineDictionary({
     publication: 'Publication',
     publishAt: 'Publish at (Taiwan time, optional)',
     publishAtInvalid: 'Enter both a date and a time, or clear the field.',
-    publishAtOnce: 'Leave it empty to publish at once.',
+    publishAtOnce: 'Leave it empty to publish immediately.',
     publishOnFirstDay: "Leave it empty to publish at 00:00 on the 1st of the issue's month.",
     publish: 'Publish',
     schedule: 'Schedule',
@@ -85,10 +85,10 @@ export const contentDictionary = defineDictionary({
     uploadsPending: 'Wait for the uploads to finish.',
     fixProblems: (count: number) => `${formatCount(count, 'problem')} to fix.`,
     confirmPublishTitle: 'Publish now?',
-    confirmPublishMessage: 'Learners will see this version at once.',
+    confirmPublishMessage: 'Learners will see this version immediately.',
     confirmScheduleTitle: 'Schedule it?',
     confirmScheduleMessage: (time: string) => `Learners cannot see it before ${time}.`,
-    missingWordsWarning: (count: number) => `The glossary lacks ${formatCount(count, 'word')}.`,
+    missingWordsWarning: (count: number) => `The glossary is missing ${formatCount(count, 'word')}.`,
     withdrawDialog: {
       title: 'Withdraw it?',
       message: 'Learners will no longer see it. You can publish it again later.',

@@ -30,7 +30,7 @@ export const formDictionary = defineDictionary({
   },
   en: {
     choose: 'Choose',
-    onePerLine: 'One on each line.',
+    onePerLine: 'One per line.',
     add: (itemName: string) => `Add ${itemName.toLowerCase()}`,
     moveUp: (itemName: string) => `Move ${itemName.toLowerCase()} up`,
     moveDown: (itemName: string) => `Move ${itemName.toLowerCase()} down`,

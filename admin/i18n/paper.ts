@@ -1,4 +1,4 @@
-import { defineDictionary } from '@/constants/i18n/defineDictionary';
+import { defineDictionary, formatCount } from '@/constants/i18n/defineDictionary';
 
 export const paperFormDictionary = defineDictionary({
   'zh-TW': {
@@ -42,14 +42,14 @@ export const paperFormDictionary = defineDictionary({
     answer: '正確答案',
     acceptedAnswers: '可接受的答案',
     modelEssay: '範文（選填）',
-    explanation: '解析',
+    explanation: '詳解',
     questionCount: (count: number) => `${count} 題`,
     previous: '上一題',
     next: '下一題',
   },
   en: {
     basics: 'Basics',
-    basicsDescription: 'Editing a paper changes neither running attempts nor earlier scores.',
+    basicsDescription: 'Editing a paper does not affect attempts in progress or earlier scores.',
     title: 'Title',
     exam: 'Exam',
     scale: 'Score scale',
@@ -95,7 +95,7 @@ export const paperFormDictionary = defineDictionary({
     acceptedAnswers: 'Accepted answers',
     modelEssay: 'Model essay (optional)',
     explanation: 'Explanation',
-    questionCount: (count: number) => (count === 1 ? '1 question' : `${count} questions`),
+    questionCount: (count: number) => formatCount(count, 'question'),
     previous: 'Previous',
     next: 'Next',
   },

@@ -5,6 +5,7 @@ import { IssueCover } from '@/app/magazine/IssueCover';
 import { Badge, Card, IconButton, Row, Stack, Text, Touchable } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
 import { downloadsDictionary } from '@/constants/i18n/downloads';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import { radii, spacing } from '@/constants/layout';
 import { getDownloadId, type Download } from '@/domain/downloads/download';
 import { useDictionary } from '@/hooks/useDictionary';
@@ -23,6 +24,7 @@ export function DownloadItem({
   const navigation = useNavigation();
   const strings = useDictionary(downloadsDictionary);
   const { levels } = useDictionary(commonDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const { formatMonth } = useFormatters();
   const { isMedium } = useLayout();
   const downloadId = getDownloadId(download.mediaId, download.kind);
@@ -41,7 +43,7 @@ export function DownloadItem({
           </Row>
           <Text variant="label">{download.title}</Text>
           <Text variant="caption" color="mutedText">
-            {strings.issueFacts(formatMonth(download.month), levels[download.level])}
+            {joinFacts(formatMonth(download.month), levels[download.level])}
           </Text>
         </Stack>
       </Touchable>

@@ -1,6 +1,7 @@
 import { Grid, Text } from '@/components/ui';
 import { VideoTile } from '@/components/VideoTile';
 import { magazineDictionary } from '@/constants/i18n/magazine';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import type { Issue } from '@/domain/content/issue';
 import type { LessonProgress } from '@/domain/progress/issueProgress';
 import { useColumnCount } from '@/hooks/useColumnCount';
@@ -15,6 +16,7 @@ const LARGE_TILE_WIDTH = 360;
 function LessonTile({ progress }: { progress: LessonProgress }) {
   const { lesson, lessonNumber } = progress;
   const strings = useDictionary(magazineDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const { accessibleName, duration, indicator, openLesson } = useLessonEntry(progress, true);
   return (
     <VideoTile
@@ -26,7 +28,7 @@ function LessonTile({ progress }: { progress: LessonProgress }) {
       onPress={openLesson}
     >
       <Text variant="caption" color="mutedText">
-        {strings.lessonFacts(strings.lessonNumber(lessonNumber), duration)}
+        {joinFacts(strings.lessonNumber(lessonNumber), duration)}
       </Text>
     </VideoTile>
   );

@@ -1,6 +1,6 @@
 import { CatalogImage } from '@/components/CatalogImage';
 import { ListCard, ListRow } from '@/components/ui';
-import { magazineDictionary } from '@/constants/i18n/magazine';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import type { Issue } from '@/domain/content/issue';
 import type { LessonProgress } from '@/domain/progress/issueProgress';
 import { useDictionary } from '@/hooks/useDictionary';
@@ -11,7 +11,7 @@ import { useLessonEntry } from './useLessonEntry';
 
 function LessonRow({ progress, shouldPrefetch }: { progress: LessonProgress; shouldPrefetch: boolean }) {
   const { lesson } = progress;
-  const strings = useDictionary(magazineDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const { isNarrow } = useLayout();
   const { accessibleName, duration, indicator, openLesson } = useLessonEntry(progress, shouldPrefetch);
   return (
@@ -19,7 +19,7 @@ function LessonRow({ progress, shouldPrefetch }: { progress: LessonProgress; sho
       aria-label={accessibleName}
       leading={<CatalogImage mediaKey={lesson.thumbnailKey} style={{ width: isNarrow ? 56 : 84 }} />}
       title={lesson.title}
-      subtitle={strings.lessonFacts(lesson.titleZh, duration)}
+      subtitle={joinFacts(lesson.titleZh, duration)}
       trailing={indicator}
       hasChevron={false}
       onPress={openLesson}

@@ -35,7 +35,7 @@ describe('permission', () => {
   test('an explanation comes before the system prompt', async () => {
     notificationCenter.permission = UNDETERMINED;
     await renderApp('/settings');
-    await screen.findByText('Notifications are not on for this device yet.');
+    await screen.findByText("Notifications aren't on for this device yet.");
 
     fireEvent(screen.getByLabelText('Daily reminder'), 'valueChange', true);
 

@@ -137,7 +137,7 @@ describe('paywall', () => {
   });
 
   it.each([
-    [true, 'Your subscription is restored.'],
+    [true, 'Your subscription has been restored.'],
     [false, 'This store account has no active subscription.'],
   ])('reports a restore that resolves to %s', async (isRestored, message) => {
     const { user, services } = await openSubscription();

@@ -7,6 +7,7 @@ import { Badge, Card, Icon, ProgressBar, Row, Stack, Text } from '@/components/u
 import { VideoTile } from '@/components/VideoTile';
 import { commonDictionary } from '@/constants/i18n/common';
 import { magazineDictionary } from '@/constants/i18n/magazine';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import { themesDictionary } from '@/constants/i18n/themes';
 import { spacing } from '@/constants/layout';
 import { type WatchProgress, watchProgressSchema } from '@/domain/progress/watchProgress';
@@ -52,13 +53,14 @@ export const ThemeVideoCard = memo(function ThemeVideoCard({
   const { video } = item;
   const strings = useDictionary(themesDictionary);
   const { levels } = useDictionary(commonDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const shortLevels = useDictionary(magazineDictionary).levelTabs;
   const navigation = useNavigation();
   const { isNarrow } = useLayout();
   const isTile = useThemeColumnCount() > 1;
   const progress = useVideoProgress(item);
   const state = getState(progress, isLocked);
-  const factsText = strings.videoFacts(video.year, useFormatters().formatMinutes(video.durationSec));
+  const factsText = joinFacts(String(video.year), useFormatters().formatMinutes(video.durationSec));
 
   const positionFraction =
     progress && state === 'inProgress' ? progress.positionSec / progress.durationSec : undefined;

@@ -158,7 +158,7 @@ describe('watched state', () => {
 
 test('a video is locked for a user without access', async () => {
   await renderApp('/themes/food', createServices(undefined, { subscription: null }));
-  await pressButton(/^Beef Noodles.*Needs a subscription$/);
+  await pressButton(/^Beef Noodles.*Subscribers only$/);
   expect(await screen.findByText('Subscribe to watch')).toBeOnTheScreen();
 });
 

@@ -4,7 +4,7 @@ export const authDictionary = defineDictionary({
   'zh-TW': {
     tagline: '三本分級雜誌、大考題庫與 AI 家教\n每個月，都有新的進步',
     providers: { apple: '使用 Apple 繼續', google: '使用 Google 繼續' },
-    continueWithEmail: '使用電子郵件',
+    continueWithEmail: '使用電子郵件繼續',
     consent: '繼續即表示你同意下列條款',
     signInTitle: '歡迎回來',
     signInMessage: '學習進度會在每部裝置上同步。',
@@ -17,7 +17,7 @@ export const authDictionary = defineDictionary({
     passwordHint: (minLength: number) => `至少 ${minLength} 個字元`,
     issues: {
       emailRequired: '請輸入電子郵件。',
-      emailInvalid: '電子郵件格式不正確，例如 name@example.com。',
+      emailInvalid: '請輸入正確的電子郵件，例如 name@example.com。',
       passwordRequired: '請輸入密碼。',
       passwordTooShort: (minLength: number) => `密碼至少需要 ${minLength} 個字元。`,
     },
@@ -25,7 +25,7 @@ export const authDictionary = defineDictionary({
     accountDisabled: '這個帳號已被停用。',
     forgotPassword: '忘記密碼？',
     resetTitle: '重設密碼',
-    resetMessage: '輸入註冊時的電子郵件，我們會寄給你重設密碼的連結。',
+    resetMessage: '輸入註冊時的電子郵件，我們會把重設密碼的連結寄給你。',
     sendResetLink: '寄出重設連結',
     resetSent: (email: string) => `如果 ${email} 已註冊，你很快就會收到重設連結。也請看看垃圾郵件匣。`,
     levelPickTitle: '從適合你的雜誌開始',

@@ -3,14 +3,14 @@ import { defineDictionary, formatCount } from './defineDictionary';
 export const magazineDictionary = defineDictionary({
   'zh-TW': {
     levelTabs: { beginner: '初級', intermediate: '中級', upper: '中高級' },
-    levelTabsLabel: '雜誌級別',
+    levelTabsLabel: '雜誌程度',
     thisMonth: '本月',
     currentIssue: (level: string) => `本月・${level}`,
     latestIssue: (level: string) => `最新一期・${level}`,
     issueCompleted: '已完成',
-    backIssues: '過往期數',
+    backIssues: '歷期雜誌',
     emptyTitle: '第一期即將出刊',
-    emptyMessage: '新的一期會在每月 1 日上架，先看看其他級別吧。',
+    emptyMessage: '新的一期會在每月 1 日上架，先看看其他程度吧。',
     browseLibrary: '瀏覽雜誌',
     issueTitle: (month: string) => `${month}號`,
     issueFacts: (lessonCount: number, wordCount: number, duration: string) =>
@@ -19,7 +19,6 @@ export const magazineDictionary = defineDictionary({
       `已完成 ${completedCount} / ${lessonCount} 課`,
     lessons: '課程',
     lessonNumber: (lessonNumber: number) => `第 ${lessonNumber} 課`,
-    lessonFacts: (name: string, duration: string) => `${name}・${duration}`,
     lessonStates: {
       notStarted: '尚未開始',
       inProgress: '學習中',
@@ -52,7 +51,6 @@ export const magazineDictionary = defineDictionary({
       `${completedCount} of ${formatCount(lessonCount, 'lesson')} done`,
     lessons: 'Lessons',
     lessonNumber: (lessonNumber) => `Lesson ${lessonNumber}`,
-    lessonFacts: (name, duration) => `${name} · ${duration}`,
     lessonStates: {
       notStarted: 'Not started',
       inProgress: 'In progress',

@@ -20,10 +20,10 @@ export const notificationsDictionary = defineDictionary({
     channelName: 'New issues and reminders',
     explanationTitle: 'Never miss a new issue',
     explanation:
-      'We only notify you of a new issue, at your study time, and two days before a free trial ends.',
+      'We only notify you when a new issue is out, at your study time, and two days before a free trial ends.',
     allow: 'Turn on',
     notNow: 'Not now',
-    isOff: 'Notifications are not on for this device yet.',
+    isOff: "Notifications aren't on for this device yet.",
     denied: 'Notifications are turned off in system settings.',
     openSettings: 'Open Settings',
     unsupported: 'Notifications go to the phone app only.',

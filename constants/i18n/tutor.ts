@@ -49,7 +49,7 @@ export const tutorDictionary = defineDictionary({
     lockedMessage:
       'The AI tutor corrects your translations and essays, scores your speech and explains every error.',
     entries: {
-      translation: { title: 'Translate', summary: 'One sentence, corrected at once' },
+      translation: { title: 'Translate', summary: 'One sentence, instant corrections' },
       essay: { title: 'Essay', summary: 'Corrections, a band and advice' },
       speaking: { title: 'Speaking', summary: 'From single words to free talk' },
     },
@@ -63,9 +63,9 @@ export const tutorDictionary = defineDictionary({
     emptyAction: 'Translate a sentence',
     today: 'Today',
     quotaTitle: 'Requests left today',
-    quotaRule: (limit) => `${limit} a day, reset at midnight Taiwan time. A failed one is not counted.`,
+    quotaRule: (limit) => `${limit} a day, resetting at midnight Taiwan time. Failed requests don't count.`,
     focusTitle: 'Grammar practice',
-    focusSummary: 'Pick a point and translate a few sentences on it.',
+    focusSummary: 'Pick a grammar point and translate a few sentences.',
     missedFocus: (category, errorCount) => `${category} · ${formatCount(errorCount, 'error')}`,
     categories: {
       tense: 'Tense',
