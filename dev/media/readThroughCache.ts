@@ -1,14 +1,10 @@
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-const CACHE_DIRECTORY = path.resolve(__dirname, '../../.cache/media');
+import { hashInput } from './hashInput';
 
-/** Returns a short digest of the JSON form of `input`. */
-export function hashInput(input: unknown): string {
-  return createHash('sha256').update(JSON.stringify(input)).digest('hex').slice(0, 16);
-}
+const CACHE_DIRECTORY = path.resolve(__dirname, '../../.cache/media');
 
 /** Returns the bytes stored for `input` in the git-ignored cache, calling `compute` on a miss. */
 export async function readThroughCache(input: unknown, compute: () => Promise<Buffer>): Promise<Buffer> {

@@ -1,7 +1,4 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { promisify } from 'node:util';
 
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
@@ -18,16 +15,4 @@ export async function runCommand(program: string, args: string[]): Promise<Buffe
 /** Runs ffmpeg quietly, overwriting its output file. */
 export function runFfmpeg(args: string[]): Promise<Buffer> {
   return runCommand('ffmpeg', ['-nostdin', '-loglevel', 'error', '-y', ...args]);
-}
-
-/** Calls `task` with a temporary directory that is removed afterwards. */
-export async function withTemporaryDirectory<Result>(
-  task: (directory: string) => Promise<Result>,
-): Promise<Result> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'moonread-media-'));
-  try {
-    return await task(directory);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
 }

@@ -2,7 +2,8 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { readThroughCache } from './readThroughCache';
-import { runCommand, withTemporaryDirectory } from './runCommand';
+import { runCommand } from './runCommand';
+import { withTemporaryDirectory } from './withTemporaryDirectory';
 
 export type Voice = 'female' | 'male';
 

@@ -1,8 +1,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { runFfmpeg, withTemporaryDirectory } from './runCommand';
+import { runFfmpeg } from './runCommand';
 import { SAMPLE_RATE_HZ, synthesizeSpeech, type Voice } from './synthesizeSpeech';
+import { withTemporaryDirectory } from './withTemporaryDirectory';
 
 export interface NarrationLine {
   text: string;

@@ -51,9 +51,9 @@ test('choosing the longest option does little better than guessing', () => {
         options?.length &&
         options.every((option) => typeof option === 'string' && option !== ''),
     );
-  const hits = items.filter(({ options, answerLetters }) => {
+  const longestKeyItems = items.filter(({ options, answerLetters }) => {
     const lengths = (options as string[]).map((option) => option.length);
     return 'ABCD'[lengths.indexOf(Math.max(...lengths))] === answerLetters;
   });
-  expect(hits.length / items.length).toBeLessThan(0.35);
+  expect(longestKeyItems.length / items.length).toBeLessThan(0.35);
 });

@@ -17,7 +17,7 @@ function convertScriptLine(line: string, speed: number | undefined): NarrationLi
   return [...letterLines, { text, pauseAfterSec: 0.7 }].map((part) => ({ ...part, voice, speed }));
 }
 
-function convertLetters(letters = ''): number[] {
+function getOptionIndexes(letters = ''): number[] {
   return [...letters].map((letter) => letter.charCodeAt(0) - 'A'.charCodeAt(0));
 }
 
@@ -53,7 +53,7 @@ export async function writeSamplePaper(
       ...item,
       points: points ?? itemPoints,
       options: options?.map(convertOption),
-      answerIndexes: convertLetters(answerLetters),
+      answerIndexes: getOptionIndexes(answerLetters),
     };
   }
 

@@ -33,14 +33,14 @@ export async function createRenderer(): Promise<Renderer> {
   const executablePath = String(await runCommand('which', ['chromium'])).trim();
   const browser = await chromium.launch({ executablePath, args: ['--font-render-hinting=none'] });
   const page = await browser.newPage({ viewport: { width: 960, height: 960 } });
-  const shell = `<!doctype html><html lang="zh-TW"><meta charset="utf-8">${readStyleSheet('base')}<body>`;
+  const emptyPageHtml = `<!doctype html><html lang="zh-TW"><meta charset="utf-8">${readStyleSheet('base')}<body>`;
   await page.route(`${ORIGIN}/*/**`, async (route) =>
     route.fulfill({ body: await loadPageAsset(new URL(route.request().url()).pathname) }),
   );
-  await page.route(`${ORIGIN}/`, (route) => route.fulfill({ contentType: 'text/html', body: shell }));
+  await page.route(`${ORIGIN}/`, (route) => route.fulfill({ contentType: 'text/html', body: emptyPageHtml }));
   await page.goto(ORIGIN);
 
-  function showMarkup(markup: string, title: string) {
+  function loadMarkup(markup: string, title: string) {
     return page.evaluate(
       async (content) => {
         document.title = content.title;
@@ -54,13 +54,13 @@ export async function createRenderer(): Promise<Renderer> {
 
   return {
     async renderImage(markup) {
-      await showMarkup(markup, '');
+      await loadMarkup(markup, '');
       const clip = await page.locator('main > *').boundingBox();
       if (clip === null) throw new Error('The root element of markup is not visible.');
       return page.screenshot({ clip });
     },
     async renderPdf(markup, title) {
-      await showMarkup(markup, title);
+      await loadMarkup(markup, title);
       return page.pdf({ preferCSSPageSize: true, printBackground: true });
     },
     close: () => browser.close(),

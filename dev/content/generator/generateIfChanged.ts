@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { hashInput } from '@/dev/media/readThroughCache';
+import { hashInput } from '@/dev/media/hashInput';
 
 import { FINGERPRINT_PATH, OUTPUT_DIRECTORY } from './paths';
 

@@ -19,10 +19,10 @@ export function createArticle(lesson: LessonSource): { en: string; zh: string }[
 /** Returns the lesson's key words, each with the first sentence of the script that uses it. */
 export function listWordsWithExamples(lesson: LessonSource): WordWithExample[] {
   const sentences = lesson.script.flat().flatMap((scene) => scene.sentences);
-  const index = indexGlossary(lesson.words);
+  const glossaryIndex = indexGlossary(lesson.words);
   return lesson.words.map((word) => {
     const example = sentences.find(({ en }) =>
-      segmentText(en, index).some((segment) => segment.entry?.term === word.term),
+      segmentText(en, glossaryIndex).some((segment) => segment.entry?.term === word.term),
     );
     if (!example) throw new Error(`The script of lesson "${lesson.id}" does not use "${word.term}".`);
     return { ...word, exampleEn: example.en, exampleZh: example.zh };

@@ -14,8 +14,8 @@ import {
   type ThemeVideoSource,
 } from './sourceSchemas';
 
-/** A lesson file is named by its position and id: "1-night-market.yaml". */
-const LESSON_FILE_PREFIX = /^\d+-/;
+/** A lesson file is named by its number and id: "1-night-market.yaml". */
+const LESSON_PREFIX_PATTERN = /^\d+-/;
 
 function readSource<Source>(relativePath: string, schema: z.ZodType<Source>): Source {
   try {
@@ -34,9 +34,9 @@ export function loadIssues(): IssueSource[] {
     id,
     ...readSource(`issues/${id}/issue.yaml`, issueSourceSchema),
     lessons: listFileNames(`issues/${id}`)
-      .filter((fileName) => LESSON_FILE_PREFIX.test(fileName))
+      .filter((fileName) => LESSON_PREFIX_PATTERN.test(fileName))
       .map((fileName) => ({
-        id: path.parse(fileName).name.replace(LESSON_FILE_PREFIX, ''),
+        id: path.parse(fileName).name.replace(LESSON_PREFIX_PATTERN, ''),
         ...readSource(`issues/${id}/${fileName}`, lessonSourceSchema),
       })),
   }));

@@ -24,14 +24,16 @@ export function listExplainedPhrases(video: VideoSource): GlossarySource {
 /** Returns the entries that `shots` use. An entry of `ownGlossary` replaces a shared one with its term. */
 export function selectGlossary(shots: Shot[], ownGlossary: GlossarySource): GlossarySource {
   const entries = [...ownGlossary, ...sharedGlossary];
-  const index = indexGlossary(entries);
+  const glossaryIndex = indexGlossary(entries);
   const usedTerms = new Set(
     shots
       .flatMap((shot) => shot.sentences)
-      .flatMap((sentence) => segmentText(sentence.en, index))
+      .flatMap((sentence) => segmentText(sentence.en, glossaryIndex))
       .map((segment) => segment.entry?.term),
   );
   return entries
     .filter((entry) => usedTerms.has(entry.term))
-    .filter((entry, position, used) => used.findIndex(({ term }) => term === entry.term) === position);
+    .filter(
+      (entry, index, usedEntries) => usedEntries.findIndex(({ term }) => term === entry.term) === index,
+    );
 }

@@ -7,25 +7,25 @@ import { levelSchema } from '@/domain/level';
 
 import { FIELD_SEPARATOR, parseScript } from './parseScript';
 
-const text = z.string().min(1);
-const row = text.transform((line) => line.split(FIELD_SEPARATOR));
+const textSchema = z.string().min(1);
+const rowSchema = textSchema.transform((line) => line.split(FIELD_SEPARATOR));
 
-const titleSchema = row.pipe(z.tuple([text, text])).transform(([en, zh]) => ({ en, zh }));
+const titleSchema = rowSchema.pipe(z.tuple([textSchema, textSchema])).transform(([en, zh]) => ({ en, zh }));
 
 export const glossarySourceSchema = z.array(
-  row
-    .pipe(z.tuple([text, partOfSpeechSchema, text], text))
+  rowSchema
+    .pipe(z.tuple([textSchema, partOfSpeechSchema, textSchema], textSchema))
     .transform(([term, partOfSpeech, zh, kk]) => ({ term, partOfSpeech, zh, ...(kk && { kk }) })),
 );
 export type GlossarySource = z.infer<typeof glossarySourceSchema>;
 
-const wordSchema = row
-  .pipe(z.tuple([text, partOfSpeechSchema, text, text]))
+const wordSchema = rowSchema
+  .pipe(z.tuple([textSchema, partOfSpeechSchema, textSchema, textSchema]))
   .transform(([term, partOfSpeech, zh, picture]) => ({ term, partOfSpeech, zh, picture }));
 export type WordSource = z.infer<typeof wordSchema>;
 
-const explanationSchema = row
-  .pipe(z.tuple([z.enum(EXPLANATION_TYPES), text, text, text, text, text]))
+const explanationSchema = rowSchema
+  .pipe(z.tuple([z.enum(EXPLANATION_TYPES), textSchema, textSchema, textSchema, textSchema, textSchema]))
   .transform(([type, term, zh, note, exampleEn, exampleZh]) => ({
     type,
     term,
@@ -38,12 +38,12 @@ const explanationSchema = row
 const artworkSchema = z.strictObject({
   title: titleSchema,
   color: z.enum(['red', 'teal', 'indigo', 'amber', 'purple']),
-  pictures: text.transform((names) => names.split(' ')),
+  pictures: textSchema.transform((names) => names.split(' ')),
 });
 export type Artwork = z.infer<typeof artworkSchema>;
 
 const videoSchema = artworkSchema.extend({
-  script: text.transform(parseScript),
+  script: textSchema.transform(parseScript),
   explanations: z.array(explanationSchema),
 });
 export type VideoSource = z.infer<typeof videoSchema>;
@@ -51,14 +51,19 @@ export type VideoSource = z.infer<typeof videoSchema>;
 export const lessonSourceSchema = videoSchema.extend({
   words: z.array(wordSchema),
   quizzes: z.array(
-    z.strictObject({ question: text, options: z.array(text), answerIndex: z.int(), feedback: text }),
+    z.strictObject({
+      question: textSchema,
+      options: z.array(textSchema),
+      answerIndex: z.int(),
+      feedback: textSchema,
+    }),
   ),
 });
 export type LessonSource = z.infer<typeof lessonSourceSchema> & { id: string };
 
 export const issueSourceSchema = artworkSchema.extend({
   level: levelSchema,
-  month: text,
+  month: textSchema,
   glossary: glossarySourceSchema.default([]),
 });
 export type IssueSource = z.infer<typeof issueSourceSchema> & { id: string; lessons: LessonSource[] };

@@ -5,12 +5,12 @@ import type { Level } from '@/domain/level';
 import type { Renderer } from './createRenderer';
 import type { Shot } from './createStoryboard';
 import { measureDurationSec } from './encodeVideo';
+import { THUMBNAIL_FILE_NAME, VIDEO_FILE_NAMES } from './paths';
 import type { VideoSource } from './sourceSchemas';
+import { formatNote } from './templates/labels';
 import { Thumbnail } from './templates/Thumbnail';
+import { writeNarratedVideo } from './writeNarratedVideo';
 import { writeImage } from './writeRenderedFile';
-import { VIDEO_FILE_NAMES, writeVideo } from './writeVideo';
-
-export const THUMBNAIL_FILE_NAME = 'thumbnail.webp';
 
 interface VideoFileOptions {
   source: VideoSource;
@@ -25,7 +25,7 @@ interface VideoFileOptions {
 export async function writeVideoFiles(options: VideoFileOptions, renderer: Renderer) {
   const { source, shots, level, itemDirectory, subdirectory } = options;
   const directory = path.join(itemDirectory, subdirectory);
-  await writeVideo(shots, level, directory, renderer);
+  await writeNarratedVideo(shots, level, directory, renderer);
   await writeImage(<Thumbnail artwork={source} />, path.join(directory, THUMBNAIL_FILE_NAME), renderer);
 
   return {
@@ -38,7 +38,7 @@ export async function writeVideoFiles(options: VideoFileOptions, renderer: Rende
     chineseSubtitleFile: path.posix.join(subdirectory, VIDEO_FILE_NAMES.zh),
     explanations: source.explanations.map(({ zh, note, ...explanation }) => ({
       ...explanation,
-      note: `「${zh}」。${note}`,
+      note: formatNote(zh, note),
     })),
   };
 }

@@ -1,13 +1,14 @@
 import { Fragment } from 'react';
 
+import { getOptionLetter } from '@/domain/exams/exam';
+
+import { COVER_FILE_NAME, THUMBNAIL_FILE_NAME } from '../paths';
 import type { IssueSource, LessonSource } from '../sourceSchemas';
-import { THUMBNAIL_FILE_NAME } from '../writeVideoFiles';
 import { LEVEL_LABELS } from './labels';
 import { ReadingPage, StudyPage } from './TextbookLesson';
 
 const FIRST_LESSON_PAGE_NUMBER = 3;
 const PAGES_PER_LESSON = 2;
-const OPTION_LETTERS = 'ABCD';
 
 function getThumbnailUrl(issue: IssueSource, lesson: LessonSource): string {
   return `/print-image/issues/${issue.id}/${lesson.id}/${THUMBNAIL_FILE_NAME}`;
@@ -50,7 +51,7 @@ function AnswerPage({ issue }: { issue: IssueSource }) {
           <ol className="quiz">
             {lesson.quizzes.map(({ question, answerIndex, feedback }) => (
               <li key={question}>
-                <b>({OPTION_LETTERS[answerIndex]})</b> {feedback}
+                <b>({getOptionLetter(answerIndex)})</b> {feedback}
               </li>
             ))}
           </ol>
@@ -64,7 +65,7 @@ function AnswerPage({ issue }: { issue: IssueSource }) {
 export function Textbook({ issue }: { issue: IssueSource }) {
   return (
     <>
-      <img className="cover-page" src={`/print-image/issues/${issue.id}/cover.webp`} alt="" />
+      <img className="cover-page" src={`/print-image/issues/${issue.id}/${COVER_FILE_NAME}`} alt="" />
       <ContentsPage issue={issue} />
       {issue.lessons.map((lesson, index) => (
         <Fragment key={lesson.id}>

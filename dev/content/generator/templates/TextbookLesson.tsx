@@ -1,11 +1,12 @@
+import { playerDictionary } from '@/constants/i18n/player';
 import { segmentText } from '@/domain/glossary/segmentText';
 
 import { createArticle } from '../lessonText';
 import { indexGlossary, listExplainedPhrases } from '../selectGlossary';
 import type { LessonSource } from '../sourceSchemas';
-import { formatMeaning, formatPhonetics } from './labels';
+import { formatMeaning, formatNote, formatPhonetics } from './labels';
 
-const EXPLANATION_LABELS = { vocab: '單字', phrase: '片語', grammar: '文法' };
+const EXPLANATION_LABELS = playerDictionary['zh-TW'].explanationTypes;
 
 /** An article longer than this is set in smaller type, to fit its page. */
 const LONG_ARTICLE_CHARACTER_COUNT = 1050;
@@ -74,9 +75,7 @@ export function StudyPage({ lesson, lessonNumber }: LessonPageProps) {
           <div key={term}>
             <small>{EXPLANATION_LABELS[type]}</small>
             <h3>{term}</h3>
-            <p>
-              「{zh}」。{note}
-            </p>
+            <p>{formatNote(zh, note)}</p>
             <blockquote>
               {exampleEn}
               <br />

@@ -19,3 +19,8 @@ export function formatPhonetics({ term, partOfSpeech }: WordSource): string {
 export function formatMeaning({ partOfSpeech, zh }: WordSource): string {
   return `${PART_OF_SPEECH_LABELS[partOfSpeech].en} ${zh}`;
 }
+
+/** Puts the Chinese meaning of an explained term before the explanation's note. */
+export function formatNote(zh: string, note: string): string {
+  return `「${zh}」。${note}`;
+}

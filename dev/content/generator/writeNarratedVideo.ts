@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { withTemporaryDirectory } from '@/dev/media/runCommand';
+import { withTemporaryDirectory } from '@/dev/media/withTemporaryDirectory';
 import { writeNarration, type Narration } from '@/dev/media/writeNarration';
 import type { Level } from '@/domain/level';
 
@@ -11,8 +11,7 @@ import type { Shot } from './createStoryboard';
 import { encodeVideo, type TimedImage } from './encodeVideo';
 import { formatWebVtt } from './formatWebVtt';
 import { generateIfChanged } from './generateIfChanged';
-
-export const VIDEO_FILE_NAMES = { video: 'video.mp4', en: 'en.vtt', zh: 'zh.vtt' };
+import { VIDEO_FILE_NAMES } from './paths';
 
 /** A picture changes shortly before its sentence, and a subtitle stays shortly after it. */
 const PICTURE_LEAD_SEC = 0.2;
@@ -38,7 +37,7 @@ async function writeSubtitles(sentences: Shot['sentences'], timings: Timings, di
 }
 
 /** Writes the narrated video of `shots` and its two subtitle files into `directory`. */
-export async function writeVideo(shots: Shot[], level: Level, directory: string, renderer: Renderer) {
+export async function writeNarratedVideo(shots: Shot[], level: Level, directory: string, renderer: Renderer) {
   const sentences = shots.flatMap((shot) => shot.sentences);
   const lines = createNarrationLines(sentences, level);
   const frames = shots.flatMap((shot, shotIndex) =>

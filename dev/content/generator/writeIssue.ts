@@ -13,11 +13,8 @@ import { createArticle, listWordsWithExamples, type WordWithExample } from './le
 import { OUTPUT_DIRECTORY } from './paths';
 import { listExplainedPhrases, selectGlossary } from './selectGlossary';
 import type { IssueSource, LessonSource } from './sourceSchemas';
-import { Cover } from './templates/Cover';
-import { Flashcards } from './templates/Flashcards';
-import { Textbook } from './templates/Textbook';
 import { writeContentFile } from './writeContentFile';
-import { writeImage, writePdf } from './writeRenderedFile';
+import { writePrintFiles } from './writePrintFiles';
 import { writeVideoFiles } from './writeVideoFiles';
 
 /** A stream copy ends on a packet boundary, which can be past the requested time. */
@@ -56,29 +53,6 @@ async function writeWord(directory: string, { picture, ...word }: WordWithExampl
   return { ...word, audioFile };
 }
 
-/** The textbook shows the cover and the thumbnails, so the lessons must be written first. */
-async function writePrintFiles(issue: IssueSource, renderer: Renderer) {
-  const files = {
-    coverFile: 'cover.webp',
-    textbookPdfFile: 'textbook.pdf',
-    flashcardPdfFile: 'flashcards.pdf',
-  };
-  const directory = getIssueDirectory(issue);
-  const title = `Moonread: ${issue.title.en}`;
-  const embeddedPictures = [issue, ...issue.lessons].map((artwork) => artwork.pictures);
-  const textbook = {
-    element: <Textbook issue={issue} />,
-    styleSheetName: 'textbook',
-    title,
-    embeddedPictures,
-  };
-  const flashcards = { element: <Flashcards issue={issue} />, styleSheetName: 'flashcards', title };
-  await writeImage(<Cover issue={issue} />, path.join(directory, files.coverFile), renderer);
-  await writePdf(textbook, path.join(directory, files.textbookPdfFile), renderer);
-  await writePdf(flashcards, path.join(directory, files.flashcardPdfFile), renderer);
-  return files;
-}
-
 function createIssueGlossary({ lessons, glossary }: IssueSource) {
   const words = lessons.flatMap((lesson) => lesson.words);
   const shots = lessons.flatMap((lesson) => createStoryboard(lesson, lesson.words));
@@ -104,7 +78,7 @@ export async function writeIssue(issue: IssueSource, renderer: Renderer): Promis
     month: issue.month,
     title: issue.title.en,
     titleZh: issue.title.zh,
-    ...(await writePrintFiles(issue, renderer)),
+    ...(await writePrintFiles(issue, directory, renderer)),
     preview: await writePreview(directory, firstLesson),
     lessons,
     wordList,
