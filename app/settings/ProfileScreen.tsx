@@ -1,13 +1,12 @@
 import { ProgressSummary } from '@/app/progress/ProgressSummary';
 import { WeekCard } from '@/app/progress/WeekCard';
 import { SubscriptionBanner } from '@/app/subscription/SubscriptionBanner';
+import { QuotaCard } from '@/components/tutor/QuotaCard';
 import { Columns, Screen } from '@/components/ui';
 import { settingsDictionary } from '@/constants/i18n/settings';
-import { useAccess } from '@/hooks/useAccess';
 import { useDictionary } from '@/hooks/useDictionary';
 import { useLayout } from '@/hooks/useLayout';
 
-import { AiQuotaCard } from './AiQuotaCard';
 import { LearningSection } from './LearningSection';
 import { ProfileMenu } from './ProfileMenu';
 import { ProfileSummary } from './ProfileSummary';
@@ -15,7 +14,6 @@ import { ProfileSummary } from './ProfileSummary';
 export function ProfileScreen() {
   const strings = useDictionary(settingsDictionary);
   const { isMedium } = useLayout();
-  const { hasAccess, subscription } = useAccess();
 
   return (
     <Screen title={strings.profile} width="full">
@@ -25,7 +23,7 @@ export function ProfileScreen() {
         first={isMedium ? <ProgressSummary /> : <WeekCard />}
         second={
           <>
-            {hasAccess && subscription && <AiQuotaCard plan={subscription.plan} />}
+            <QuotaCard />
             <ProfileMenu />
             <LearningSection />
           </>

@@ -70,7 +70,7 @@ describe('Profile', () => {
 
     await renderApp('/profile', createTestServices({ documents }));
 
-    expect(await screen.findByText('93 of 100 left')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('93 left today')).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,5 @@
 import { QuotaBadge } from '@/components/tutor/QuotaBadge';
+import { QuotaCard } from '@/components/tutor/QuotaCard';
 import { TutorNotice } from '@/components/tutor/TutorNotice';
 import { Columns, FadeIn, Screen, SectionHeader, Stack } from '@/components/ui';
 import { commonDictionary } from '@/constants/i18n/common';
@@ -12,7 +13,6 @@ import { useLayout } from '@/hooks/useLayout';
 import { FocusPicker } from './FocusPicker';
 import { PracticeCard } from './PracticeCard';
 import { PracticeSuggestionRow } from './PracticeSuggestionRow';
-import { QuotaCard } from './QuotaCard';
 import { RecentWork } from './RecentWork';
 
 const PRACTICES: PracticeSuggestion[] = [

@@ -10,11 +10,6 @@ export const settingsDictionary = defineDictionary({
     subscription: '訂閱方案',
     notSubscribed: '尚未訂閱',
     settingsSummary: '語言、外觀、通知與帳號',
-    aiQuota: {
-      title: '今日 AI 練習',
-      limit: (limit: number) => `每天 ${limit} 次`,
-      remaining: (remainingCount: number, limit: number) => `還剩 ${remainingCount} / ${limit} 次`,
-    },
     title: '設定',
     learning: '學習',
     level: '程度',
@@ -75,11 +70,6 @@ export const settingsDictionary = defineDictionary({
     subscription: 'Subscription',
     notSubscribed: 'Not subscribed',
     settingsSummary: 'Appearance, notifications, account',
-    aiQuota: {
-      title: 'AI requests today',
-      limit: (limit) => `${limit} a day`,
-      remaining: (remainingCount, limit) => `${remainingCount} of ${limit} left`,
-    },
     title: 'Settings',
     learning: 'Learning',
     level: 'Level',

@@ -2,6 +2,7 @@ import { commonDictionary } from '@/constants/i18n/common';
 import { progressDictionary } from '@/constants/i18n/progress';
 import { sessionDictionary } from '@/constants/i18n/session';
 import { settingsDictionary } from '@/constants/i18n/settings';
+import { tutorDictionary } from '@/constants/i18n/tutor';
 import { getTaipeiDate } from '@/domain/time/taipeiTime';
 import { getAiUsagePath } from '@/domain/tutor/aiUsage';
 import { LEGAL_DOCUMENT_NAMES } from '@/legal/legalDocuments';
@@ -25,7 +26,7 @@ test(
 
     await page.goto('/profile');
     await expect(page.getByText(progressDictionary[language].streak(12)).last()).toBeVisible();
-    await page.getByText(strings.aiQuota.remaining(83, 100)).waitFor();
+    await page.getByLabel(tutorDictionary[language].remaining(83)).waitFor();
     await capture(page, 'profile');
 
     await page.goto('/settings');
