@@ -104,7 +104,7 @@ test('a record deleted offline stays deleted after a restart and syncs on reconn
   await user.press(await screen.findByRole('button', { name: 'Delete' }));
 
   await restartApp('/progress', services);
-  await screen.findByText('1 change will sync when you are online.');
+  await screen.findByText("1 change will sync when you're online.");
   expect(screen.queryByRole('button', { name: 'Delete The Reunion Dinner' })).toBeNull();
 
   await setOnline(services, true);
