@@ -87,7 +87,7 @@ describe('the microphone', () => {
     audioMock.fakeMicrophone.promptAnswer = 'denied';
     await openWord();
     await pressButton('Record');
-    await pressButton('Open settings');
+    await pressButton('Open Settings');
     expect(openSettings).toHaveBeenCalled();
   });
 

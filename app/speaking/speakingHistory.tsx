@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { HistoryRowProps, HistorySource } from '@/app/progress/HistorySource';
 import { ListRow } from '@/components/ui';
+import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import { speakingDictionary } from '@/constants/i18n/speaking';
 import { speakingSessionSchema, type SpeakingSession } from '@/domain/speaking/session';
 import { deleteSpeakingSessionCallable } from '@/domain/speaking/speakingCallables';
@@ -15,12 +16,13 @@ import { MODE_ILLUSTRATIONS } from './modes/modeAppearance';
 function SessionRow({ record: session, action }: HistoryRowProps<SpeakingSession>) {
   const navigation = useNavigation();
   const { modes } = useDictionary(speakingDictionary);
+  const { joinFacts } = useDictionary(punctuationDictionary);
   const date = useFormatters().formatRelativeDate(session.createdAt, useNow());
   return (
     <ListRow
       illustration={MODE_ILLUSTRATIONS[session.mode]}
       title={session.title}
-      subtitle={`${modes[session.mode].title} · ${date}`}
+      subtitle={joinFacts(modes[session.mode].title, date)}
       trailing={<ScoreBadge score={session.overallScore} />}
       onPress={() => navigation.navigate('SpeakingSession', { sessionId: session.id })}
       action={action}

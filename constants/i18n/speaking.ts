@@ -30,7 +30,7 @@ export const speakingDictionary = defineDictionary({
     tips: {
       room: { title: '找個安靜的地方', subtitle: '旁人的說話聲和音樂都會影響評分' },
       distance: { title: '離麥克風一個手掌遠', subtitle: '用平常的音量，把字尾的音唸完整' },
-      compare: { title: '回頭聽自己的錄音', subtitle: '和示範交替著聽，最容易發現差別' },
+      compare: { title: '聽聽自己的錄音', subtitle: '和示範交替著聽，最容易發現差別' },
     },
 
     microphoneTitle: '需要麥克風權限',
@@ -92,7 +92,7 @@ export const speakingDictionary = defineDictionary({
     omittedWord: '沒聽到這個字。放慢一點，把每個字都說出來。',
     correctWord: '每個音都很準確。',
     weakWord: '每個音都聽得出來，再多聽幾次示範，模仿它的節奏。',
-    addedToReview: (wordCount: number) => `${wordCount} 個唸錯的字已加入複習`,
+    addedToReview: (wordCount: number) => `已將 ${wordCount} 個唸錯的字加入複習`,
 
     yourLevel: '適合你的程度',
     otherLevels: '其他程度',
@@ -104,7 +104,7 @@ export const speakingDictionary = defineDictionary({
     seeSummary: '看總結',
     chooseTopic: '今天想聊什麼？',
     ideas: '可以聊聊',
-    talkNote: 'AI 會依你說的內容，從寫好的句子中挑選回應。',
+    talkNote: 'AI 會依你說的內容，從預先寫好的句子中挑選回應。',
     timeLeft: (clock: string) => `剩 ${clock}`,
     timeUp: '10 分鐘到了，來看看你的表現。',
     endTalk: '結束',
@@ -130,7 +130,7 @@ export const speakingDictionary = defineDictionary({
       roleplay: '挑戰其他情境',
       free: '換個話題聊',
     },
-    replyCount: '發言次數',
+    replyCount: '回答次數',
     duration: '時間',
     wordsToPractice: '待加強的字',
     correctionCount: '文法修正',
@@ -139,7 +139,8 @@ export const speakingDictionary = defineDictionary({
   en: {
     title: 'Speaking',
     headline: 'From one word to a conversation',
-    unlockRule: (passCount, score) => `${passCount} sessions at ${score} or more unlock the next mode.`,
+    unlockRule: (passCount, score) =>
+      `Score ${score} or more in ${passCount} sessions to unlock the next mode.`,
     modes: {
       word: { title: 'Word', summary: 'Say a word and see how each sound went' },
       repeat: { title: 'Repeat', summary: 'Hear a sentence, say it and compare each word' },
@@ -163,14 +164,17 @@ export const speakingDictionary = defineDictionary({
     tipsTitle: 'Recording tips',
     tips: {
       room: { title: 'Find a quiet spot', subtitle: 'Other voices and music affect your score' },
-      distance: { title: 'Stay a hand away from the mic', subtitle: 'Speak normally and finish every word' },
-      compare: { title: 'Listen to yourself', subtitle: 'Play the model and your recording in turn' },
+      distance: {
+        title: "Hold the mic a hand's width away",
+        subtitle: 'Speak normally and finish every word',
+      },
+      compare: { title: 'Listen to yourself', subtitle: 'Compare your recording with the example' },
     },
 
     microphoneTitle: 'Microphone access is off',
     microphoneMessage:
-      'Moonread needs to hear you to score your speech. Turn on the microphone in settings. Only you can play your recordings.',
-    openSettings: 'Open settings',
+      'Moonread needs to hear you to score your speech. Turn on the microphone in Settings. Only you can play your recordings.',
+    openSettings: 'Open Settings',
     askAgain: 'Try again',
     browserSettingsTitle: 'Allow the microphone in your browser',
     browserSettingsMessage:
@@ -229,7 +233,7 @@ export const speakingDictionary = defineDictionary({
     omittedWord: "We didn't hear this word. Slow down and say every word.",
     correctWord: 'Every sound was right.',
     weakWord: 'Every sound was there. Listen again and copy the rhythm.',
-    addedToReview: (wordCount) => `${formatCount(wordCount, 'word')} added to your review`,
+    addedToReview: (wordCount) => `${formatCount(wordCount, 'word')} added to review`,
 
     yourLevel: 'For your level',
     otherLevels: 'Other levels',
@@ -241,7 +245,7 @@ export const speakingDictionary = defineDictionary({
     seeSummary: 'See summary',
     chooseTopic: 'What shall we talk about?',
     ideas: 'You could talk about',
-    talkNote: 'The tutor picks written replies to fit what you say.',
+    talkNote: 'The tutor picks prewritten replies to fit what you say.',
     timeLeft: (clock) => `${clock} left`,
     timeUp: 'Your 10 minutes are up. See how you did.',
     endTalk: 'End',

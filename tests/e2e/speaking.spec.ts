@@ -32,7 +32,7 @@ test('check 9: with the microphone denied, Word explains and links to the settin
   await getButton(page, /^Word,/).click();
 
   await expect(page.getByText('Microphone access is off')).toBeVisible();
-  await getButton(page, 'Open settings').click();
+  await getButton(page, 'Open Settings').click();
   await expect(page.getByText('Allow the microphone in your browser')).toBeVisible();
 });
 
