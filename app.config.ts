@@ -16,7 +16,7 @@ export function createAppConfig(rootPath: string): ExpoConfig {
     name: 'Moonread',
     slug: 'moonread',
     scheme: 'moonread',
-    version: '1.0.0',
+    version: '1.1.0',
     orientation: 'default',
     userInterfaceStyle: 'automatic',
     icon: getIconPath('icon'),
