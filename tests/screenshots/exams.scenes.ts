@@ -36,6 +36,7 @@ test('exams: bank and paper', CONTENT, async ({ page, signIn, backend, language 
   });
   await page.goto('/exams');
   await expect(page.getByRole('button', { name: examsDictionary[language].resume })).toBeVisible();
+  await expect(page.getByText(examsDictionary[language].formatBest('58/100'))).toBeVisible();
   await capture(page, 'exams-bank');
   await page.getByRole('button', { name: '學測英文 模擬卷 1' }).click();
   await expect(page.getByText(examsDictionary[language].historyTitle)).toBeVisible();
