@@ -1,6 +1,7 @@
 import { loadWritingEngine } from '@/functions/src/writing/engine/loadWritingEngine';
 
 import { getDataDirectoryArgument, WRITING_MODEL_DIRECTORY } from './directories';
+import { evaluateCaps } from './evaluation/evaluateCaps';
 import { evaluateEssay } from './evaluation/evaluateEssay';
 import { evaluateGrammar } from './evaluation/evaluateGrammar';
 import { evaluateTense } from './evaluation/evaluateTense';
@@ -11,6 +12,7 @@ const EVALUATIONS = {
   tense: evaluateTense,
   translation: evaluateTranslation,
   essay: evaluateEssay,
+  caps: evaluateCaps,
 };
 
 const dataDirectory = getDataDirectoryArgument();

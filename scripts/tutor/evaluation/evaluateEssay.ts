@@ -1,30 +1,19 @@
-import { shuffler } from 'd3-array';
-import { randomLcg } from 'd3-random';
-
 import {
   createFeatureVector,
   ESSAY_TARGETS,
   predictScore,
   type EssayTarget,
 } from '@/functions/src/writing/engine/essay/EssayModel';
-import { convertToBandScale, type EssayInput } from '@/functions/src/writing/engine/essay/gradeEssay';
+import { convertToBandScale } from '@/functions/src/writing/engine/essay/gradeEssay';
 import type { WritingEngine } from '@/functions/src/writing/engine/loadWritingEngine';
 import { loadEnglishModel } from '@/functions/src/writing/engine/model/loadEnglishModel';
 
 import { WRITING_MODEL_DIRECTORY } from '../directories';
 import { createEssaySample, type EssaySample } from '../training/createEssaySample';
-import {
-  createFeatureSpace,
-  fitRegression,
-  getRating,
-  readRatedEssays,
-  type RatedEssay,
-} from '../training/essayRegression';
-import { formatPercent } from './formatPercent';
+import { createFeatureSpace, fitRegression, getRating, readRatedEssays } from '../training/essayRegression';
 import { computeQuadraticWeightedKappa } from './quadraticWeightedKappa';
 
 const FOLD_COUNT = 5;
-const CAP_SAMPLE_INTERVAL = 20;
 
 function crossValidate(
   name: string,
@@ -61,35 +50,11 @@ function crossValidate(
   }
 }
 
-function evaluateCaps(engine: WritingEngine, essays: RatedEssay[]): void {
-  const shuffle = shuffler(randomLcg(1));
-  const variants: Record<string, (essay: RatedEssay, index: number) => EssayInput> = {
-    Unchanged: (essay) => essay,
-    'First half written twice': ({ text, prompt }) => ({
-      text: `${text.slice(0, text.length / 2)} `.repeat(2),
-      prompt,
-    }),
-    'Words shuffled': ({ text, prompt }) => ({ text: shuffle(text.split(/\s+/)).join(' '), prompt }),
-    'Another title': ({ text, prompt }, index) => ({
-      text,
-      prompt: [...essays.slice(index), ...essays].find((other) => other.prompt !== prompt)?.prompt ?? '',
-    }),
-  };
-  for (const [name, createInput] of Object.entries(variants)) {
-    const capped = essays.map(createInput).filter((input) => engine.gradeEssay(input).feedback.cap);
-    console.log(`${name}: capped ${formatPercent(capped.length, essays.length)}`);
-  }
-}
-
-export function evaluateEssay(engine: WritingEngine, dataDirectory: string): void {
+export function evaluateEssay(_engine: WritingEngine, dataDirectory: string): void {
   const model = loadEnglishModel(WRITING_MODEL_DIRECTORY);
   const essays = readRatedEssays(dataDirectory);
   const samples = essays.map((essay) => createEssaySample(essay, model));
   const prompts = [...new Set(essays.map(({ prompt }) => prompt))];
   crossValidate('Folds by essay', samples, (_, index) => index, ESSAY_TARGETS);
   crossValidate('Folds by prompt', samples, ({ prompt }) => prompts.indexOf(prompt), ['overall']);
-  evaluateCaps(
-    engine,
-    essays.filter((_, index) => index % CAP_SAMPLE_INTERVAL === 0),
-  );
 }

@@ -1,7 +1,14 @@
 import type { WritingEngine } from '@/functions/src/writing/engine/loadWritingEngine';
 
+import { readRatedEssays } from '../training/essayRegression';
 import { formatPercent } from './formatPercent';
-import { createNarrativeProbes, createTimeCueProbes, type TenseProbe } from './tenseProbes';
+import {
+  changeFirstVerbToPresent,
+  changeLaterVerbToPresent,
+  createNarrativeProbes,
+  createTimeCueProbes,
+  type TenseProbe,
+} from './tenseProbes';
 
 function reportProbes(name: string, probes: TenseProbe[], engine: WritingEngine): void {
   const findTenseErrors = (text: string) =>
@@ -15,22 +22,29 @@ function reportProbes(name: string, probes: TenseProbe[], engine: WritingEngine)
   );
 }
 
-/** Even-numbered probes are for tuning, and odd-numbered ones are held out. */
+const MIN_HELD_OUT_SCORE = 3.5;
+
+const isEven = (_: TenseProbe, index: number) => index % 2 === 0;
+const isOdd = (_: TenseProbe, index: number) => index % 2 === 1;
+
+/** Odd-numbered probes are held out, except those from low-rated essays, which are all for tuning. */
 export function evaluateTense(engine: WritingEngine, dataDirectory: string): void {
-  const probeSets = {
-    'Time cue': createTimeCueProbes(dataDirectory),
-    Narrative: createNarrativeProbes(dataDirectory),
-  };
-  for (const [name, probes] of Object.entries(probeSets)) {
-    reportProbes(
-      `${name}, tuning`,
-      probes.filter((_, index) => index % 2 === 0),
-      engine,
+  const essays = readRatedEssays(dataDirectory);
+  const timeCueProbes = createTimeCueProbes(dataDirectory);
+  reportProbes('Time cue, tuning', timeCueProbes.filter(isEven), engine);
+  reportProbes('Time cue, held out', timeCueProbes.filter(isOdd), engine);
+
+  const verbChanges = { 'first verb': changeFirstVerbToPresent, 'later verb': changeLaterVerbToPresent };
+  for (const [name, changeVerb] of Object.entries(verbChanges)) {
+    const highRated = createNarrativeProbes(
+      essays.filter(({ score }) => score >= MIN_HELD_OUT_SCORE),
+      changeVerb,
     );
-    reportProbes(
-      `${name}, held out`,
-      probes.filter((_, index) => index % 2 === 1),
-      engine,
+    const lowRated = createNarrativeProbes(
+      essays.filter(({ score }) => score < MIN_HELD_OUT_SCORE),
+      changeVerb,
     );
+    reportProbes(`Narrative, ${name}, tuning`, [...highRated.filter(isEven), ...lowRated], engine);
+    reportProbes(`Narrative, ${name}, held out`, highRated.filter(isOdd), engine);
   }
 }

@@ -3,12 +3,13 @@ import path from 'node:path';
 import { deviation, mean } from 'd3-array';
 
 import type { EssayCriterion } from '@/domain/writing/essayGrade';
-import type {
-  EssayFeatures,
-  EssayTarget,
-  FeatureSpace,
-  Regression,
-  SparseVector,
+import {
+  createProfile,
+  type EssayFeatures,
+  type EssayTarget,
+  type FeatureSpace,
+  type Regression,
+  type SparseVector,
 } from '@/functions/src/writing/engine/essay/EssayModel';
 
 import { readJsonLines } from '../readDataFile';
@@ -22,8 +23,12 @@ export interface RatedEssay {
 }
 
 const MIN_PATTERN_SHARE = 0.01;
-const MEASUREMENT_PENALTY = 200;
-const PATTERN_PENALTY = 4;
+const LANDMARK_COUNT = 300;
+const MEASUREMENT_PENALTY = 1000;
+const LANDMARK_PENALTY = 2.5;
+const PATTERN_PENALTY = 8;
+/** Predictions for unseen essays spread less than those for the training essays. */
+const UNSEEN_SPREAD_RATIO = 1.08;
 
 export function readRatedEssays(dataDirectory: string): RatedEssay[] {
   return readJsonLines(path.join(dataDirectory, 'essays.jsonl.gz'));
@@ -47,8 +52,13 @@ export function createFeatureSpace(samples: EssayFeatures[]): FeatureSpace {
     const values = samples.map((sample) => sample.measurements[name]);
     return { name, mean: mean(values) ?? 0, deviation: deviation(values) ?? 0 };
   });
+  const varyingMeasurements = measurements.filter((measurement) => measurement.deviation > 0);
+  const landmarkInterval = Math.ceil(samples.length / LANDMARK_COUNT);
   return {
-    measurements: measurements.filter((measurement) => measurement.deviation > 0),
+    measurements: varyingMeasurements,
+    landmarks: samples
+      .filter((_, index) => index % landmarkInterval === 0)
+      .map((sample) => createProfile(sample, varyingMeasurements).map((value) => Number(value.toFixed(2)))),
     patterns: computeDocumentShares(
       samples.map(({ patterns }) => patterns.keys()),
       MIN_PATTERN_SHARE,
@@ -60,11 +70,12 @@ export function createFeatureSpace(samples: EssayFeatures[]): FeatureSpace {
 export function fitRegression(rows: SparseVector[], targets: number[], space: FeatureSpace): Regression {
   const penalties = Float64Array.from([
     ...space.measurements.map(() => MEASUREMENT_PENALTY),
+    ...space.landmarks.map(() => LANDMARK_PENALTY),
     ...space.patterns.map(() => PATTERN_PENALTY),
   ]);
   const weights = fitRidge(rows, targets, penalties);
   const predictions = multiplyRows(rows, weights);
-  const stretch = (deviation(targets) ?? 1) / (deviation(predictions) ?? 1);
+  const stretch = (UNSEEN_SPREAD_RATIO * (deviation(targets) ?? 1)) / (deviation(predictions) ?? 1);
   return {
     intercept: (mean(targets) ?? 0) - stretch * (mean(predictions) ?? 0),
     weights: Array.from(weights, (weight) => Number((weight * stretch).toFixed(5))),

@@ -1,6 +1,6 @@
 import { computeWeightedSum, type SparseVector } from '@/functions/src/writing/engine/essay/EssayModel';
 
-const ITERATION_COUNT = 80;
+const ITERATION_COUNT = 160;
 
 function computeDotProduct(first: Float64Array, second: Float64Array): number {
   return first.reduce((total, value, index) => total + value * (second[index] ?? 0), 0);

@@ -13,7 +13,10 @@ interface RuleExamples {
 const MARK_PATTERN = /\[(.*?)>(.*?)\]/g;
 
 /** Declares the tests of `rules`. A rule without both kinds of example fails. */
-export function describeRules(rules: readonly Rule[], examplesByRuleId: Record<string, RuleExamples>): void {
+export function describeRules(
+  rules: readonly Pick<Rule, 'id'>[],
+  examplesByRuleId: Record<string, RuleExamples>,
+): void {
   describe.each(rules.map(({ id }) => id))('%s', (ruleId) => {
     const { fires, silent } = examplesByRuleId[ruleId] ?? { fires: [], silent: [] };
 

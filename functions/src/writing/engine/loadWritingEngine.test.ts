@@ -39,6 +39,8 @@ describe('unusual input', () => {
     ['curly quotes', '“He don’t know,” I said.', "“He doesn't know,” I said."],
     ['full-width letters', 'Ｈｅ ｌｉｋｅ tea.', 'Ｈｅ likes tea.'],
     ['a BOM and CRLF', '\uFEFFHello.\r\n\r\nHe like tea.', '\uFEFFHello.\r\n\r\nHe likes tea.'],
+    ['capitals only', 'HE LIKE TEA.', 'HE LIKES TEA.'],
+    ['a missing apostrophe on a wrong form', 'He dont know.', "He doesn't know."],
     ['names of object properties', 'The constructor like it.', 'The constructor likes it.'],
   ])('is corrected in place with %s', (_description, text, expected) => {
     expect(applyFixes(text, engine.checkGrammar(text))).toBe(expected);

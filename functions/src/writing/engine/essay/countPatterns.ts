@@ -1,18 +1,13 @@
 import { rollup } from 'd3-array';
 
 import type { EnglishModel } from '../model/loadEnglishModel';
+import { describeForm } from '../text/describeForm';
 import type { Token } from '../text/Token';
 import type { AnalyzedEssay } from './analyzeEssay';
 import { isContentWord } from './essayFeatures';
 
 /** A word this frequent in the training text says more about grammar than about the topic. */
 const MIN_PATTERN_WORD_COUNT = 1200;
-
-function describeForm({ tag, word, verb, noun }: Token): string {
-  if (tag === 'NOUN') return noun?.isPlural ? 'NOUNS' : tag;
-  if (tag !== 'VERB' || !verb || word === verb.base) return tag;
-  return word === verb.gerund ? 'VERBING' : word === verb.thirdPerson ? 'VERBS' : 'VERBED';
-}
 
 function listRuns(symbols: string[], length: number): string[] {
   return symbols.slice(length - 1).map((_, index) => symbols.slice(index, index + length).join(' '));

@@ -6,7 +6,7 @@ import type { BandCap } from '@/domain/writing/essayGrade';
 import type { EnglishModel } from '../model/loadEnglishModel';
 import type { AnalyzedEssay } from './analyzeEssay';
 import { computeDistinctShare } from './essayFeatures';
-import { isOffTopic, type TopicStatistics } from './topicRelevance';
+import { isOffTopic, type Topic, type TopicStatistics } from './topicRelevance';
 
 const MIN_ENGLISH_SHARE = 0.65;
 const CHINESE_CHARACTERS_PER_WORD = 1.5;
@@ -35,7 +35,7 @@ const REASONS: Record<BandCap['cause'], LocalizedText> = {
 
 interface CapInput {
   text: string;
-  topic: string;
+  topic: Topic;
   essay: AnalyzedEssay;
   statistics: TopicStatistics;
 }

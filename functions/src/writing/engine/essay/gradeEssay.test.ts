@@ -1,6 +1,12 @@
 import { essayFeedbackSchema } from '@/domain/writing/essayGrade';
 import { getWritingEngine } from '@/tests/support/writing/getWritingEngine';
-import { FLUENT_ESSAY, TRIP_PROMPT, WEAK_ESSAY } from '@/tests/support/writing/sampleEssays';
+import {
+  BAKING_ESSAY,
+  FLUENT_ESSAY,
+  TOFU_ESSAY,
+  TRIP_PROMPT,
+  WEAK_ESSAY,
+} from '@/tests/support/writing/sampleEssays';
 
 const grade = (text: string, prompt = TRIP_PROMPT, topicKeywords?: string[]) =>
   getWritingEngine().gradeEssay({ text, prompt, topicKeywords });
@@ -56,6 +62,26 @@ describe('caps', () => {
     expect(
       grade(FLUENT_ESSAY, '學生可以帶手機上學嗎？', ['phone', 'student', 'classroom']).feedback.cap?.cause,
     ).toBe('offTopic');
+  });
+
+  it('caps an essay that uses one keyword in passing', () => {
+    const keywords = ['company', 'employee', 'employer', 'salary', 'productivity', 'schedule'];
+
+    expect(grade(FLUENT_ESSAY, 'Should companies pay higher salaries?', keywords).feedback.cap?.cause).toBe(
+      'offTopic',
+    );
+  });
+
+  it('accepts an essay whose words are only related to the keywords', () => {
+    const keywords = ['food', 'taste', 'delicious', 'cook', 'restaurant', 'noodle', 'soup', 'dish', 'meal'];
+
+    expect(grade(TOFU_ESSAY, 'What is your favorite food?', keywords).feedback.cap).toBeNull();
+  });
+
+  it('accepts any subject under an open prompt', () => {
+    const keywords = ['hobby', 'practice', 'music', 'sport', 'basketball'];
+
+    expect(grade(BAKING_ESSAY, 'Write about your hobby.', keywords).feedback.cap).toBeNull();
   });
 
   it('never finds a free topic off topic', () => {

@@ -38,10 +38,8 @@ export function gradeEssay(
   essayModel: EssayModel,
 ): EssayGrade {
   const essay = analyzeEssay(text, model);
-  const topic = [prompt, ...topicKeywords].join('. ');
-  // Keywords replace the learned related words: together they would cover almost any essay.
-  const statistics = topicKeywords.length > 0 ? { ...essayModel, relatedStems: [] } : essayModel;
-  const cap = findBandCap({ text, topic, essay, statistics }, model);
+  const topic = { prompt, keywords: topicKeywords };
+  const cap = findBandCap({ text, topic, essay, statistics: essayModel }, model);
   const vector = createFeatureVector(
     { measurements: measureEssay(essay, model), patterns: countPatterns(essay, model) },
     essayModel,

@@ -11,7 +11,7 @@ const IRREGULAR_NEGATIONS = new Map([
 ]);
 
 function attachClitic(replacement: string, clitic: Token): string {
-  if (clitic.word !== 'not') return replacement + clitic.text;
+  if (clitic.word !== 'not') return `${replacement}'${clitic.text.replace("'", '')}`;
   if (clitic.text === 'not') return `${replacement} not`;
   return replacement.replace(/\S+$/, (verb) => IRREGULAR_NEGATIONS.get(verb) ?? `${verb}n't`);
 }
@@ -30,13 +30,23 @@ function includeContractions(finding: Finding): Finding {
   return { ...finding, first, last, replacement };
 }
 
+/** Whether `token` is in a run of words in capitals, as opposed to being an abbreviation. */
+function isInCapitals(token: Token): boolean {
+  const neighbors = [token.previous, token.next].filter((neighbor) => neighbor?.kind === 'word');
+  return neighbors.length > 0 && [token, ...neighbors].every((word) => /^[A-Z']+$/.test(word?.text ?? ''));
+}
+
 /** The span and text that carry out `finding` and leave the spacing and the sentence's capital right. */
 function createEdit({ first, last, replacement }: Finding): { span: Span; fix: string } {
   const opensSentence = isCapitalized(first.text) && (first.index === 0 || first.previous?.word === '"');
   if (replacement !== '') {
     return {
       span: { start: first.start, end: last.end },
-      fix: opensSentence ? capitalize(replacement) : replacement,
+      fix: isInCapitals(first)
+        ? replacement.toUpperCase()
+        : opensSentence
+          ? capitalize(replacement)
+          : replacement,
     };
   }
   const { next } = last;

@@ -14,18 +14,30 @@ export const OPINION_VERBS = createWordSet(`
   think believe hope know remember guess wish mean suppose recommend suggest agree thank miss recall prove understand love appreciate`);
 const GENERIC_SUBJECTS = createWordSet('you people this that these life one many most some');
 
-export function hasPresentMarker({ words }: Sentence): boolean {
-  return words.some((word) => PRESENT_MARKERS.has(word));
+function isPresentMarker(token: Token): boolean {
+  // "That is why" comments on a story, and "asked why" or "asked if" is a part of it.
+  const isReportedQuestion =
+    isWord(token, 'why', 'if') &&
+    [token.previous, token.previous?.previous].some((verb) => /^(asked|wondered)$/.test(verb?.word ?? ''));
+  return isWordIn(token, PRESENT_MARKERS) && !token.isQuoted && !isReportedQuestion;
 }
 
-/** Whether the clause of `predicate`, or the opening of its sentence, has a present marker. */
-export function isMarkedPresent(predicate: Predicate, { tokens, predicates }: Sentence): boolean {
-  const nextClauseStart = predicates[predicates.indexOf(predicate) + 1]?.start.index ?? tokens.length;
+export function hasPresentMarker({ tokens }: Sentence): boolean {
+  return tokens.some(isPresentMarker);
+}
+
+/** The present markers in the clause of `predicate`, and the ones before it that no past verb has overruled. */
+export function listPresentMarkers(predicate: Predicate, { tokens, predicates }: Sentence): string[] {
+  const position = predicates.indexOf(predicate);
+  const previousPast = predicates.slice(0, position).findLast(isPast);
+  const nextClauseStart = predicates[position + 1]?.start.index ?? tokens.length;
   const conjunction = tokens.find(
     (token) => token.index > predicate.verb.index && isWord(token, 'that', 'if', 'why'),
   );
-  const clauseEnd = Math.min(nextClauseStart, conjunction?.index ?? tokens.length);
-  return tokens.slice(0, clauseEnd).some((token) => isWordIn(token, PRESENT_MARKERS) && !token.isQuoted);
+  return tokens
+    .slice(previousPast?.mainVerb.index ?? 0, Math.min(nextClauseStart, conjunction?.index ?? tokens.length))
+    .filter(isPresentMarker)
+    .map(({ word }) => word);
 }
 
 export function isPast(predicate: Predicate): boolean {
@@ -57,15 +69,12 @@ export function hasGenericSubject({ subject }: Predicate): boolean {
   );
 }
 
-/** Whether `predicate` could be a step of a story, as opposed to a comment on it. */
-export function isStoryEvent(predicate: Predicate): boolean {
-  const { mainVerb, subject } = predicate;
-  // Only the writer's own opinions and knowledge belong to the time of writing.
+/** Whether `predicate` states the writer's own opinion or knowledge, which belongs to the time of writing. */
+export function isWritersView({ verb, mainVerb, subject }: Predicate): boolean {
   const isOpinion =
     (isLemmaIn(mainVerb, OPINION_VERBS) && !missesTransport(mainVerb)) ||
     (mainVerb.lemma === 'feel' && isWord(mainVerb.next, 'like', 'that'));
-  const isWritersView = isOpinion && isWord(subject?.head, 'i', 'it', 'we') && !isWord(predicate.verb, 'do');
-  return !isWritersView && !hasGenericSubject(predicate);
+  return isOpinion && isWord(subject?.head, 'i', 'it', 'we') && !isWord(verb, 'do');
 }
 
 export function isDatedPast(sentence: Sentence, predicate: Predicate): boolean {

@@ -3,50 +3,55 @@ import type { Lexicon } from '../model/Lexicon';
 import type { Dictionary } from '../model/loadDictionary';
 import { EXTRA_WORDS } from './extraWords';
 import { capitalize, isCapitalized } from './letterCase';
-import { computeSpellingCost } from './spellingCost';
-import { tokenize, type Lexeme } from './tokenize';
-import { createWordSet } from './wordClasses';
+import { MAX_WORD_LENGTH, SpellingIndex, type SpellingCandidate } from './SpellingIndex';
+import type { Lexeme } from './tokenize';
 
-const CONTRACTIONS = createWordSet(
-  `don't doesn't didn't isn't aren't wasn't weren't haven't hasn't couldn't wouldn't shouldn't you're they're`,
+/** Contractions by their letters. */
+const CONTRACTIONS = new Map(
+  `don't doesn't didn't isn't aren't wasn't weren't haven't hasn't couldn't wouldn't shouldn't you're they're`
+    .split(' ')
+    .map((contraction) => [contraction.replace("'", ''), contraction]),
 );
 const MIN_CANDIDATE_COUNT = 3;
-const MAX_WORD_LENGTH = 20;
 const MAX_NEIGHBOR_COST = 1.05;
+/** Few words are this close, so they are searched first. A frequent word among them ends the search. */
+const NEAR_COST = 1.5;
+const MIN_DECISIVE_COUNT = 30;
 const SUFFIX_CHANGE_COST = 0.5;
+/** Endings that learners attach without the spelling change that they need: "babys", "worring". */
+const SUFFIX_REPAIRS: [pattern: RegExp, replacement: string][] = [
+  [/ye?s$/, 'ies'],
+  [/yed$/, 'ied'],
+  [/(?<=[^aeiou])i?ing$/, 'ying'],
+  [/(?<=ch|sh|x)s$/, 'es'],
+  [/fs$/, 'ves'],
+  [/eing$/, 'ing'],
+];
+const SUFFIX_REPAIR_COST = 0.4;
+/** Never offered as a correction. */
+const OFFENSIVE_WORD_PATTERN =
+  /^(ass|bitch|cock|cunt|dick|fuck|nigg|piss|porn|shit|slut|whore)(e?s|ed|ers?|ing|ty|y)?$/;
 const SPLIT_COST = 1.1;
 const MIN_SPLIT_COUNT = 5;
 /** Log probability per unit of spelling cost. */
 const COST_WEIGHT = 7.5;
 
-interface Candidate {
-  word: string;
-  cost: number;
-}
-
-function createLetterMask(word: string): number {
-  return [...word].reduce((mask, letter) => mask | (1 << (letter.charCodeAt(0) - 97)), 0);
-}
-
-function hasAtMostBits(mask: number, maxBitCount: number): boolean {
-  let rest = mask;
-  for (let bitCount = 0; bitCount < maxBitCount; bitCount += 1) rest &= rest - 1;
-  return rest === 0;
-}
-
 /** Ranks corrections of unknown words by spelling cost and by their fit in the sentence. */
 export class Speller {
-  private readonly wordsByLength: { word: string; letterMask: number }[][] = [];
+  private readonly index: SpellingIndex;
 
   constructor(
     private readonly dictionary: Dictionary,
     private readonly lexicon: Lexicon,
     private readonly languageModel: LanguageModel,
   ) {
-    for (const [word, { count }] of lexicon.entries) {
-      if (count < MIN_CANDIDATE_COUNT || !/^[a-z]+$/.test(word)) continue;
-      (this.wordsByLength[word.length] ??= []).push({ word, letterMask: createLetterMask(word) });
-    }
+    const commonWords = [...lexicon.entries.keys()].filter(
+      (word) =>
+        lexicon.getCount(word) >= MIN_CANDIDATE_COUNT &&
+        /^[a-z]+$/.test(word) &&
+        !OFFENSIVE_WORD_PATTERN.test(word),
+    );
+    this.index = new SpellingIndex([...commonWords, ...CONTRACTIONS.keys()]);
   }
 
   isKnown(word: string): boolean {
@@ -68,8 +73,15 @@ export class Speller {
 
     const words = lexemes.map(({ word }) => word);
     const maxCost = Math.min(0.6 + lexeme.word.length * (mayBeName ? 0.13 : 0.22), 2.8);
-    const [best] = this.listCandidates(lexeme.word, maxCost)
-      .filter((candidate) => this.isPlausible(candidate, mayBeName))
+    const listPlausible = (costLimit: number) =>
+      this.listCandidates(lexeme.word, costLimit).filter(
+        (candidate) => candidate.cost <= maxCost && this.isPlausible(candidate, mayBeName),
+      );
+    const nearCandidates = listPlausible(Math.min(maxCost, NEAR_COST));
+    const isSettled =
+      maxCost <= NEAR_COST ||
+      nearCandidates.some(({ word }) => this.lexicon.getCount(word) >= MIN_DECISIVE_COUNT);
+    const [best] = (isSettled ? nearCandidates : listPlausible(maxCost))
       .map(({ word, cost }) => ({
         word,
         score:
@@ -77,7 +89,7 @@ export class Speller {
             words,
             index,
             index + 1,
-            tokenize(word).map((part) => part.word),
+            word.replace("n't", ' not').replace("'re", ' are').split(' '),
           ) -
           cost * COST_WEIGHT,
       }))
@@ -88,8 +100,8 @@ export class Speller {
   /** The common words that are one slip away from `word`. */
   listNeighbors(word: string): string[] {
     return this.listCandidates(word, MAX_NEIGHBOR_COST)
-      .map((candidate) => candidate.word)
-      .filter((neighbor) => neighbor !== word);
+      .filter((candidate) => candidate.word !== word && candidate.cost <= MAX_NEIGHBOR_COST)
+      .map((candidate) => candidate.word);
   }
 
   /** A short unknown first word is taken for a name when a verb or another capital follows it. */
@@ -107,42 +119,26 @@ export class Speller {
   }
 
   /** The further a candidate is from what was typed, the more common it has to be. */
-  private isPlausible({ word, cost }: Candidate, mayBeName: boolean): boolean {
-    if (CONTRACTIONS.has(word)) return cost <= MAX_NEIGHBOR_COST + 0.3;
+  private isPlausible({ word, cost }: SpellingCandidate, mayBeName: boolean): boolean {
+    if (word.includes("'")) return cost <= MAX_NEIGHBOR_COST + 0.3;
     if (word.includes(' ')) return !mayBeName || /^(a|in|of|at|for) /.test(word);
     const count = this.lexicon.getCount(word);
     if (this.lexicon.getTagShare(word, 'PROPN') > 0.7) return cost <= 1.1 && count >= 80 && word.length >= 6;
     return count >= (mayBeName ? 40 : MIN_CANDIDATE_COUNT) * Math.max(1, cost) ** 3;
   }
 
-  private listCandidates(misspelling: string, maxCost: number): Candidate[] {
-    const letterMask = createLetterMask(misspelling);
-    // One edit changes at most two letters of the set that a word uses, and two such edits cost at least 1.4.
-    const maxChangedLetterCount = maxCost < 1.4 ? 2 : 4;
-    const ending = misspelling.slice(-2);
-    const suffix = /(?<=.{4})(d|s|ing|ly)$/.exec(misspelling)?.[0];
-    const candidates: Candidate[] = [];
-    for (const words of this.wordsByLength.slice(
-      Math.max(1, misspelling.length - 2),
-      misspelling.length + 4,
-    )) {
-      for (const { word, letterMask: candidateMask } of words ?? []) {
-        if (!hasAtMostBits(letterMask ^ candidateMask, maxChangedLetterCount)) continue;
-        const sharesAnEnd =
-          word[0] === misspelling[0] ||
-          word[0] === misspelling[1] ||
-          word[1] === misspelling[1] ||
-          word.endsWith(ending);
-        if (!sharesAnEnd) continue;
-        // A writer who typed an ending such as -ed meant a word with that ending.
-        const suffixCost = suffix && !word.endsWith(suffix) ? SUFFIX_CHANGE_COST : 0;
-        const cost = computeSpellingCost(misspelling, word, maxCost) + suffixCost;
-        if (cost <= maxCost) candidates.push({ word, cost });
-      }
-    }
-    for (const word of CONTRACTIONS) {
-      if (word[0] === misspelling[0])
-        candidates.push({ word, cost: computeSpellingCost(misspelling, word.replace("'", ''), maxCost) });
+  /** `maxCost` limits the search of the index. A candidate's final cost can exceed it. */
+  private listCandidates(misspelling: string, maxCost: number): SpellingCandidate[] {
+    const suffix = /(?<=.{4})(d|s|ing|ly)$/.exec(misspelling)?.[0] ?? '';
+    const candidates = this.index.findWords(misspelling, maxCost).map(({ word, cost }) => ({
+      word: CONTRACTIONS.get(word) ?? word,
+      // A writer who typed an ending such as -ed meant a word with that ending.
+      cost: word.endsWith(suffix) || `${word}s` === misspelling ? cost : cost + SUFFIX_CHANGE_COST,
+    }));
+    for (const [pattern, replacement] of SUFFIX_REPAIRS) {
+      const word = misspelling.replace(pattern, replacement);
+      if (word !== misspelling && this.lexicon.entries.has(word))
+        candidates.push({ word, cost: SUFFIX_REPAIR_COST });
     }
     for (let splitIndex = 1; splitIndex < misspelling.length - 1; splitIndex += 1) {
       const parts = [misspelling.slice(0, splitIndex), misspelling.slice(splitIndex)];
@@ -151,6 +147,6 @@ export class Speller {
         this.languageModel.getCount(...parts) >= MIN_SPLIT_COUNT;
       if (isPhrase) candidates.push({ word: parts.join(' '), cost: SPLIT_COST });
     }
-    return candidates.filter(({ cost }) => cost <= maxCost);
+    return candidates;
   }
 }

@@ -1,4 +1,4 @@
-import type { EnglishModel } from '../model/loadEnglishModel';
+import type { AnalysisModel } from '../model/loadEnglishModel';
 import { correctTags } from './correctTags';
 import { findPredicates, type Predicate } from './findPredicates';
 import { splitSentences } from './splitSentences';
@@ -17,7 +17,7 @@ export interface Sentence {
 
 const FIRST_FULL_WIDTH_CODE = 0x3000;
 
-function createTokens(source: string, originalLexemes: Lexeme[], model: EnglishModel): Token[] {
+function createTokens(source: string, originalLexemes: Lexeme[], model: AnalysisModel): Token[] {
   const lexemes = originalLexemes.map((lexeme, index) => ({
     ...lexeme,
     word: model.speller.findCorrection(originalLexemes, index) ?? lexeme.word,
@@ -55,7 +55,7 @@ function createTokens(source: string, originalLexemes: Lexeme[], model: EnglishM
 }
 
 /** Splits `text` into sentences of respelled, tagged tokens, and finds each sentence's predicates. */
-export function analyzeText(text: string, model: EnglishModel): Sentence[] {
+export function analyzeText(text: string, model: AnalysisModel): Sentence[] {
   const sentences: Sentence[] = [];
   let isQuoted = false;
   for (const { lexemes, paragraphIndex } of splitSentences(text, tokenize(text))) {

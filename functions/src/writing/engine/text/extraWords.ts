@@ -6,7 +6,7 @@ const TECHNOLOGY = `
   netflix offline online pc playlist podcast podcasts smartwatch snapchat spotify tiktok tv uber unfriend
   videogame videogames vlog vlogs vlogger vlogging webinar whatsapp wifi youtube youtuber youtubers`;
 const DAILY_LIFE = `
-  afterschool anime animes antivaxxer bodyweight burnout coronavirus cosplay covid crossfit fairytale fanbase
+  afterschool anime animes antivaxxer bodyweight burnout coronavirus cosplay covid crossfit fairytale fanbase fangirl lightbulb
   gamer gamers healthcare homebody homeschool homeschooling karaoke likeable lockdown lockdowns manga matchup mindset
   multitask multitasking positivity relatable rewatch rewatched rewatching romcom sanitizer sanitizers skillset
   staycation storyline takeaway teamwork unvaccinated wellbeing zumba`;

@@ -70,6 +70,8 @@ function getNounNumber(head: Token, start: Token): SubjectNumber {
   )
     return 'unknown';
   if (!head.noun || head.tag === 'PROPN' || hasVerbForm(start, 'gerund')) return 'unknown';
+  // In "every parents", either word may be the wrong one.
+  if (head.noun.isPlural && isWord(start, 'every', 'each', 'another', 'this')) return 'unknown';
   // An amount is singular: "Ten years is a long time."
   if (head.noun.isPlural)
     return hasTag(start, 'NUM') || hasTag(start.next, 'NUM') || isLemmaIn(head, TIME_NOUNS)

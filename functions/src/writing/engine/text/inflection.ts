@@ -24,3 +24,11 @@ const VOWEL_SOUND_PATTERN = /^([aeiou]|hour|honest|hono|heir|8|1[18](\D|$))/;
 export function getIndefiniteArticle(word: string): 'a' | 'an' {
   return VOWEL_SOUND_PATTERN.test(word) && !CONSONANT_SOUND_PATTERN.test(word) ? 'an' : 'a';
 }
+
+export function createAdverb(adjective: string): string {
+  if (adjective === 'good') return 'well';
+  return `${adjective
+    .replace(/([^aeiou])y$/, '$1i')
+    .replace(/([^aeiou])le$/, '$1')
+    .replace(/ic$/, 'ical')}ly`;
+}

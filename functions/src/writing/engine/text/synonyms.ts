@@ -20,6 +20,16 @@ const SYNONYM_TABLE = `
   many lot lots plenty much numerous, near close nearby, rarely seldom hardly, immediately once away,
   dinner supper, reduce decrease lower cut, increase rise grow raise, improve enhance, affect influence impact,
   join attend participate, happen occur, solve resolve, keep maintain, provide offer, get receive obtain gain,
-  recently lately, finally eventually, method way, goal aim target, result outcome, color colour, exercise workout`;
+  recently lately, finally eventually, method way, goal aim target, result outcome, color colour, exercise workout,
+  argue quarrel fight, hurt ache pain sore, wet damp humid, usually generally normally, sure certain, fridge refrigerator,
+  stomach tummy belly, awesome fantastic amazing wonderful great, scary terrible horrible frightening, shout cry yell scream,
+  hungry starving famished, cheat fool deceive trick, ordinary regular plain common normal, thief robber burglar,
+  interpreter translator, accident incident, contact reach, refuse reject decline, cancel abandon, postpone delay,
+  tolerate stand bear, rely depend, seek search, continue proceed, admire respect, discover find, establish found build,
+  brave courageous, quiet silent, rude impolite, boring dull, funny amusing humorous, foolish stupid silly, huge enormous,
+  clothes clothing, pants trousers, sofa couch, apartment flat, elevator lift, candy sweets, baggage luggage, cost price fee,
+  salary pay wage, boss manager, company firm, country nation, doubt suspect, hurry rush, forgive pardon excuse,
+  harm damage hurt, protect guard, save rescue, grab seize catch, own possess, remember recall, dream dreamt, learn learnt,
+  ok okay fine alright, abroad overseas, whenever when`;
 
 export const SYNONYM_SETS = SYNONYM_TABLE.split(',').map((set) => set.trim().split(' '));

@@ -53,7 +53,7 @@ export const BARE_INFINITIVE_VERBS = createWordSet('make let help see watch hear
 
 /** Verbs that describe a state, which often still holds when a story about the past is told. */
 export const STATIVE_VERBS = createWordSet(`
-  be have think believe hope know remember love like hate want need mean seem guess wish understand miss
+  be have think believe hope know remember love like dislike hate want need mean seem guess wish understand miss
   prefer belong agree suppose recommend suggest appreciate thank regret realize feel live look wonder
   recall doubt admire cherish owe matter depend consider enjoy`);
 

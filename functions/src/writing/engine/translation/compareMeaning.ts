@@ -166,7 +166,10 @@ export function findMeaningMismatches(comparison: Comparison, alignment: Alignme
     const replacesKeyWord =
       wrongWords.length > 0 &&
       added.some((token) => (isSubstitution ? missingWords : requiredWords).includes(token));
-    if (replacesNoun || replacesKeyWord) return 'wrongWord';
+    const addsRemoteNoun = wrongWords.some(
+      (token) => token.tag === 'NOUN' && missingWords.length > 0 && matcher.isRemote(token, reference.tokens),
+    );
+    if (replacesNoun || replacesKeyWord || addsRemoteNoun) return 'wrongWord';
 
     if (isParallel && wrongWords.some(isNoun) && !added.some(isKeyWord) && missingWords.length === 0)
       return 'addition';

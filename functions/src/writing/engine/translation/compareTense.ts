@@ -46,9 +46,13 @@ function lacksAspect(
     tokens.some((token) => isWord(token, 'for', 'since', 'already', 'ever', 'never', 'before'))
   )
     return true;
+  // Before a location, 在 means "in" and says nothing about the aspect.
+  const hasProgressiveMarker =
+    sourceZh.includes('正') ||
+    (sourceZh.includes('在') && !tokens.some((token) => isWord(token, 'in', 'at')));
   const isContinuous = (other: Predicate) => hasVerbForm(other.mainVerb, 'gerund');
   return (
-    /[正在]/.test(sourceZh) &&
+    hasProgressiveMarker &&
     !isContinuous(predicate) &&
     !isLemmaIn(mainVerb, STATIVE_VERBS) &&
     counterparts.every(isContinuous)

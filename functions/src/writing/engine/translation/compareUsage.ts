@@ -3,11 +3,16 @@ import { mean, pairs } from 'd3-array';
 import { SENTENCE_BOUNDARY, type LanguageModel } from '../model/LanguageModel';
 import type { Token } from '../text/Token';
 import { hasTag } from '../text/tokenQueries';
+import { createWordSet } from '../text/wordClasses';
 import type { Alignment, Difference, Translation } from './alignSentences';
 import { PARALLEL_SIMILARITY, type Comparison, type Mismatch } from './compareMeaning';
 
 const MIN_USAGE_GAIN = 4.5;
 const MIN_WORD_ORDER_GAIN_PER_WORD = 1;
+/** Adverbs that can end a sentence, wherever a reference has them. */
+const MOVABLE_ADVERBS = createWordSet(
+  'already yet now today yesterday tomorrow recently sometimes soon again',
+);
 
 const listWords = (tokens: Token[]) => tokens.map(({ word }) => word);
 
@@ -57,6 +62,12 @@ export function findUsageMismatches(
 ): Mismatch[] {
   const sortWords = ({ tokens }: Translation) => listWords(tokens).sort().join(' ');
   if (sortWords(answer) === sortWords(reference)) {
+    const joinFixedWords = ({ tokens }: Translation) =>
+      listWords(tokens)
+        .filter((word) => !MOVABLE_ADVERBS.has(word))
+        .join(' ');
+    const endsWithAdverb = MOVABLE_ADVERBS.has(answer.tokens.at(-1)?.word ?? '');
+    if (endsWithAdverb && joinFixedWords(answer) === joinFixedWords(reference)) return [];
     const gain =
       computeMeanLogProbability(reference, languageModel) - computeMeanLogProbability(answer, languageModel);
     const hasUnseenPair = pairs(listWords(answer.tokens)).some(

@@ -34,6 +34,23 @@ describe('a valid translation', () => {
   });
 });
 
+describe('an unlisted wording', () => {
+  it.each([
+    ['a phrasal verb', '比賽取消了。', 'They canceled the game.', 'They called off the game.'],
+    ['a comparative synonym', '這個房間比較大。', 'This room is larger.', 'This room is bigger.'],
+    ['an age without its unit', '我妹妹十歲。', 'My sister is ten years old.', 'My sister is ten.'],
+    ['an adverb at the end', '已經是午夜了。', 'It is already midnight.', 'It is midnight already.'],
+  ])('is accepted with %s', (_description, sourceZh, reference, userEn) => {
+    expect(grade({ sourceZh, references: [reference] }, userEn).verdict).toBe('correct');
+  });
+
+  it('is rejected with another phrasal verb', () => {
+    const prompt = { sourceZh: '比賽取消了。', references: ['They canceled the game.'] };
+
+    expect(grade(prompt, 'They put off the game.').verdict).toBe('incorrect');
+  });
+});
+
 describe('a near miss', () => {
   it.each([
     ['a wrong tense', KEY, 'He will lose his key.', 'He lost his key.'],

@@ -51,7 +51,12 @@ export function gradeTranslation(
     sourceZh,
     answer,
     references,
-    matcher: new WordMatcher(sourceZh, glossary, model.morphology),
+    matcher: new WordMatcher(
+      sourceZh,
+      [answer, ...references].map(({ tokens }) => tokens),
+      glossary,
+      model,
+    ),
   };
 
   const alignments = references.map((reference) => alignSentences(answer, reference));

@@ -102,6 +102,12 @@ const invertedAgreement: Rule = {
     ['^|@questionWord [are] he|she|it ADJ|@gerund', 'is'],
     ['^ [have] he|she ADV? @participle', 'has'],
     ['^ [has] you|we|they ADV? @participle', 'have'],
+    ['^ what|which|who|where|how [is] your|the|these|those ADJ* @plural&!@time ?', 'are'],
+    ['^ what|which|who|where|how [are] your|the ADJ* @singular ?', 'is'],
+    ['^ [is] there any|many|some ADJ? @plural', 'are'],
+    ['^ [does] people|students|@plural VERB', 'do'],
+    ['there [has] been many|several|some ADJ? @plural', 'have'],
+    ['here [is] some|many|two|three ADJ? @plural', 'are'],
   ]),
 };
 
@@ -127,6 +133,20 @@ const singularSubject: Rule = {
     [', which [make|mean] me|it|us|that|them|you', '$1:thirdPerson'],
     ['VERB|is what [make|matter|happen] me|you|us|them|to|most', '$1:thirdPerson'],
     ['^ what [happen|matter] if|when|is', '$1:thirdPerson'],
+    [
+      '^|because|that|think|but|and|so VERB&@gerund&!going alone|online|early|together|outside|hard|busy|positive|yourself|honest|active ADV? [make|help|give|have|mean|take|bring|allow|teach] DET|PRON|NOUN|ADJ',
+      '$1:thirdPerson',
+    ],
+    [
+      '^|because|that|think|but|so VERB&@gerund in|with|at|from|to DET|@possessive? ADJ? @singular ADV? [make|help|give|have|mean|bring|allow|teach&VERB] DET|PRON|@plural',
+      '$1:thirdPerson',
+    ],
+    [
+      'someone|somebody|everyone|anyone|something|anything|nothing who|that ADV? [VERB|have|do&@plain] !$',
+      '$1:thirdPerson',
+      0,
+    ],
+    ['^|but|and|because|so that|which [do] not VERB', 'does'],
   ]),
 };
 

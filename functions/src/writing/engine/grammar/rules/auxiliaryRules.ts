@@ -33,6 +33,7 @@ const baseAfterAuxiliary: Rule = {
     ['had better not? [to] @base', ''],
     ["let 's [VERB&@gerund|@past&!@base]", '$1:base'],
     ['^|@questionWord does|did DET|@possessive? NOUN|PROPN [has|had|makes|helps|means|needs]', '$1:base'],
+    ['@modal&AUX not? VERB&@base and [VERB&@gerund|@thirdPerson] DET|NOUN|PRON', '$1:base', 0],
   ]),
 };
 
@@ -164,6 +165,17 @@ const participleAfterBe: Rule = {
       '~feel|~get ADV|so? [motivate|bully|depress|relax|overwhelm|isolate|infect|vaccinate|disappoint|annoy] $|and|in|by|when|because|with',
       '$1:participle',
     ],
+    ['~be not? ADV? [focus] on', 'focused', 1],
+    [
+      '~be not? ADV|so? [stress|worry|concern|surprise|shock|amaze|impress|scare] about|by|at|of|out',
+      '$1:participle',
+    ],
+    ['@nominative [use] to @plain&VERB|be|have', 'used'],
+    [
+      'should|must|can|will|could not? be [change|use|finish|solve|allow|require|improve|control|replace|reduce|help] $|soon|by|in|to|because|and',
+      '$1:participle',
+      0,
+    ],
   ]),
 };
 
@@ -200,6 +212,10 @@ const missingDo: Rule = {
     ['^ where|why|what|how|when [@subject VERB&@past&!@base] !,|AUX|VERB|?* ?', 'did $1 $2:base'],
     ['^ [are] you like|have|want|know|agree|need|think|believe !@possessive|me|him|her|that|this', 'do'],
     ['^ [how to] VERB&@base !,|AUX|?* ?', 'how do you'],
+    ['^|@questionWord [do|did] you @gerund&VERB', 'are'],
+    ['^ what kind|kinds|type|types of NOUN [] you like|want|have|prefer|watch|recommend', 'do'],
+    ['^ how many|much|often|long NOUN? [] you|they|we VERB|have&@base !,|AUX|?* ?', 'do'],
+    ['@plural [not] VERB|have&@plain DET|PRON|to|NOUN', "don't", 2],
   ]),
 };
 

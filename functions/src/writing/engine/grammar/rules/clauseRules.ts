@@ -14,7 +14,14 @@ import {
 } from '../../text/tokenQueries';
 import { REPORTING_VERBS } from '../../text/wordClasses';
 import { checkPhrases } from '../checkPhrases';
-import { checkEachPredicate, checkEachToken, insertAfter, insertBefore, type Rule } from '../Rule';
+import {
+  checkEachPredicate,
+  checkEachToken,
+  insertAfter,
+  insertBefore,
+  type Finding,
+  type Rule,
+} from '../Rule';
 
 const doubleConjunction: Rule = {
   id: 'double-conjunction',
@@ -72,7 +79,8 @@ function startsVerblessPredicate(token: Token): boolean {
   if (isWord(token, 'very', 'so', 'too', 'really', 'not', 'always', 'still') && token.next)
     return startsVerblessPredicate(token.next);
   const isPastVerb =
-    token.word.endsWith('ed') && !/^(tired|excited|interested|bored|scared)$/.test(token.word);
+    (token.word.endsWith('ed') || hasVerbForm(token, 'past')) &&
+    !/^(tired|excited|interested|bored|scared)$/.test(token.word);
   const isAdjective =
     token.tag === 'ADJ' && !isPastVerb && !hasTag(token.next, 'NOUN', 'PROPN', 'ADJ') && !isVerb(token.next);
   return isAdjective || (token.tag === 'VERB' && hasVerbForm(token, 'gerund'));
@@ -85,10 +93,11 @@ const missingBe: Rule = {
     'zh-TW': `形容詞或 V-ing 不能單獨當動詞，需要 be 動詞：「${original}」應改為「${fix}」。`,
     en: `An adjective or an -ing form needs a form of “be”: “${fix}”, not “${original}”.`,
   }),
-  find: (sentence, model) => [
-    ...findSubjectsWithoutBe(sentence, model),
-    ...findPhrasesWithoutBe(sentence, model),
-  ],
+  find: (sentence, model) => {
+    const findings = findSubjectsWithoutBe(sentence, model);
+    const isRepaired = ({ first }: Finding) => findings.some(({ last }) => last.next === first);
+    return [...findings, ...findPhrasesWithoutBe(sentence, model).filter((finding) => !isRepaired(finding))];
+  },
 };
 
 const findSubjectsWithoutBe = checkEachToken((token, { predicates, words }, { morphology }) => {
@@ -129,6 +138,12 @@ const findPhrasesWithoutBe = checkPhrases([
   ['^ he|she [] NUM years old', 'is'],
   ['^|that|because there [] many|several|lots', 'are'],
   ['!AUX|not i|he|she [] born in|on', 'was'],
+  [
+    '^|because|that|but|so|and|think|when|if it [] really|very|so|too|not|also|just|still? hard|easy|difficult|important|possible|good|better|okay|ok|fine|true|nice|bad to|for|that|because|$',
+    'is',
+  ],
+  ['^|because|but|so|and this|that [] very|so|really ADJ $|to|for|because', 'is'],
+  ['^|because|when|if|but|so you|we|they [] able|afraid|supposed to|of', 'are'],
 ]);
 
 const missingSubject: Rule = {
@@ -154,6 +169,19 @@ const findClausesWithoutSubject = checkPhrases([
   ['because|if|when [] is about|for|like|in|on|time', 'it'],
   ['^ yes|no|sometimes|now|so|maybe|well ,? [] is|was not? ADV|very|so|too? ADJ|a|an', 'it'],
   ['^ but|so [] is|was not? ADV|very|so|too? ADJ .|to|for|that|because', 'it'],
+  [
+    '@edge|because ,? sometimes|now|maybe|also|here|today? [] is|was not? ADV|very|so|too|more? hard|easy|difficult|important|possible|impossible|necessary|better|good|ok|okay|true|nice|bad|great|boring !NOUN',
+    'it',
+  ],
+  ['@edge [] is|was not? a|an|because|like', 'it'],
+  [
+    '^|but|so|and i|we do? not? think|believe|guess [] is|was|will|would not|be? ADV|very|so|too|more? ADJ|a|an|because',
+    'it',
+  ],
+  ['because [] can|will|would not? be|help|make|give', 'it'],
+  ['@edge [] depends on', 'it'],
+  ['@edge|but|because|and [] are many|some|a|several|lots', 'there', 2],
+  ['@edge|because [] am not? ADV? ADJ|VERB|a|an', 'I'],
 ]);
 
 const doubleVerb: Rule = {
@@ -193,6 +221,8 @@ const redundantWord: Rule = {
       '',
     ],
     ['[most] best|worst|easiest|biggest|happiest|tallest|largest|fastest', ''],
+    ['[for] to VERB|be|have|do&@base', ''],
+    ['[the] how|what @subject', ''],
   ]),
 };
 
@@ -276,6 +306,30 @@ const commaSplice: Rule = {
   }),
 };
 
+const MAX_LIST_ITEM_LENGTH = 3;
+
+const listWithoutAnd: Rule = {
+  id: 'list-without-and',
+  category: 'sentenceStructure',
+  explain: ({ original, fix }) => ({
+    'zh-TW': `英文列舉時，最後一項前面要加 and：「${original}」應改為「${fix}」。`,
+    en: `The last item of a list needs “and”: “${fix}”, not “${original}”.`,
+  }),
+  find: ({ tokens, words }) => {
+    const [firstComma, lastComma] = tokens.filter(({ word }) => word === ',').slice(-2);
+    const [before, middle, last] = [firstComma?.previous, firstComma?.next, lastComma?.next];
+    if (!before || !middle || !last || words.at(-1) !== '.' || last.isQuoted) return [];
+    const isShort =
+      Math.max(last.index - middle.index, tokens.length - last.index) <= MAX_LIST_ITEM_LENGTH + 1;
+    const isParallel = hasTag(last, 'NOUN', 'VERB', 'ADJ') && last.tag === middle.tag;
+    const isComplete = words
+      .slice(middle.index)
+      .some((word) => /^(and|or|etc|etc\.|so|anything|everything)$/.test(word));
+    const hasVerb = tokens.slice(0, before.index + 1).some(isVerb);
+    return isShort && isParallel && hasVerb && !isComplete ? [insertBefore(last, 'and')] : [];
+  },
+};
+
 export const CLAUSE_RULES = [
   thereHave,
   doubleConjunction,
@@ -285,4 +339,5 @@ export const CLAUSE_RULES = [
   redundantWord,
   repeatedWord,
   commaSplice,
+  listWithoutAnd,
 ];

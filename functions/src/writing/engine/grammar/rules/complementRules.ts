@@ -35,6 +35,12 @@ const gerundAfterVerb: Rule = {
     ['~go [shop|swim|hike|jog] $|with|in|at|on|every|yesterday', '$1:gerund'],
     [`~like|~love|~enjoy|~hate VERB&@gerund NOUN? NOUN? and|, [${PLAIN_VERB}]`, '$1:gerund'],
     ['@subject ~stop|~quit [smoke|cry|talk|laugh|rain|drink] $|and|because', '$1:gerund'],
+    [`~feel like [${PLAIN_VERB}]`, '$1:gerund'],
+    [`~give up [to ${BASE_VERB}]`, '$2:gerund', 1],
+    [`~keep on [${PLAIN_VERB}]`, '$1:gerund'],
+    [`~end up [${PLAIN_VERB}]`, '$1:gerund'],
+    [`~have DET|ADJ? fun|trouble|difficulty [${PLAIN_VERB}]`, '$1:gerund', 1],
+    [`~recommend&VERB [to ${BASE_VERB}]`, '$2:gerund', -2],
   ]),
 };
 
@@ -53,6 +59,7 @@ const gerundAfterPreposition: Rule = {
     [`good|bad at [@plain&!work|school|home|sport]`, '$1:gerund', 0],
     [`NOUN|ADJ|VERB|instead&!sort|kind of [${PLAIN_VERB}]`, '$1:gerund', 1.5],
     [`about|without|by|from|in|with|after|before|while [${PLAIN_VERB}]`, '$1:gerund', 1.5],
+    [`known|famous|responsible|sorry|reason|reasons for [${PLAIN_VERB}]`, '$1:gerund'],
     [`[for ${PLAIN_VERB}]`, 'for $2:gerund|to $2', 2],
   ]),
 };
@@ -85,6 +92,9 @@ const missingTo: Rule = {
     [`time|chance|opportunity|way|ability [] ${PLAIN_VERB}`, 'to', 4.5],
     ['~want|~decide|~hope|~refuse|~promise|~agree&VERB [VERB&@gerund] DET|PRON|ADP|$', 'to $1:base', 1],
     ['would like [VERB&@gerund]', 'to $1:base', 1],
+    ['@subject|not have|has|had [] go|stay|wear|do|be|make|take|get|pay|wait|keep|eat|buy', 'to'],
+    [`@finiteBe not? supposed|allowed|willing [] ${PLAIN_VERB}`, 'to'],
+    ['~want|~need&VERB [] be', 'to'],
   ]),
 };
 
@@ -117,11 +127,12 @@ const causativeVerb: Rule = {
   find: checkPhrases([
     [`~make|~let me|him|her|us|them|you|people|students [to] ${BASE_VERB}`, ''],
     [`~let the|@possessive NOUN [to] ${BASE_VERB}`, ''],
-    ['~make|~let|~help me|him|us|them|you|people [VERB&@thirdPerson&!@base]', '$1:base'],
+    ['~make|~let|~help&!@gerund me|him|us|them|you|people [VERB&@thirdPerson&!@base]', '$1:base'],
     [
       '~make|~let me|him|her|us|them|you|people [felt|feeling|became|knew|thought|went|cried|laughed|learned|realized|wanted]',
       '$1:base',
     ],
+    ['~make|~let me|him|us|them|you|people [VERB&@gerund] DET|ADJ|to|more|so', '$1:base', 1],
   ]),
 };
 

@@ -9,6 +9,8 @@ const PLURAL_QUANTIFIERS = createWordSet('many several few these those various n
 const MEASURE_NOUNS = createWordSet(
   "percent o'clock dozen hundred thousand million yuan yen pm am p.m. a.m. fish staff",
 );
+/** After "another", these plurals are meant and the determiner is wrong. */
+const COMMON_PLURALS = 'people|things|students|countries|places|activities|kids|friends';
 const ENDS_PHRASE = "!NOUN|PROPN|'s|'|-";
 
 function isPluralQuantifier(token: Token): boolean {
@@ -91,6 +93,10 @@ const findPluralPhrases = checkPhrases([
   ],
   [`all the|@possessive [@singular&!family|class|@time] are|were|have`, '$1:plural'],
   ['one of @possessive [favorite] $|is', '$1:plural'],
+  [
+    "both|many|several|few|two|three of the|@possessive [@singular&!family|class|staff|team|group] !NOUN|PROPN|'s",
+    '$1:plural',
+  ],
 ]);
 
 const singularAfterDeterminer: Rule = {
@@ -102,7 +108,7 @@ const singularAfterDeterminer: Rule = {
   }),
   find: checkPhrases([
     [`every|each ADJ&!few? [@plural&!sports] ${ENDS_PHRASE}`, '$1:singular', -2],
-    [`another ADJ&!few? [@plural&!sports] ${ENDS_PHRASE}`, '$1:singular', 1],
+    [`another ADJ&!few? [@plural&!sports|${COMMON_PLURALS}] ${ENDS_PHRASE}`, '$1:singular', 1],
     [`!no|the|NUM|or|to|than|this|that one [@plural&!sports] ${ENDS_PHRASE}`, '$1:singular', 2],
   ]),
 };
@@ -188,10 +194,53 @@ const pluralModifier: Rule = {
     ['a|an NUM -? [years] -? old NOUN', 'year'],
     ['many|the|some|all|of|young|other|most [peoples] !of|NOUN', 'people', -1],
     ['@possessive|some|many [favorites|extras] @plural', '$1:singular'],
+    ['@possessive [owns] NOUN|ADJ', 'own'],
+  ]),
+};
+
+const otherOrAnother: Rule = {
+  id: 'other-or-another',
+  category: 'nounNumber',
+  explain: ({ original, fix }) => ({
+    'zh-TW': `another 接單數名詞，other 接複數名詞：「${original}」應改為「${fix}」。`,
+    en: `“another” goes with a singular noun, and “other” with a plural: “${fix}”, not “${original}”.`,
+  }),
+  find: checkPhrases([
+    [`[another] ADJ&!few? ${COMMON_PLURALS} ${ENDS_PHRASE}`, 'other'],
+    ['^ [other] reason|example|thing|way|problem|benefit is|why|that|i', 'another'],
+    ['VERB|ADP [other] day|time|one|chance $', 'another', 2],
+  ]),
+};
+
+const OWNED_NOUNS =
+  'life|lives|name|house|home|birthday|car|room|opinion|opinions|feelings|mind|minds|advice|idea|ideas|behavior|attitude|character|future|job';
+
+const missingPossessive: Rule = {
+  id: 'missing-possessive',
+  category: 'wordForm',
+  explain: ({ original, fix }) => ({
+    'zh-TW': `表示「某人的」要用所有格：「${original}」應改為「${fix}」。`,
+    en: `Show who something belongs to with a possessive: “${fix}”, not “${original}”.`,
+  }),
+  find: checkPhrases([
+    [
+      `ADP|other|~change|~affect|~save [people|children|someone|somebody|everyone] ${OWNED_NOUNS}&!home`,
+      "$1+'s",
+    ],
+    [`someone|somebody [else|elses] ${OWNED_NOUNS}&!home`, "else's"],
+    [
+      `^|ADP|@finiteBe @possessive [mother|father|mom|dad|friend|sister|brother|grandma|teacher] ${OWNED_NOUNS}&!lives|minds|home`,
+      "$1+'s",
+    ],
+    [`@possessive [mothers|fathers|moms|dads|grandmas] ${OWNED_NOUNS}`, "$1:singular+'s"],
+    [`a|every|each [persons|students|childs|friends|teachers] ${OWNED_NOUNS}`, "$1:singular+'s"],
+    ['in|of [todays|today] world|society', "today's"],
   ]),
 };
 
 export const NOUN_NUMBER_RULES = [
+  otherOrAnother,
+  missingPossessive,
   muchOrMany,
   apostrophePlural,
   pluralModifier,

@@ -60,6 +60,14 @@ describeRules([...ARTICLE_RULES, ...NOUN_NUMBER_RULES, UNCOUNTABLE_PLURAL_RULE],
     fires: ["I have many [friend's>friends]."],
     silent: ["I borrowed my friend's bike."],
   },
+  'other-or-another': {
+    fires: ['I want to visit [another>other] countries.'],
+    silent: ['We waited another few minutes.'],
+  },
+  'missing-possessive': {
+    fires: ["We met at my [friend>friend's] house."],
+    silent: ['I gave my friend advice.'],
+  },
   'plural-modifier': {
     fires: ['I like helping [others>other] people.'],
     silent: ['I like helping others.'],

@@ -2,20 +2,45 @@ import type { Sentence } from '../../text/analyzeText';
 import type { Predicate } from '../../text/findPredicates';
 import { isWord } from '../../text/tokenQueries';
 import {
-  hasPresentMarker,
-  isDatedPast,
-  isMarkedPresent,
+  hasGenericSubject,
   isMomentaryState,
   isPast,
-  isSimplePresent,
   isState,
-  isStoryEvent,
+  isWritersView,
+  listPresentMarkers,
 } from '../narration';
 import type { Finding, Rule } from '../Rule';
+import { findStoryContext, listMainPredicates, type StoryContext } from '../storyContext';
 import { changeToPast, isPerfect } from '../tenseChanges';
-import { findPastCues } from '../timeCues';
 
-const MAX_CONTEXT_SENTENCE_COUNT = 4;
+/** How much of a story must surround a present verb before it is marked. */
+interface Requirement {
+  minEvidence: number;
+  mustBeEnclosed: boolean;
+}
+
+const ACTION: Requirement = { minEvidence: 2, mustBeEnclosed: false };
+const MOMENTARY_STATE: Requirement = { minEvidence: 3, mustBeEnclosed: false };
+const ENCLOSED: Requirement = { minEvidence: 2, mustBeEnclosed: true };
+const DEEPLY_ENCLOSED: Requirement = { minEvidence: 3, mustBeEnclosed: true };
+
+/** What the story must be like for a clause to share its time; null when the clause has a time of its own. */
+function findClauseRequirement(predicate: Predicate, sentence: Sentence): Requirement | null {
+  const { subordinator, subject, verb } = predicate;
+  if (!subordinator) return ACTION;
+  if (isWord(verb, 'comes') && isWord(verb.next, 'to')) return null;
+  const mainPredicates = listMainPredicates(sentence);
+  if (mainPredicates.length > 0 && !mainPredicates.some(isPast)) return null;
+  if (/^(when|while|as|after|before|until|once|although|though)$/.test(subordinator)) return ACTION;
+  // A reason or a description can be a lasting state: "We left early because my father hates crowds."
+  if (isState(predicate) && !isMomentaryState(predicate)) return null;
+  if (subordinator === 'because' || subordinator === 'who') return ACTION;
+  const governor = sentence.predicates[sentence.predicates.indexOf(predicate) - 1];
+  if (!governor || !isPast(governor) || subordinator === 'how') return null;
+  // A lesson stays true: "I learned that we need each other."
+  const isLesson = /^(learn|teach|show|understand|change)$/.test(governor.mainVerb.lemma);
+  return !isLesson && isWord(subject?.head, 'i', 'we', 'he', 'she', 'they') ? DEEPLY_ENCLOSED : null;
+}
 
 function isInability({ verb, mainVerb }: Predicate): boolean {
   return (
@@ -25,104 +50,61 @@ function isInability({ verb, mainVerb }: Predicate): boolean {
   );
 }
 
-function listMainPredicates(sentence: Sentence): Predicate[] {
-  return sentence.predicates.filter(({ subordinator, verb }) => !subordinator && !verb.isQuoted);
+function isStandingFact({ verb, subject }: Predicate): boolean {
+  return (
+    /^(live|belong|prefer)$/.test(verb.lemma) ||
+    (subject?.head.tag === 'PROPN' && isWord(verb.next, 'the', 'a', 'an', 'one', 'famous', 'located'))
+  );
 }
 
-/** The main predicates and, beside a past main clause, the actions of its relative and time clauses. */
-function listNarratingPredicates(sentence: Sentence): Predicate[] {
-  const mainPredicates = listMainPredicates(sentence);
-  const isSideAction = (predicate: Predicate) =>
-    /^(who|when|while|as|because|after|before|until)$/.test(predicate.subordinator ?? '') &&
-    (!isState(predicate) || isMomentaryState(predicate));
-  return mainPredicates.some(isPast)
-    ? [...mainPredicates, ...sentence.predicates.filter(isSideAction)]
-    : mainPredicates;
-}
-
-function getSentenceTime(sentence: Sentence): 'past' | 'present' | 'unknown' {
-  const mainPredicates = listMainPredicates(sentence);
-  const predicates = mainPredicates.some(({ tense }) => tense !== 'ambiguous')
-    ? mainPredicates
-    : sentence.predicates;
-  if (predicates.some((predicate) => isPast(predicate) || isDatedPast(sentence, predicate))) {
-    return sentence.words.includes('now') ? 'present' : 'past';
+/** Null when `predicate` can be present in any story. */
+function findVerbRequirement(predicate: Predicate, sentence: Sentence): Requirement | null {
+  const { verb, tense } = predicate;
+  if (verb.isQuoted || (tense !== 'present' && !isInability(predicate))) return null;
+  const markers = listPresentMarkers(predicate, sentence);
+  if (markers.length > 0) {
+    const fitsEitherTense = markers.every((marker) => /^(still|every|since)$/.test(marker));
+    return fitsEitherTense && !isPerfect(predicate) && !isWritersView(predicate) ? DEEPLY_ENCLOSED : null;
   }
-  const isComment = (predicate: Predicate) =>
-    predicate.tense === 'modal' || isPerfect(predicate) || !isStoryEvent(predicate);
-  return hasPresentMarker(sentence) || predicates.some(isComment) ? 'present' : 'unknown';
+  if (isInability(predicate)) return ENCLOSED;
+  if (isStandingFact(predicate)) return null;
+  if (isPerfect(predicate))
+    return isState(predicate) || verb.isClitic || verb.next !== predicate.mainVerb ? null : DEEPLY_ENCLOSED;
+  // "I remember" and "I think" comment on a story; "I know" and "I feel" are more often a part of it.
+  if (isWritersView(predicate))
+    return /^(know|feel|love|understand|agree|thank|miss)$/.test(verb.lemma) ? DEEPLY_ENCLOSED : null;
+  if (hasGenericSubject(predicate)) return isWord(predicate.subject?.head, 'you') ? null : DEEPLY_ENCLOSED;
+  if (!isState(predicate)) return ACTION;
+  return isMomentaryState(predicate) ? MOMENTARY_STATE : DEEPLY_ENCLOSED;
 }
 
-function continuesStory({ words }: Sentence): boolean {
-  return /^(then|suddenly|finally|later|afterwards?|after|next|soon)$/.test(words[0] ?? '');
-}
-
-/** The past sentences of the paragraph on one side of `sentence`, up to the first that leaves the story. */
-function listPastNeighbors(sentence: Sentence, direction: 'previous' | 'next'): Sentence[] {
-  const neighbors: Sentence[] = [];
-  let neighbor = sentence[direction];
-  for (let distance = 0; distance < MAX_CONTEXT_SENTENCE_COUNT; distance += 1) {
-    if (!neighbor || (neighbor.paragraphIndex !== sentence.paragraphIndex && !continuesStory(sentence)))
-      break;
-    const time = getSentenceTime(neighbor);
-    if (time === 'present') break;
-    if (time === 'past') neighbors.push(neighbor);
-    neighbor = neighbor[direction];
-  }
-  return neighbors;
-}
-
-function findPastVerbText(sentence: Sentence): string {
-  return listMainPredicates(sentence).find(isPast)?.verb.text ?? findPastCues(sentence)[0]?.text ?? '';
-}
-
-function getRequiredEvidence(predicate: Predicate, isEnclosed: boolean): number {
-  if (isInability(predicate)) return isEnclosed ? 2 : Infinity;
-  if (!isState(predicate)) return 2;
-  if (isMomentaryState(predicate)) return isEnclosed ? 2 : 3;
-  const isStandingFact =
-    /^(live|like|love|belong|prefer)$/.test(predicate.verb.lemma) ||
-    (predicate.subject?.head.tag === 'PROPN' &&
-      isWord(predicate.verb.next, 'the', 'a', 'an', 'one', 'famous', 'located'));
-  return isEnclosed && !isStandingFact ? 3 : Infinity;
+function isMet(
+  { minEvidence, mustBeEnclosed }: Requirement,
+  { evidence, isEnclosed }: StoryContext,
+): boolean {
+  return evidence >= minEvidence && (isEnclosed || !mustBeEnclosed);
 }
 
 function checkNarrative(sentence: Sentence): Finding[] {
-  const predicates = listNarratingPredicates(sentence).filter(
-    (predicate) =>
-      (isSimplePresent(predicate) || isInability(predicate)) &&
-      isStoryEvent(predicate) &&
-      !isMarkedPresent(predicate, sentence),
-  );
-  if (predicates.length === 0) return [];
-  const before = listPastNeighbors(sentence, 'previous');
-  const after = listPastNeighbors(sentence, 'next');
-  const [nearest] = before;
-  if (!nearest) return [];
-
-  const continuesInPast =
-    (after.length > 0 && after[0] === sentence.next) || listMainPredicates(sentence).some(isPast);
-  const isEnclosed = nearest === sentence.previous && (continuesInPast || findPastCues(nearest).length > 0);
-
-  const hasDatedStart = before.some((neighbor) => findPastCues(neighbor).length > 0);
-  // Past sentences further away count only when a time cue has set the story in the past.
-  if (nearest !== sentence.previous && !hasDatedStart && after[0] !== sentence.next) return [];
-  const evidence =
-    before.length +
-    after.length +
-    Number(hasDatedStart) +
-    Number(continuesStory(sentence)) +
-    Number(sentence.predicates.some(isPast));
-  return predicates
-    .filter((predicate) => evidence >= getRequiredEvidence(predicate, isEnclosed))
-    .flatMap((predicate) => changeToPast(predicate, findPastVerbText(nearest)) ?? []);
+  const candidates = sentence.predicates.flatMap((predicate) => {
+    const verbRequirement = findVerbRequirement(predicate, sentence);
+    const clauseRequirement = verbRequirement && findClauseRequirement(predicate, sentence);
+    return verbRequirement && clauseRequirement
+      ? { predicate, requirements: [verbRequirement, clauseRequirement] }
+      : [];
+  });
+  const context = candidates.length > 0 ? findStoryContext(sentence) : null;
+  if (!context) return [];
+  return candidates
+    .filter(({ requirements }) => requirements.every((requirement) => isMet(requirement, context)))
+    .flatMap(({ predicate }) => changeToPast(predicate, context.cue) ?? []);
 }
 
 export const PAST_NARRATIVE_RULE: Rule = {
   id: 'past-narrative',
   category: 'tense',
   explain: ({ original, fix, cue }) => ({
-    'zh-TW': `這一段在敘述過去的事（前文用了「${cue}」），時態要一致：「${original}」應改為「${fix}」。`,
+    'zh-TW': `這一段在敘述過去的事（文中用了「${cue}」），時態要一致：「${original}」應改為「${fix}」。`,
     en: `This passage tells a past story (“${cue}”), so stay in the past tense: “${fix}”, not “${original}”.`,
   }),
   find: checkNarrative,

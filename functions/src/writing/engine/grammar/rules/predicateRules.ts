@@ -26,6 +26,9 @@ const wrongAuxiliary: Rule = {
     ['^ where [are] you come from', 'do'],
     ['^ what [means|mean this|that|it] ?', 'does $2 mean'],
     ['^ what [means|mean this|that|the NOUN] ?', 'does $2 $3 mean'],
+    ['i [am] born in|on|and', 'was'],
+    ['@subject [have|has] afraid|hungry|thirsty|lucky $|of|to', 'am|is|are'],
+    ['^ [are] you ever? heard|seen|watched|tried', 'have'],
   ]),
 };
 
@@ -48,6 +51,14 @@ const extraVerb: Rule = {
     ['@modal&AUX [do] not VERB|have|be', ''],
     [
       '@modal&AUX not? [be] keep|have|make|get|go|become|help|need|want|take|give|feel|know|learn|do DET|NOUN|PRON|ADJ|to|@gerund',
+      '',
+    ],
+    ["it|that|this 's [is|was]", ''],
+    ['i am [am|was]', ''],
+    ['@subject [@finiteBe] do|does|did not VERB|have', ''],
+    ['it [is] depends|seems|looks|sounds|means|makes|helps|takes|has', ''],
+    [
+      '@subject [am|are|is] really|also|just|still love|like|want|need|enjoy|think|hope|miss|know DET|to|it|@possessive|@gerund|that',
       '',
     ],
   ]),
@@ -162,6 +173,11 @@ const negationWord: Rule = {
     ['he|she [no] like|have|want|know', "doesn't"],
     ['~try|~decide [do not] @plain', 'not to'],
     ['@plural|people [no] have|like|want|know|need', "don't"],
+    ['[to do not] @plain', 'not to'],
+    ['@subject|NOUN [not|no is|are|was|were]', '$2 not'],
+    ['~do|@modal not [never] VERB', 'ever'],
+    ['^|but|and [no] only|really|yet|always|much|at $|ADJ|all|for|because', 'not'],
+    ['or [no] .|?', 'not'],
   ]),
 };
 

@@ -28,10 +28,12 @@ for (const words of CONFUSION_SETS.split(',').map((set) => set.trim().split(' ')
 }
 
 const MIN_FLUENCY_GAIN = 7;
+/** The gain that an alternative needs when the training text does not have it in this context. */
+const MIN_UNATTESTED_GAIN = 10;
 const MIN_TARGET_COUNT = 60;
-const MAX_RARE_WORD_COUNT = 15;
+const MAX_RARE_WORD_COUNT = 40;
 const MAX_RARE_WORD_LENGTH = 7;
-const MIN_FREQUENCY_RATIO = 100;
+const MIN_FREQUENCY_RATIO = 40;
 
 /** A rare word such as "jut" is often a slip for a common neighbour such as "just". */
 function listAlternatives(token: Token, { lexicon, speller }: EnglishModel): string[] {
@@ -51,7 +53,10 @@ function listAlternatives(token: Token, { lexicon, speller }: EnglishModel): str
   return speller
     .listNeighbors(token.word)
     .filter(
-      (word) => lexicon.getCount(word) >= (count + 2) * MIN_FREQUENCY_RATIO && !inflections.includes(word),
+      (word) =>
+        lexicon.getCount(word) >= (count + 2) * MIN_FREQUENCY_RATIO &&
+        !inflections.includes(word) &&
+        lexicon.getTagShare(word, 'PROPN') < 0.5,
     );
 }
 
@@ -75,11 +80,21 @@ export const REAL_WORD_RULE: Rule = {
     const isInLexicon = lexicon.getCount(token.word) > 0;
     if (isInLexicon && isAttested(token.word)) return null;
 
-    const isListed = ALTERNATIVES.has(token.word);
-    const candidates = listAlternatives(token, model)
-      .filter((word) => (isListed ? isAttested(word) : languageModel.getCount(before, word, after) > 0))
-      .map((word) => replaceToken(token, word));
+    const alternatives = listAlternatives(token, model);
+    const select = (words: string[], minGain: number) =>
+      selectMostFluent(
+        words.map((word) => replaceToken(token, word)),
+        sentence,
+        model,
+        minGain,
+      );
+    const fitsContext = (word: string) =>
+      ALTERNATIVES.has(token.word) ? isAttested(word) : languageModel.getCount(before, word, after) > 0;
     // The language model scores all the words outside the lexicon as one frequent word, which hides the gain.
-    return selectMostFluent(candidates, sentence, model, isInLexicon ? MIN_FLUENCY_GAIN : 0);
+    const hiddenGain = isInLexicon ? 0 : MIN_FLUENCY_GAIN;
+    return (
+      select(alternatives.filter(fitsContext), MIN_FLUENCY_GAIN - hiddenGain) ??
+      select(alternatives, MIN_UNATTESTED_GAIN - hiddenGain)
+    );
   }),
 };

@@ -13,7 +13,11 @@ describeRules([...CLAUSE_RULES, ...WORD_ORDER_RULES], {
     silent: ['There have been many changes.'],
   },
   'missing-be': {
-    fires: ['[She>She is] very kind.', 'You will [happy>be happy] to hear this.'],
+    fires: [
+      '[She>She is] very kind.',
+      'You will [happy>be happy] to hear this.',
+      'I think [it>it is] hard to say.',
+    ],
     silent: ['Is she very kind?', 'I find it very useful.'],
   },
   'missing-subject': {
@@ -35,6 +39,10 @@ describeRules([...CLAUSE_RULES, ...WORD_ORDER_RULES], {
   'comma-splice': {
     fires: ['We moved in May. Our new house is small[,>;] it has only two rooms.'],
     silent: ['We moved in May. When we arrived, it was raining.'],
+  },
+  'list-without-and': {
+    fires: ['We bought apples, grapes, [bananas>and bananas].'],
+    silent: ['We bought apples, grapes, bananas, etc.', 'Well, thanks, doctor.'],
   },
   'very-with-verb': {
     fires: ['I [very>really] like this song.'],

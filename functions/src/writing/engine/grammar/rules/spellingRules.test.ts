@@ -1,15 +1,20 @@
 import { describeRules } from '@/tests/support/writing/describeRules';
 
 import { REAL_WORD_RULE } from './realWordRule';
-import { PUNCTUATION_RULES, SPELLING_RULES } from './spellingRules';
+import { MISSING_APOSTROPHE_RULE, SPELLING_RULES } from './spellingRules';
 
-describeRules([...SPELLING_RULES, ...PUNCTUATION_RULES, REAL_WORD_RULE], {
+describeRules([...SPELLING_RULES, MISSING_APOSTROPHE_RULE, REAL_WORD_RULE], {
   'irregular-form': {
     fires: ['She [teached>taught] us a song.'],
     silent: ['She reached the top.'],
   },
   misspelling: {
-    fires: ['We must protect the [enviroment>environment].', 'I like it [alot>a lot].'],
+    fires: [
+      'We must protect the [enviroment>environment].',
+      'I like it [alot>a lot].',
+      'The [babys>babies] are asleep.',
+      'She can [speeks>speak] French.',
+    ],
     silent: ['My favourite colour is grey.', 'Meiling lives in Hsinchu and drinks boba.'],
   },
   'missing-apostrophe': {
@@ -20,16 +25,8 @@ describeRules([...SPELLING_RULES, ...PUNCTUATION_RULES, REAL_WORD_RULE], {
     fires: ['I got a letter [form>from] my aunt.'],
     silent: ['Please fill in the form.'],
   },
-  'capital-letter': {
-    fires: ['My friend and [i>I] study [english>English].'],
-    silent: ['You may march in the parade.'],
-  },
-  'full-width-punctuation': {
-    fires: ['I like tea[，>, ]but she likes coffee.'],
-    silent: ['It says 你好，朋友 on the card.'],
-  },
-  'missing-space': {
-    fires: ['I like tea[,>, ]but she likes coffee.'],
-    silent: ['It costs 1,000 dollars at example.com.'],
+  'split-word': {
+    fires: ['My [class mates>classmates] are friendly.'],
+    silent: ['We may be late, so go on without us.'],
   },
 });

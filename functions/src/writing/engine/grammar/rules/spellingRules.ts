@@ -1,8 +1,8 @@
 import { IRREGULAR_VERBS } from '../../text/irregularVerbs';
-import { capitalize, isCapitalized } from '../../text/letterCase';
+import { capitalize } from '../../text/letterCase';
 import { listBaseCandidates } from '../../text/Morphology';
-import { findPreviousNonAdverb, isWord, isWordIn } from '../../text/tokenQueries';
-import { createWordSet, MONTHS, WEEKDAYS } from '../../text/wordClasses';
+import { findPreviousNonAdverb } from '../../text/tokenQueries';
+import { selectMostFluent } from '../fluency';
 import { checkEachToken, replaceToken, type Rule } from '../Rule';
 
 const IRREGULAR_PLURALS = new Map(
@@ -20,6 +20,9 @@ const IRREGULAR_PLURALS = new Map(
     knifes: 'knives',
     wifes: 'wives',
     leafs: 'leaves',
+    ourself: 'ourselves',
+    themself: 'themselves',
+    theirselves: 'themselves',
   }),
 );
 
@@ -56,7 +59,7 @@ const misspelling: Rule = {
   }),
 };
 
-const missingApostrophe: Rule = {
+export const MISSING_APOSTROPHE_RULE: Rule = {
   id: 'missing-apostrophe',
   category: 'spelling',
   explain: ({ original, fix }) => ({
@@ -73,69 +76,37 @@ const missingApostrophe: Rule = {
   }),
 };
 
-const PROPER_WORDS = createWordSet(`
-  i english chinese japanese korean taiwanese american french spanish german taiwan taipei japan korea
-  america canada europe asia christmas ${[...WEEKDAYS, ...MONTHS].join(' ')}`);
+const MIN_JOINED_COUNT = 20;
+const MIN_JOINED_LENGTH = 5;
+const MIN_JOINED_RATIO = 6;
+const MIN_JOINED_GAIN = 5;
 
-const capitalLetter: Rule = {
-  id: 'capital-letter',
-  category: 'punctuation',
+const splitWord: Rule = {
+  id: 'split-word',
+  category: 'spelling',
   explain: ({ original, fix }) => ({
-    'zh-TW': `句首、專有名詞和 I 的第一個字母要大寫：「${original}」應寫成「${fix}」。`,
-    en: `A sentence, a name and “I” begin with a capital: “${fix}”, not “${original}”.`,
+    'zh-TW': `「${fix}」是一個字，不能分開寫成「${original}」。`,
+    en: `“${fix}” is one word, not “${original}”.`,
   }),
-  find: checkEachToken((token, { previous, tokens }) => {
-    if (token.kind !== 'word' || isCapitalized(token.text) || token.text !== token.text.toLowerCase())
-      return null;
-    const isProper =
-      isWordIn(token, PROPER_WORDS) &&
-      !isWord(token, 'may', 'march', 'august') &&
-      !isWord(token.next, 'fries');
-    const previousEnd = previous?.tokens.at(-1);
-    const followsSentence = isWord(previousEnd, '.', '?', '!') && previousEnd?.end !== token.start;
-    // A lone fragment with no final punctuation, such as a search phrase, needs no capital.
-    const opensSentence =
-      token.index === 0 && (previous ? followsSentence : isWord(tokens.at(-1), '.', '?', '!'));
-    return isProper || opensSentence ? replaceToken(token, capitalize(token.text)) : null;
-  }),
-};
-
-const chinesePunctuation: Rule = {
-  id: 'full-width-punctuation',
-  category: 'punctuation',
-  explain: ({ original, fix }) => ({
-    'zh-TW': `英文要用半形標點：「${original}」應改為「${fix.trim()}」。`,
-    en: `English uses half-width punctuation: “${fix.trim()}”, not “${original}”.`,
-  }),
-  find: checkEachToken((token, sentence) => {
-    if (!token.isFullWidth || !/^[,.!?;:]$/.test(token.text) || token.previous?.kind !== 'word') return null;
-    const following = token.next ?? sentence.next?.tokens[0];
-    return replaceToken(token, following?.start === token.end ? `${token.text} ` : token.text);
-  }),
-};
-
-const missingSpace: Rule = {
-  id: 'missing-space',
-  category: 'punctuation',
-  explain: ({ original, cue }) => ({
-    'zh-TW': `標點「${original}」和後面的「${cue}」之間要空一格。`,
-    en: `Put a space between “${original}” and “${cue}”.`,
-  }),
-  find: checkEachToken((token, sentence) => {
-    const following = token.next ?? sentence.next?.tokens[0];
+  find: checkEachToken((first, sentence, model) => {
+    const last = first.next;
+    if (first.kind !== 'word' || first.isClitic || !last || last.isClitic || last.next?.isClitic) return null;
+    if (first.word === 'per') return null;
+    const joined = first.text.toLowerCase() + last.text;
+    const joinedCount = model.lexicon.getCount(joined);
+    const pairCount = model.languageModel.getCount(first.word, last.word);
     if (
-      !isWord(token, ',', '.', '!', '?', ';') ||
-      following?.kind !== 'word' ||
-      following.start !== token.end
+      joinedCount < Math.max(MIN_JOINED_COUNT, pairCount * MIN_JOINED_RATIO) ||
+      joined.length < MIN_JOINED_LENGTH
     )
       return null;
-    if (token.isFullWidth) return null;
-    // "example.com" is one name.
-    return token.word === '.' && !isCapitalized(following.text)
-      ? null
-      : replaceToken(token, `${token.text} `, following.text);
+    return selectMostFluent(
+      [{ first, last, replacement: joined, cue: '' }],
+      sentence,
+      model,
+      MIN_JOINED_GAIN,
+    );
   }),
 };
 
-export const SPELLING_RULES = [irregularForm, misspelling, missingApostrophe];
-export const PUNCTUATION_RULES = [capitalLetter, chinesePunctuation, missingSpace];
+export const SPELLING_RULES = [irregularForm, splitWord, misspelling];

@@ -61,11 +61,15 @@ describeRules([...TIME_CUE_RULES, TENSE_SEQUENCE_RULE, PAST_NARRATIVE_RULE], {
   'past-narrative': {
     fires: [
       'We reached the top at noon. The view was amazing. My brother [takes>took] many photos. Then we walked down.',
+      'The typhoon came at night. The lights went out. Things [get>got] worse. Water ran under the door.',
+      'I lost my way. A woman stopped her car. She asked where I [want>wanted] to go. Then she drove me home.',
+      'One day, my cat [jumps>jumped] onto the roof. We called her for an hour. She did not move.',
       'Last month I joined a race. I [run>ran] as fast as I could.',
     ],
     silent: [
       'I visited my aunt. She was happy. She lives in Yilan. We talked for hours.',
       'We reached the top at noon. The view was amazing. I still remember that day.',
+      'Our team lost. We were sad. I learned that we need each other. We practiced harder.',
       'We visited a farm. The owner was kind. He said, "I get up at five." Then he left.',
     ],
   },

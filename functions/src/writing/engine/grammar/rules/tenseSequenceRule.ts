@@ -5,11 +5,11 @@ import { createWordSet } from '../../text/wordClasses';
 import {
   hasGenericSubject,
   isDatedPast,
-  isMarkedPresent,
   isMomentaryState,
   isPast,
   isSimplePresent,
   isState,
+  listPresentMarkers,
   OPINION_VERBS,
 } from '../narration';
 import { checkEachPredicate, type Rule } from '../Rule';
@@ -58,13 +58,18 @@ export const TENSE_SEQUENCE_RULE: Rule = {
     en: `“${cue}” puts this sentence in the past, so “${original}” should be “${fix}”.`,
   }),
   find: checkEachPredicate((predicate, sentence, { lexicon }) => {
-    if (!isSimplePresent(predicate) || isMarkedPresent(predicate, sentence) || hasGenericSubject(predicate))
+    if (
+      !isSimplePresent(predicate) ||
+      listPresentMarkers(predicate, sentence).length > 0 ||
+      hasGenericSubject(predicate)
+    )
       return null;
     if (sentence.words.includes('now') || predicate.verb.isClitic) return null;
     // "When it comes to" is a fixed phrase, and a word after "and" that is often a noun may be one here.
     const { verb } = predicate;
     if (
       (isWord(verb, 'comes') && isWord(verb.next, 'to')) ||
+      isWord(verb, 'states') ||
       (predicate.coordinatedWith && lexicon.getTagShare(verb.word, 'NOUN') > 0.5)
     )
       return null;

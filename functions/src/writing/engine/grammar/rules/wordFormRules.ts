@@ -1,3 +1,4 @@
+import { createAdverb } from '../../text/inflection';
 import { hasTag, isWord } from '../../text/tokenQueries';
 import { checkPhrases } from '../checkPhrases';
 import { selectMostFluent } from '../fluency';
@@ -84,15 +85,11 @@ const findComparisonPhrases = checkPhrases([
   ['~be [] important|beautiful|expensive|difficult|interesting|convenient|popular|comfortable than', 'more'],
   ['as [better] as', 'good|well'],
   ['the [tall|small|old|young|fast|high|long|smart] in|of the|my|our|all', '$1+est', 2],
+  ['[more safe] $|than|to|for|and|because', 'safer'],
+  ['the [most big] NOUN', 'biggest'],
+  ['the [most easy] NOUN', 'easiest'],
+  ['the [most hard|old|fast|high|cheap|tall|small|strong] NOUN', '$2+est'],
 ]);
-
-function createAdverb(adjective: string): string {
-  if (adjective === 'good') return 'well';
-  return `${adjective
-    .replace(/([^aeiou])y$/, '$1i')
-    .replace(/([^aeiou])le$/, '$1')
-    .replace(/ic$/, 'ical')}ly`;
-}
 
 const MANNER_VERB_PATTERN =
   /^(speak|sing|dance|drive|walk|run|write|read|listen|talk|play|sleep|eat|work|study|learn|change|think|answer|finish|swim|cook)$/;
@@ -147,6 +144,22 @@ const wordClass: Rule = {
         ['difficulty', 'difficult'],
         ['independence', 'independent'],
         ['responsibility', 'responsible'],
+        ['benefit', 'beneficial'],
+        ['honesty', 'honest'],
+        ['intelligence', 'intelligent'],
+        ['luck', 'lucky'],
+        ['truth', 'true'],
+        ['freedom', 'free'],
+        ['anger', 'angry'],
+        ['anxiety', 'anxious'],
+        ['comfort', 'comfortable'],
+        ['creativity', 'creative'],
+        ['silence', 'silent'],
+        ['sadness', 'sad'],
+        ['strength', 'strong'],
+        ['pride', 'proud'],
+        ['violence', 'violent'],
+        ['popularity', 'popular'],
       ] as const
     ).flatMap(([noun, adjective]) => [
       [
@@ -156,6 +169,14 @@ const wordClass: Rule = {
       ] as const,
       [`@possessive|of|~have [${adjective}] .|!|?|is|ADP`, noun, 3] as const,
     ]),
+    ['ADP|are|have|many|the [difference] @plural', 'different', 3],
+    ['^ [base] on DET|@possessive', 'based'],
+    ['^ [accordingly] to', 'according'],
+    ['@nominative|@modal|to not? [failure] !is|was|NOUN', 'fail', 3],
+    ['@nominative not? [choice]', 'choose'],
+    ['@nominative not? [loss] DET|@possessive|NOUN', 'lose'],
+    ['@nominative not? [success] !NOUN', 'succeed'],
+    ['a writer|girl|boy|man|movie|book|friend|place|game [call|name] PROPN', '$1:participle'],
     ['@modal not? [success] !NOUN|is', 'succeed'],
     ['~want|~need|~try|able|order|how|going to [success] !NOUN', 'succeed'],
     ['@modal|to not? [choice] DET|PRON|to|what', 'choose'],
@@ -177,16 +198,18 @@ const wordClass: Rule = {
       2,
     ],
     ['!the|an|a|@possessive|ADP|ADJ [everyday] $|and|ADP|because|i|we', 'every day'],
-    ...[
-      ['happily', 'happy'],
-      ['sadly', 'sad'],
-      ['nervously', 'nervous'],
-      ['beautifully', 'beautiful'],
-      ['comfortably', 'comfortable'],
-      ['easily', 'easy'],
-      ['healthily', 'healthy'],
-    ].map(
-      ([adverb, adjective = '']) =>
+    ...(
+      [
+        ['happily', 'happy'],
+        ['sadly', 'sad'],
+        ['nervously', 'nervous'],
+        ['beautifully', 'beautiful'],
+        ['comfortably', 'comfortable'],
+        ['easily', 'easy'],
+        ['healthily', 'healthy'],
+      ] as const
+    ).map(
+      ([adverb, adjective]) =>
         [`~be|~feel|~look|~make @object? very|so? [${adverb}] .|!`, adjective] as const,
     ),
   ]),
@@ -225,6 +248,16 @@ const pronounForm: Rule = {
     ['@finiteBe|with|of|in [me] ADJ? book|friend|mother|father|family|house|room|life|name', 'my'],
     ['@finiteBe [my] .|!', 'mine'],
     ['@finiteBe [your] .|!', 'yours'],
+    ['with|to|for|of|about|in|on|from|at [they] ADJ? NOUN&!@time $|ADP|and|because', 'their', 2],
+    [
+      'VERB|ADP [you] ADJ? goal|goals|dream|dreams|career|work|phone|body|health|opinion|help|suggestion|recommendation|favorite !DET|PRON|to',
+      'your',
+      4,
+    ],
+    ['^|if|when|because|that [your] can|will|have|are|do|should|need|want|know', 'you', 3],
+    ['[ours] own|@plural', 'our', 2],
+    ['[yours] own|@plural', 'your', 2],
+    ['they|students|people !,|@subject* by [themself|himself]', 'themselves'],
   ]),
 };
 

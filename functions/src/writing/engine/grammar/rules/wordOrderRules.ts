@@ -88,6 +88,12 @@ const modifierOrder: Rule = {
     ['@subject [never|always|already have|has] @participle&!@base', '$2 $1', 1],
     ['~like|~love|~enjoy [very|so much NOUN|PROPN] .|!', '$3 $1 $2'],
     ['@subject [yesterday|today VERB] $', '$2 $1'],
+    ['^|because|but|and|that [always|never i|we|you|they|he|she] VERB&!@gerund', '$2 $1'],
+    ['@nominative [VERB&!~be|~have|~do also] DET|@possessive|to', '$2 $1', 2],
+    ['@subject [never|always will|can|would] VERB|be', '$2 $1', 1],
+    ['~have [NOUN enough] $', '$2 $1', 3],
+    ['DET [NOUN very ADJ] $', '$2 $3 $1', 3],
+    ['@possessive [movie|food|book|song|subject|sport|color favorite]', '$2 $1'],
   ]),
 };
 
