@@ -31,9 +31,9 @@ const MIN_FLUENCY_GAIN = 7;
 /** The gain that an alternative needs when the training text does not have it in this context. */
 const MIN_UNATTESTED_GAIN = 10;
 const MIN_TARGET_COUNT = 60;
-const MAX_RARE_WORD_COUNT = 40;
+const MAX_RARE_WORD_COUNT = 15;
 const MAX_RARE_WORD_LENGTH = 7;
-const MIN_FREQUENCY_RATIO = 40;
+const MIN_FREQUENCY_RATIO = 100;
 
 /** A rare word such as "jut" is often a slip for a common neighbour such as "just". */
 function listAlternatives(token: Token, { lexicon, speller }: EnglishModel): string[] {
