@@ -77,7 +77,7 @@ export function Screen({
         {body === 'scroll' && (
           <ScrollArea
             ref={scrollRef}
-            style={isFooterInline && styles.contentHeight}
+            style={isFooterInline && styles.centeredForm}
             refreshControl={refreshControl}
             contentContainerStyle={[styles.grow, bodyStyle]}
           >
@@ -87,7 +87,14 @@ export function Screen({
         {body === 'fixed' && <View style={[styles.fill, bodyStyle]}>{children}</View>}
         {body === 'list' && <View style={styles.fill}>{children}</View>}
         {footer ? (
-          <View style={[columnStyle, styles.footer, { paddingBottom: Math.max(bottomInset, spacing.lg) }]}>
+          <View
+            style={[
+              columnStyle,
+              styles.footer,
+              isFooterInline && styles.inlineFooter,
+              { paddingBottom: Math.max(bottomInset, spacing.lg) },
+            ]}
+          >
             {footer}
           </View>
         ) : null}
@@ -98,7 +105,8 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  contentHeight: { flexGrow: 0 },
+  centeredForm: { flexGrow: 0, marginTop: 'auto' },
+  inlineFooter: { marginBottom: 'auto' },
   grow: { flexGrow: 1 },
   content: { gap: spacing.md, paddingTop: spacing.xs },
   toolbar: { gap: spacing.sm, paddingBottom: spacing.sm },
