@@ -20,7 +20,7 @@ export function PromptListSkeleton() {
 
 export function PromptList({ onSelect }: { onSelect(prompt: EssayPrompt): void }) {
   const strings = useDictionary(essayDictionary);
-  const { levels } = useDictionary(commonDictionary);
+  const { shortLevels } = useDictionary(commonDictionary);
   const { isMedium } = useLayout();
   const [level, setLevel] = useState(useProfile().level ?? 'beginner');
   const prompts = useTutorPrompts('essay', level, essayPromptSchema);
@@ -46,7 +46,7 @@ export function PromptList({ onSelect }: { onSelect(prompt: EssayPrompt): void }
       <SectionHeader title={strings.prompts} />
       <SegmentedControl
         label={strings.level}
-        options={LEVELS.map((value) => ({ value, label: levels[value] }))}
+        options={LEVELS.map((value) => ({ value, label: shortLevels[value] }))}
         value={level}
         onChange={setLevel}
       />

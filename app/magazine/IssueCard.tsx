@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Row, Stack, Text, Touchable } from '@/components/ui';
+import { commonDictionary } from '@/constants/i18n/common';
 import { magazineDictionary } from '@/constants/i18n/magazine';
 import { radii, spacing } from '@/constants/layout';
 import type { Issue } from '@/domain/content/issue';
@@ -20,6 +21,7 @@ import { useOpenIssue } from './useOpenIssue';
 /** Features the newest issue of a level, with the button for its next lesson. */
 export function IssueCard({ issue }: { issue: Issue }) {
   const strings = useDictionary(magazineDictionary);
+  const { shortLevels } = useDictionary(commonDictionary);
   const openIssue = useOpenIssue();
   const { isNarrow, isMedium } = useLayout();
   const coverWidth = useCoverWidth();
@@ -38,7 +40,7 @@ export function IssueCard({ issue }: { issue: Issue }) {
         <Stack gap={isMedium ? 'lg' : 'sm'} flex={1}>
           <Touchable onPress={() => openIssue(issue)} style={styles.target}>
             <Stack gap={isMedium ? 'sm' : 'xs'}>
-              <Badge label={getBadgeLabel(strings.levelTabs[issue.level])} />
+              <Badge label={getBadgeLabel(shortLevels[issue.level])} />
               <Text variant="heading" size={isMedium ? 32 : undefined} font="display">
                 {issue.title}
               </Text>

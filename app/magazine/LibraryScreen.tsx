@@ -14,7 +14,7 @@ import { IssueGrid } from './IssueGrid';
 export function LibraryScreen({ route }: StaticScreenProps<{ level?: Level } | undefined>) {
   const navigation = useNavigation();
   const strings = useDictionary(magazineDictionary);
-  const { tabs } = useDictionary(commonDictionary);
+  const { tabs, shortLevels } = useDictionary(commonDictionary);
   const profile = useProfile();
   const level = levelSchema.safeParse(route.params?.level).data ?? profile.level ?? 'beginner';
 
@@ -28,7 +28,7 @@ export function LibraryScreen({ route }: StaticScreenProps<{ level?: Level } | u
         <View style={styles.levelTabs}>
           <SegmentedControl
             label={strings.levelTabsLabel}
-            options={LEVELS.map((value) => ({ value, label: strings.levelTabs[value] }))}
+            options={LEVELS.map((value) => ({ value, label: shortLevels[value] }))}
             value={level}
             onChange={(value) => navigation.dispatch(CommonActions.setParams({ level: value }))}
           />

@@ -6,7 +6,6 @@ import { CatalogImage } from '@/components/CatalogImage';
 import { Badge, Card, Icon, ProgressBar, Row, Stack, Text } from '@/components/ui';
 import { VideoTile } from '@/components/VideoTile';
 import { commonDictionary } from '@/constants/i18n/common';
-import { magazineDictionary } from '@/constants/i18n/magazine';
 import { punctuationDictionary } from '@/constants/i18n/punctuation';
 import { themesDictionary } from '@/constants/i18n/themes';
 import { spacing } from '@/constants/layout';
@@ -52,9 +51,8 @@ export const ThemeVideoCard = memo(function ThemeVideoCard({
 }) {
   const { video } = item;
   const strings = useDictionary(themesDictionary);
-  const { levels } = useDictionary(commonDictionary);
+  const { levels, shortLevels } = useDictionary(commonDictionary);
   const { joinFacts } = useDictionary(punctuationDictionary);
-  const shortLevels = useDictionary(magazineDictionary).levelTabs;
   const navigation = useNavigation();
   const { isNarrow } = useLayout();
   const isTile = useThemeColumnCount() > 1;

@@ -29,6 +29,7 @@ export const commonDictionary = defineDictionary({
     crashMessage: '已儲存的學習紀錄不受影響，請再試一次。',
     tabs: { Home: '首頁', Magazines: '雜誌', Themes: '主題', Exams: '題庫', Tutor: 'AI 家教' },
     levels: { beginner: '初級', intermediate: '中級', upper: '中高級' },
+    shortLevels: { beginner: '初級', intermediate: '中級', upper: '中高級' },
     goals: { general: '日常英語', exam: '升學考試', work: '職場英語' },
     plans: { value: '超值方案', smart: '智慧方案' },
     errors: {
@@ -79,6 +80,7 @@ export const commonDictionary = defineDictionary({
     crashMessage: 'Your saved progress is safe. Please try again.',
     tabs: { Home: 'Home', Magazines: 'Magazines', Themes: 'Themes', Exams: 'Exams', Tutor: 'AI Tutor' },
     levels: { beginner: 'Beginner', intermediate: 'Intermediate', upper: 'Upper-intermediate' },
+    shortLevels: { beginner: 'Beginner', intermediate: 'Intermediate', upper: 'Upper' },
     goals: { general: 'Everyday English', exam: 'School exams', work: 'English for work' },
     plans: { value: 'Value', smart: 'Smart' },
     errors: {

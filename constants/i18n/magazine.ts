@@ -2,7 +2,6 @@ import { defineDictionary, formatCount } from './defineDictionary';
 
 export const magazineDictionary = defineDictionary({
   'zh-TW': {
-    levelTabs: { beginner: '初級', intermediate: '中級', upper: '中高級' },
     levelTabsLabel: '雜誌程度',
     thisMonth: '本月',
     currentIssue: (level: string) => `本月・${level}`,
@@ -34,7 +33,6 @@ export const magazineDictionary = defineDictionary({
     unlockIssue: '解鎖所有課程',
   },
   en: {
-    levelTabs: { beginner: 'Beginner', intermediate: 'Intermediate', upper: 'Upper' },
     levelTabsLabel: 'Magazine level',
     thisMonth: 'New',
     currentIssue: (level) => `This month · ${level}`,
