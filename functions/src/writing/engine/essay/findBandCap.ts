@@ -10,7 +10,7 @@ import { isOffTopic, type Topic, type TopicStatistics } from './topicRelevance';
 
 const MIN_ENGLISH_SHARE = 0.65;
 const CHINESE_CHARACTERS_PER_WORD = 1.5;
-const MIN_DISTINCT_RUN_SHARE = 0.6;
+const MIN_DISTINCT_RUN_SHARE = 0.55;
 const REPEATED_RUN_LENGTH = 5;
 const MIN_CONTEXT_GAIN = -0.1;
 

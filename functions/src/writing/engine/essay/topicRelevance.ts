@@ -18,10 +18,11 @@ const ABSTRACT_WORDS = createWordSet(`
   mistake failure experience lesson learn change time moment event memory memorable unforgettable important life
   person people thing challenge decision feel feeling happen make teach favorite special good bad best most
   influence effect impact benefit future way idea problem day own other like want hobby habit advice result
-  something someone first second`);
+  something someone first second accomplishment`);
 const MIN_TITLE_WORD_COUNT = 4;
 const MIN_SENTENCE_WORD_COUNT = 2;
-const MIN_WORD_USE = 1.5;
+const MIN_TITLE_USE = 1;
+const MIN_SENTENCE_USE = 1.5;
 /** Among a prompt's many keywords, any essay uses one or two by chance. */
 const MIN_KEYWORD_USE = 5;
 const MIN_CLOSENESS = 0.07;
@@ -59,6 +60,10 @@ function isTopicWord(token: Token): boolean {
   return hasTag(token, 'NOUN', 'PROPN', 'VERB', 'ADJ') && !INSTRUCTION_WORDS.has(token.lemma);
 }
 
+function isSentence(prompt: string): boolean {
+  return /[.?!]/.test(prompt);
+}
+
 function countConcreteStems(words: Token[]): number {
   return new Set(words.filter(({ lemma }) => !ABSTRACT_WORDS.has(lemma)).map(stemWord)).size;
 }
@@ -75,11 +80,10 @@ function isSpecific(
 ): boolean {
   if (keywords.length > 0)
     return promptWords.length === 0 || countConcreteStems(promptWords.filter(isNoun)) > 0;
-  if (/[.?!]/.test(prompt)) return countConcreteStems(promptWords) >= MIN_SENTENCE_WORD_COUNT;
+  if (isSentence(prompt)) return countConcreteStems(promptWords) >= MIN_SENTENCE_WORD_COUNT;
   // A short title is weak evidence unless its related words are known: an essay can discuss "Courage" without the word.
-  const isKnownTitle =
-    promptWords.length > 0 && promptWords.every((word) => relatedStems.has(stemWord(word)));
-  return isKnownTitle || countConcreteStems(promptWords) >= MIN_TITLE_WORD_COUNT;
+  const isKnownTitle = promptWords.every((word) => relatedStems.has(stemWord(word)));
+  return countConcreteStems(promptWords) >= (isKnownTitle ? 1 : MIN_TITLE_WORD_COUNT);
 }
 
 /** A stem counts for more the rarer it is in essays, and the more often this essay uses it. */
@@ -147,6 +151,7 @@ export function isOffTopic(
   const usesTopicWords =
     topic.keywords.length > 0
       ? directUse >= MIN_KEYWORD_USE
-      : directUse + RELATED_STEM_WEIGHT * relatedUse >= MIN_WORD_USE;
+      : directUse + RELATED_STEM_WEIGHT * relatedUse >=
+        (isSentence(topic.prompt) ? MIN_SENTENCE_USE : MIN_TITLE_USE);
   return !usesTopicWords && measureCloseness(topicStems, words, getRarity, model) < MIN_CLOSENESS;
 }
