@@ -1,5 +1,7 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
+
 import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { unindexedQueries } from './firestoreIndexes';
@@ -36,6 +38,9 @@ beforeEach(() => {
   require('./fakeFileSystem').fakeFileSystem.reset();
   require('expo-notifications').notificationCenter.reset();
 });
+
+// The library's own cleanup first yields outside act, where the timers of lists and tabs would update them.
+afterEach(() => cleanupAsync());
 
 // A query that is listed here needs an entry in firestore.indexes.json.
 afterEach(() => expect(unindexedQueries.splice(0)).toEqual([]));
