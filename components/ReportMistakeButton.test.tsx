@@ -5,7 +5,7 @@ import { createErrorReportCallable } from '@/domain/reports/errorReport';
 import { createLessonServices, LESSON_URL } from '@/tests/support/openLesson';
 import { renderApp } from '@/tests/support/renderApp';
 
-async function fillReport(comment: string, respond: () => object = () => ({})) {
+async function fillReport(comment: string, respond: () => Record<string, never> = () => ({})) {
   const services = createLessonServices();
   const createErrorReport = services.handleCallable(createErrorReportCallable, respond);
   const { user } = await renderApp(LESSON_URL, services);
