@@ -50,7 +50,7 @@ test('home and issue of a new user', { tag: '@content' }, async ({ page, signIn,
 });
 
 test('library while loading and offline', async ({ page, signIn, language }) => {
-  const { levelTabs, startLesson } = magazineDictionary[language];
+  const { startLesson } = magazineDictionary[language];
   await signIn({ subscription: 'smart', profile });
   await page.goto('/');
   await expect(page.getByRole('button', { name: startLesson(1) })).toBeVisible();
@@ -61,7 +61,7 @@ test('library while loading and offline', async ({ page, signIn, language }) => 
 
   await endFault();
   await setOffline(page, true);
-  await page.getByRole('tab', { name: levelTabs.upper }).click();
+  await page.getByRole('tab', { name: commonDictionary[language].shortLevels.upper }).click();
   await capture(page, 'library-offline');
 
   await page.getByRole('tab', { name: commonDictionary[language].tabs.Home }).click();
