@@ -57,6 +57,10 @@ const participleAfterHave: Rule = {
       '$1:participle|to $1',
       2,
     ],
+    [
+      '@subject|NOUN has [VERB&@base&!@participle|work|help|love|time|hope|practice|experience|stress|control] all? the|my|his|her|our|their|your !next|same|whole|following|day|time',
+      '$1:participle',
+    ],
     ['^ have|has @subject ever|already? [VERB|AUX&@base|@past&!@participle|got]', '$1:participle'],
     ['@modal not? [of] @participle&VERB|AUX', 'have'],
   ]),

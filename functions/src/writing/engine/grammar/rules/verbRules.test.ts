@@ -40,8 +40,12 @@ describeRules([...AGREEMENT_RULES, ...AUXILIARY_RULES, ...COMPLEMENT_RULES], {
     silent: ["He said he'd finished the report.", 'I will do all I can to help.'],
   },
   'participle-after-have': {
-    fires: ['I have never [see>seen] snow.', 'She has [went>gone] home.'],
-    silent: ['I have work to do.'],
+    fires: [
+      'I have never [see>seen] snow.',
+      'She has [went>gone] home.',
+      'He has [drink>drunk] all the milk.',
+    ],
+    silent: ['I have work to do.', 'He has school the next day.'],
   },
   'participle-after-be': {
     fires: ['The window was [broke>broken] by the wind.', 'We are [suppose>supposed] to wait here.'],
